@@ -1,0 +1,129 @@
+// Command dev runs the server for development and end-to-end tests. It needs only PostgreSQL: it
+// hands the app fakes for Redis, mail, media storage and store receipts.
+package main
+
+import (
+	"context"
+	"errors"
+	"flag"
+	"fmt"
+	"log/slog"
+	"maps"
+	"net/url"
+	"os"
+	"os/signal"
+	"path/filepath"
+	"syscall"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/caarlos0/env/v11"
+	"github.com/gin-gonic/gin"
+	"github.com/redis/go-redis/v9"
+
+	"goodturn/server/dev/fakes"
+	"goodturn/server/dev/localdb"
+	"goodturn/server/internal/app"
+	"goodturn/server/internal/config"
+	"goodturn/server/internal/database"
+	"goodturn/server/migrations"
+)
+
+var defaultEnvironment = map[string]string{
+	"PUBLIC_BASE_URL": "http://localhost:8080",
+	"SESSION_SECRET":  "development-only-secret-0123456789abcdef",
+}
+
+func main() {
+	scratchName := flag.String("scratch-database", "",
+		"drop, recreate and use the database with this name on the server of DATABASE_URL")
+	flag.Parse()
+
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runServer(ctx, *scratchName)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context, scratchName string) (err error) {
+	environment := maps.Clone(defaultEnvironment)
+	maps.Copy(environment, env.ToMap(os.Environ()))
+
+	databaseURL, mediaDirectory, err := prepareStorage(ctx, scratchName)
+	if err != nil {
+		return err
+	}
+	environment["DATABASE_URL"] = databaseURL
+
+	if environment["REDIS_URL"] == "" {
+		redisServer, err := miniredis.Run()
+		if err != nil {
+			return fmt.Errorf("start miniredis: %w", err)
+		}
+		defer redisServer.Close()
+		redisServer.ClockTTL(true)
+		environment["REDIS_URL"] = "redis://" + redisServer.Addr()
+	}
+
+	settings, err := config.Parse(environment)
+	if err != nil {
+		return err
+	}
+	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	if err != nil {
+		return fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	redisClient := redis.NewClient(redisOptions)
+	pool, err := database.OpenPool(settings.DatabaseURL, settings.DatabasePoolSize)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, redisClient.Close(), pool.Close()) }()
+	if err := migrations.Apply(ctx, pool); err != nil {
+		return err
+	}
+
+	logger := slog.Default()
+	sender, clock := fakes.NewLogSender(logger), &fakes.Clock{}
+	instance, err := app.New(app.Dependencies{
+		Config:     settings,
+		Pool:       pool,
+		Redis:      redisClient,
+		Mail:       sender,
+		Objects:    fakes.DirectoryStore{Directory: mediaDirectory},
+		Receipts:   fakes.ReceiptVerifier{},
+		Now:        clock.Now,
+		Logger:     logger,
+		Middleware: []gin.HandlerFunc{newPreviewCORS()},
+	})
+	if err != nil {
+		return err
+	}
+	registerDevRoutes(instance, sender)
+	return instance.Run(ctx)
+}
+
+// prepareStorage creates the database and its media directory, and empties both if scratchName is set.
+func prepareStorage(ctx context.Context, scratchName string) (databaseURL, mediaDirectory string, err error) {
+	parsedURL, err := url.Parse(localdb.GetURL())
+	if err != nil {
+		return "", "", errors.New("DATABASE_URL is not a valid URL")
+	}
+	isScratch := scratchName != ""
+	if isScratch {
+		parsedURL.Path = "/" + scratchName
+	}
+	if err := localdb.CreateDatabase(ctx, parsedURL.String(), isScratch); err != nil {
+		return "", "", err
+	}
+
+	mediaDirectory = filepath.Join(".data", "media-"+filepath.Base(parsedURL.Path))
+	if isScratch {
+		if err := os.RemoveAll(mediaDirectory); err != nil {
+			return "", "", err
+		}
+	}
+	return parsedURL.String(), mediaDirectory, os.MkdirAll(mediaDirectory, 0o750)
+}

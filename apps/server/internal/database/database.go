@@ -1,0 +1,113 @@
+// Package database opens PostgreSQL and runs transactions that publish their events after commit.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+	"gorm.io/gorm/logger"
+
+	"goodturn/server/internal/apperror"
+	"goodturn/server/internal/realtime"
+)
+
+const uniqueViolationCode = "23505"
+
+// OpenPool returns a connection pool for databaseURL. It does not connect.
+func OpenPool(databaseURL string, poolSize int) (*sql.DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connectionConfig.RuntimeParams["timezone"] = "UTC"
+
+	pool := stdlib.OpenDB(*connectionConfig)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	return pool, nil
+}
+
+// DB gives services PostgreSQL, the injected clock and after-commit events.
+type DB struct {
+	orm       *gorm.DB
+	now       func() time.Time
+	publisher *realtime.Publisher
+}
+
+// New returns a DB on pool that reads the time from now.
+func New(pool *sql.DB, now func() time.Time, publisher *realtime.Publisher) (*DB, error) {
+	db := &DB{now: now, publisher: publisher}
+	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		SkipDefaultTransaction: true,
+		NowFunc:                db.Now,
+		// GORM's logger prints bound values, which include users' text.
+		Logger: logger.Discard,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	db.orm = orm
+	return db, nil
+}
+
+// Now returns the injected clock's time in UTC, at PostgreSQL's precision.
+func (db *DB) Now() time.Time {
+	return db.now().UTC().Truncate(time.Microsecond)
+}
+
+// WithContext returns a GORM session for statements outside a transaction.
+func (db *DB) WithContext(ctx context.Context) *gorm.DB {
+	return db.orm.WithContext(ctx)
+}
+
+// LockRows is a scope that locks the selected rows of the statement's own table. FOR NO KEY UPDATE
+// does not block the foreign key checks of other transactions, which FOR UPDATE would deadlock with.
+func LockRows(query *gorm.DB) *gorm.DB {
+	return query.Clauses(clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}})
+}
+
+// ClaimRows is LockRows for jobs: it skips the rows that another worker holds.
+func ClaimRows(query *gorm.DB) *gorm.DB {
+	return query.Clauses(clause.Locking{
+		Strength: "NO KEY UPDATE",
+		Table:    clause.Table{Name: clause.CurrentTable},
+		Options:  clause.LockingOptionsSkipLocked,
+	})
+}
+
+// IsUniqueViolation reports whether err violates the named unique constraint or index.
+func IsUniqueViolation(err error, constraintName string) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == uniqueViolationCode && postgresError.ConstraintName == constraintName
+}
+
+// TakeRow returns the one row of query, or a not-found error that names entityName and key.
+func TakeRow[Row any](query *gorm.DB, entityName string, key any) (Row, error) {
+	var row Row
+	err := query.Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, apperror.NewNotFound(entityName, key)
+	}
+	if err != nil {
+		return row, fmt.Errorf("select %s %v: %w", entityName, key, err)
+	}
+	return row, nil
+}
+
+// HasRows reports whether query matches at least one row.
+func HasRows(query *gorm.DB) (bool, error) {
+	var matches []int
+	if err := query.Select("1").Limit(1).Find(&matches).Error; err != nil {
+		return false, fmt.Errorf("check for a matching row: %w", err)
+	}
+	return len(matches) > 0, nil
+}

@@ -1,0 +1,54 @@
+package httpapi
+
+import (
+	"errors"
+	"fmt"
+	"math"
+	"net/http"
+	"runtime/debug"
+	"strconv"
+
+	"github.com/gin-gonic/gin"
+
+	"goodturn/server/internal/api"
+	"goodturn/server/internal/apperror"
+)
+
+var statusByKind = map[apperror.Kind]int{
+	apperror.Invalid:      http.StatusBadRequest,
+	apperror.Unauthorized: http.StatusUnauthorized,
+	apperror.Forbidden:    http.StatusForbidden,
+	apperror.NotFound:     http.StatusNotFound,
+	apperror.Conflict:     http.StatusConflict,
+	apperror.TooLarge:     http.StatusRequestEntityTooLarge,
+	apperror.RateLimited:  http.StatusTooManyRequests,
+	apperror.Unavailable:  http.StatusServiceUnavailable,
+}
+
+// abortWithError is the only mapping from an error to a response. It records err for logRequest.
+func abortWithError(c *gin.Context, err error) {
+	c.Errors = append(c.Errors, &gin.Error{Err: err, Type: gin.ErrorTypePrivate})
+	refusal, ok := errors.AsType[*apperror.Error](err)
+	if !ok {
+		c.AbortWithStatusJSON(http.StatusInternalServerError, api.APIError{
+			Code:    api.ErrorCodeInternalError,
+			Message: "internal error in request " + c.Writer.Header().Get(requestIDHeader),
+		})
+		return
+	}
+	if refusal.RetryAfter > 0 {
+		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(refusal.RetryAfter.Seconds()))))
+	}
+	c.AbortWithStatusJSON(statusByKind[refusal.Kind], api.APIError{
+		Code: refusal.Code, Message: refusal.Message, Fields: refusal.Fields, Community: refusal.Community,
+	})
+}
+
+// abortWithMalformedRequest answers a request that the generated code could not bind.
+func abortWithMalformedRequest(c *gin.Context, err error) {
+	abortWithError(c, errors.Join(apperror.NewInvalidField("request", api.FieldErrorCodeInvalid), err))
+}
+
+func abortWithPanic(c *gin.Context, recovered any) {
+	abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+}

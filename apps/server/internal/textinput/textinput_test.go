@@ -1,0 +1,32 @@
+package textinput_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"goodturn/server/internal/apperror"
+	"goodturn/server/internal/textinput"
+)
+
+func TestNormalizeTagReturnsCanonicalForm(t *testing.T) {
+	for input, expected := range map[string]string{
+		" #Retrofit ":  "retrofit",
+		"C++":          "c++",
+		"c#":           "c#",
+		"disen\u0303o": "diseño",
+		"heat   pumps": "heat pumps",
+	} {
+		assert.Equal(t, expected, textinput.NormalizeTag(input))
+	}
+}
+
+func TestNormalizeTagsDropsEmptyAndRepeatedTags(t *testing.T) {
+	assert.Equal(t, []string{"solar", "go"}, textinput.NormalizeTags([]string{"Solar", "#", "#solar", "go"}))
+}
+
+func TestTrimRequiredRefusesWhiteSpace(t *testing.T) {
+	_, err := textinput.TrimRequired("body", " \n\t")
+
+	assert.True(t, apperror.IsKind(err, apperror.Invalid))
+}

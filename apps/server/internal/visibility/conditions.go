@@ -1,0 +1,122 @@
+// Package visibility holds the one rule that decides what a viewer can see, as SQL conditions.
+//
+// The builders take SQL expressions, never user input. Pass Viewer and bind it with BindViewer, or
+// pass a column to evaluate the rule for many users in one statement.
+package visibility
+
+import (
+	"database/sql"
+
+	"github.com/google/uuid"
+)
+
+// Viewer is the named parameter that BindViewer binds. GORM ends a name at a space, a comma, a
+// closing parenthesis or a newline, so a cast must be written as CAST(@viewer AS uuid).
+const Viewer = "@viewer"
+
+// The conditions for the bound viewer. Each reads the unaliased table that it is named after.
+var (
+	ContributionCondition = BuildContributionCondition(Viewer)
+	UnlockedCondition     = BuildUnlockedCondition(Viewer)
+	LiveSessionCondition  = BuildLiveSessionCondition(Viewer)
+
+	// ListedCondition is ContributionCondition without the items that stay open only because the
+	// viewer bought them. Feeds, profiles and search use it.
+	ListedCondition = "(" + BuildUnblockedCondition(Viewer, "contributions.author_id") +
+		" AND " + buildPublishedCondition(Viewer) + ")"
+
+	// ReplyCondition reads replies and its parent row in contributions.
+	ReplyCondition = "(replies.removed_by IS NULL AND " + BuildUnblockedCondition(Viewer, "replies.author_id") +
+		" AND " + ContributionCondition + " AND " + UnlockedCondition + ")"
+
+	// UserCondition holds for onboarded users with no block to or from the viewer.
+	UserCondition = "(users.handle <> '' AND " + BuildUnblockedCondition(Viewer, "users.id") + ")"
+)
+
+// BindViewer binds Viewer. uuid.Nil stands for an anonymous visitor, who sees public items only.
+func BindViewer(viewerID uuid.UUID) sql.NamedArg {
+	return sql.Named("viewer", viewerID)
+}
+
+// BuildUnblockedCondition holds if neither user has blocked the other, or if otherUser is NULL.
+func BuildUnblockedCondition(viewer, otherUser string) string {
+	return `(` + otherUser + ` = ANY (ARRAY(
+		SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = ` + viewer + `
+		UNION ALL
+		SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = ` + viewer + `))) IS NOT TRUE`
+}
+
+// BuildContributionCondition holds if viewer can open the contribution, locked or not. A buyer keeps
+// it after an unfollow and after any removal except by staff.
+func BuildContributionCondition(viewer string) string {
+	return `(` + BuildUnblockedCondition(viewer, "contributions.author_id") + `
+		AND (` + buildPublishedCondition(viewer) + `
+			OR (contributions.removed_by IS DISTINCT FROM 'staff'
+				AND ` + buildPurchaseCondition(viewer) + `
+				AND (contributions.community_id IS NULL
+					OR ` + BuildCommunityContentCondition(viewer, "contributions.community_id") + `))))`
+}
+
+// BuildUnlockedCondition holds if the contribution is free, or viewer wrote it, bought it or holds a
+// tier that costs at least as much as its tier. It does not imply BuildContributionCondition.
+func BuildUnlockedCondition(viewer string) string {
+	return `(contributions.access = 'free'
+		OR contributions.author_id = ` + viewer + `
+		OR ` + buildPurchaseCondition(viewer) + `
+		OR (contributions.access = 'tier' AND EXISTS (
+			SELECT FROM tier_subscriptions AS subscription
+			JOIN tiers AS held_tier ON held_tier.id = subscription.tier_id
+			JOIN tiers AS required_tier ON required_tier.id = contributions.tier_id
+			WHERE subscription.user_id = ` + viewer + `
+				AND subscription.creator_id = contributions.author_id
+				AND subscription.state = 'active'
+				AND held_tier.monthly_coins >= required_tier.monthly_coins)))`
+}
+
+// BuildLiveSessionCondition holds if viewer is in the session's audience.
+func BuildLiveSessionCondition(viewer string) string {
+	return "(" + BuildUnblockedCondition(viewer, "live_sessions.host_id") +
+		" AND " + buildAudienceCondition(viewer, "live_sessions", "live_sessions.host_id") + ")"
+}
+
+// BuildCommunityContentCondition holds if the community is public or viewer is an active member.
+func BuildCommunityContentCondition(viewer, communityID string) string {
+	return `(EXISTS (
+			SELECT FROM communities AS public_community
+			WHERE public_community.id = ` + communityID + ` AND public_community.visibility = 'public')
+		OR ` + BuildMemberCondition(viewer, communityID) + `)`
+}
+
+// BuildMemberCondition holds if viewer is an active member of the community.
+func BuildMemberCondition(viewer, communityID string) string {
+	return `EXISTS (
+		SELECT FROM memberships AS viewer_membership
+		WHERE viewer_membership.community_id = ` + communityID + `
+			AND viewer_membership.user_id = ` + viewer + ` AND viewer_membership.state = 'active')`
+}
+
+// BuildFollowerCondition holds if viewer follows followee.
+func BuildFollowerCondition(viewer, followee string) string {
+	return `EXISTS (
+		SELECT FROM follows AS viewer_follow
+		WHERE viewer_follow.follower_id = ` + viewer + ` AND viewer_follow.followee_id = ` + followee + `)`
+}
+
+func buildPublishedCondition(viewer string) string {
+	return "(contributions.state = 'published' AND " +
+		buildAudienceCondition(viewer, "contributions", "contributions.author_id") + ")"
+}
+
+func buildAudienceCondition(viewer, table, author string) string {
+	return `CASE ` + table + `.audience
+		WHEN 'public' THEN true
+		WHEN 'followers' THEN (` + author + ` = ` + viewer + ` OR ` + BuildFollowerCondition(viewer, author) + `)
+		ELSE ` + BuildCommunityContentCondition(viewer, table+".community_id") + `
+	END`
+}
+
+func buildPurchaseCondition(viewer string) string {
+	return `EXISTS (
+		SELECT FROM unlocks AS viewer_unlock
+		WHERE viewer_unlock.contribution_id = contributions.id AND viewer_unlock.user_id = ` + viewer + `)`
+}
