@@ -38,6 +38,14 @@ type Contribution struct {
 	CreatedAt        time.Time
 }
 
+// GetState returns State, or closed for a published contribution whose EndsAt has been reached.
+func (c *Contribution) GetState(now time.Time) api.ContributionState {
+	if c.State == api.ContributionStatePublished && c.EndsAt != nil && !now.Before(*c.EndsAt) {
+		return api.ContributionStateClosed
+	}
+	return c.State
+}
+
 // GuideStep is one element of contributions.steps.
 type GuideStep struct {
 	Body    string     `json:"body"`
