@@ -4,6 +4,7 @@ CREATE TABLE reputation_events (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     kind text NOT NULL CHECK (kind IN
         ('accepted_answer', 'helpful_mark', 'collab_completed', 'participation_week', 'report_upheld')),
+    -- 0 for a helpful mark past the daily cap, which still counts its actor as helped.
     points integer NOT NULL,
     -- The user who was helped.
     actor_id uuid REFERENCES users ON DELETE SET NULL,
@@ -20,6 +21,11 @@ CREATE TABLE reputation_events (
 CREATE INDEX reputation_events_user_idx ON reputation_events (user_id, created_at DESC, id DESC);
 CREATE UNIQUE INDEX reputation_events_week_key ON reputation_events (user_id, week_start)
     WHERE week_start IS NOT NULL;
+CREATE UNIQUE INDEX reputation_events_collaboration_key ON reputation_events (user_id, contribution_id)
+    WHERE kind = 'collab_completed' AND reversed_event_id IS NULL;
+-- Serves the profile's reputation summary without reading the table.
+CREATE INDEX reputation_events_summary_idx ON reputation_events (user_id, actor_id)
+    INCLUDE (kind, points, reversed_event_id);
 CREATE INDEX reputation_events_actor_idx ON reputation_events (actor_id);
 CREATE INDEX reputation_events_ref_idx ON reputation_events (ref_id);
 CREATE INDEX reputation_events_contribution_idx ON reputation_events (contribution_id);
@@ -50,11 +56,17 @@ CREATE TABLE activities (
     amount_minor integer NOT NULL DEFAULT 0,
     note text,
     read boolean NOT NULL DEFAULT false,
+    -- Shared by the helpful marks on one item in one UTC day; null for other kinds.
+    group_id uuid,
+    -- A withdrawn row of a group is kept, so that the group keeps its position between pages.
+    is_withdrawn boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX activities_user_idx ON activities (user_id, created_at DESC, id DESC);
 CREATE INDEX activities_unread_idx ON activities (user_id) WHERE NOT read;
-CREATE INDEX activities_ref_idx ON activities (ref_id);
+CREATE INDEX activities_group_idx ON activities (group_id, created_at DESC, id DESC)
+    WHERE group_id IS NOT NULL;
+CREATE INDEX activities_ref_idx ON activities (ref_id, kind, user_id);
 CREATE INDEX activities_actor_idx ON activities (actor_id);
 CREATE INDEX activities_contribution_idx ON activities (contribution_id) WHERE contribution_id IS NOT NULL;
 CREATE INDEX activities_reply_idx ON activities (reply_id) WHERE reply_id IS NOT NULL;

@@ -24,5 +24,7 @@ type Activity struct {
 	AmountMinor    int
 	Note           *string
 	Read           bool
+	GroupID        *uuid.UUID
+	IsWithdrawn    bool
 	CreatedAt      time.Time
 }
