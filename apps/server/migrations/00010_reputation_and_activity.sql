@@ -16,13 +16,17 @@ CREATE TABLE reputation_events (
     tags text[] NOT NULL DEFAULT '{}',
     week_start date,
     reversed_event_id uuid UNIQUE REFERENCES reputation_events ON DELETE CASCADE,
+    -- True for a reversal caused by the removal of its source.
+    is_removal boolean NOT NULL DEFAULT false,
+    -- The reversal whose points this event awards again, after its source was restored.
+    restored_event_id uuid UNIQUE REFERENCES reputation_events ON DELETE CASCADE,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX reputation_events_user_idx ON reputation_events (user_id, created_at DESC, id DESC);
 CREATE UNIQUE INDEX reputation_events_week_key ON reputation_events (user_id, week_start)
     WHERE week_start IS NOT NULL;
 CREATE UNIQUE INDEX reputation_events_collaboration_key ON reputation_events (user_id, contribution_id)
-    WHERE kind = 'collab_completed' AND reversed_event_id IS NULL;
+    WHERE kind = 'collab_completed' AND reversed_event_id IS NULL AND restored_event_id IS NULL;
 -- Serves the profile's reputation summary without reading the table.
 CREATE INDEX reputation_events_summary_idx ON reputation_events (user_id, actor_id)
     INCLUDE (kind, points, reversed_event_id);

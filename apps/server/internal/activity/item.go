@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/database"
@@ -69,12 +71,22 @@ func CreateThrottledItem(tx *database.Tx, item model.Activity, minInterval time.
 
 // DeleteItems withdraws every recipient's item of kind for refID, and queues the activity event.
 func DeleteItems(tx *database.Tx, kind api.ActivityKind, refID uuid.UUID) error {
+	return withdrawItems(tx, kind, refID, gorm.Expr("true"))
+}
+
+// DeleteActorItems is DeleteItems for the items of one actor.
+func DeleteActorItems(tx *database.Tx, kind api.ActivityKind, refID, actorID uuid.UUID) error {
+	return withdrawItems(tx, kind, refID, gorm.Expr("actor_id = ?", actorID))
+}
+
+func withdrawItems(tx *database.Tx, kind api.ActivityKind, refID uuid.UUID, condition clause.Expr) error {
 	action := "DELETE FROM activities"
 	if kind == groupedKind {
 		action = "UPDATE activities SET is_withdrawn = true, read = true"
 	}
 	var recipientIDs []uuid.UUID
-	err := tx.Raw(action+" WHERE kind = ? AND ref_id = ? RETURNING user_id", kind, refID).Scan(&recipientIDs).Error
+	err := tx.Raw(action+" WHERE kind = ? AND ref_id = ? AND ? RETURNING user_id", kind, refID, condition).
+		Scan(&recipientIDs).Error
 	if err != nil {
 		return fmt.Errorf("withdraw %s activity for ref %s: %w", kind, refID, err)
 	}

@@ -21,6 +21,8 @@ type ReputationEvent struct {
 	Tags            StringArray
 	WeekStart       *time.Time
 	ReversedEventID *uuid.UUID
+	IsRemoval       bool
+	RestoredEventID *uuid.UUID
 	CreatedAt       time.Time
 }
 

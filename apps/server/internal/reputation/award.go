@@ -74,7 +74,8 @@ func AwardPoints(tx *database.Tx, award Award) (int, error) {
 }
 
 // calculatePoints applies the daily cap to a mark. The cap counts the day's active awards, not the
-// day's net points, so reversing an earlier day's mark does not raise it.
+// day's net points, so reversing an earlier day's mark does not raise it. Restored marks were capped
+// on their own day.
 func calculatePoints(tx *database.Tx, award Award) (int, error) {
 	points := pointsByKind[award.Kind]
 	if award.Kind != api.ReputationEventKindHelpfulMark {
@@ -83,7 +84,7 @@ func calculatePoints(tx *database.Tx, award Award) (int, error) {
 	dayStart := tx.Now.Truncate(dayDuration)
 	var dayPoints int
 	err := selectActiveAwards(tx).Select("coalesce(sum(points), 0)").
-		Where("user_id = ? AND kind = ? AND points > 0", award.UserID, award.Kind).
+		Where("user_id = ? AND kind = ? AND points > 0 AND restored_event_id IS NULL", award.UserID, award.Kind).
 		Where("created_at >= ? AND created_at < ?", dayStart, dayStart.Add(dayDuration)).
 		Scan(&dayPoints).Error
 	if err != nil {
@@ -92,11 +93,14 @@ func calculatePoints(tx *database.Tx, award Award) (int, error) {
 	return lo.Clamp(maxDailyMarkPoints-dayPoints, 0, points), nil
 }
 
+// eventFilter is a GORM scope on reputation_events.
+type eventFilter = func(*gorm.DB) *gorm.DB
+
 func selectActiveAwards(tx *database.Tx) *gorm.DB {
 	return tx.Table("reputation_events").Where(activeAwardCondition)
 }
 
-func filterAward(userID uuid.UUID, kind api.ReputationEventKind, refID uuid.UUID) func(*gorm.DB) *gorm.DB {
+func filterAward(userID uuid.UUID, kind api.ReputationEventKind, refID uuid.UUID) eventFilter {
 	return func(query *gorm.DB) *gorm.DB {
 		return query.Where("user_id = ? AND kind = ? AND ref_id = ?", userID, kind, refID)
 	}

@@ -17,8 +17,8 @@ const appendEventStatement = `
 	WITH event AS (
 		INSERT INTO reputation_events (
 			id, user_id, kind, points, actor_id, ref_id, contribution_id, reply_id, tags, week_start,
-			reversed_event_id, created_at)
-		VALUES (gen_random_uuid(), ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+			reversed_event_id, is_removal, restored_event_id, created_at)
+		VALUES (gen_random_uuid(), ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
 		RETURNING user_id, points, tags
 	), updated_tag_scores AS (
 		INSERT INTO tag_scores (user_id, tag, points)
@@ -32,7 +32,7 @@ const appendEventStatement = `
 func appendEvent(tx *database.Tx, event model.ReputationEvent) error {
 	err := tx.Exec(appendEventStatement,
 		event.UserID, event.Kind, event.Points, event.ActorID, event.RefID, event.ContributionID, event.ReplyID,
-		event.Tags, event.WeekStart, event.ReversedEventID, tx.Now).Error
+		event.Tags, event.WeekStart, event.ReversedEventID, event.IsRemoval, event.RestoredEventID, tx.Now).Error
 	if err != nil {
 		return fmt.Errorf("append %s event of %d points for user %s: %w", event.Kind, event.Points, event.UserID, err)
 	}

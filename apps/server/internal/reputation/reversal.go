@@ -18,62 +18,32 @@ func ReverseAward(tx *database.Tx, userID uuid.UUID, kind api.ReputationEventKin
 	if err := user.LockUsers(tx, userID); err != nil {
 		return 0, err
 	}
-	return appendReversals(tx, filterAward(userID, kind, refID))
+	return appendInverseEvents(tx, selectActiveAwards(tx).Scopes(filterAward(userID, kind, refID)), buildReversal)
 }
 
-// ReverseContributionAwards reverses what a removed contribution earned; its replies keep their
-// points. A removal by a moderator takes no points, and one by the author takes only the author's,
-// so that a poster cannot take a collaborator's points.
-func ReverseContributionAwards(tx *database.Tx, contributionID uuid.UUID, remover model.Remover) error {
-	return reverseItemAwards(tx, remover, func(query *gorm.DB) *gorm.DB {
-		if remover == model.RemovedByAuthor {
-			query = query.Where("user_id = (SELECT author_id FROM contributions WHERE id = ?)", contributionID)
-		}
-		return query.Where("contribution_id = ? AND reply_id IS NULL", contributionID).
-			Where("kind IN ('helpful_mark', 'collab_completed')")
-	})
-}
+// eventInverter returns the event that undoes its argument.
+type eventInverter func(model.ReputationEvent) model.ReputationEvent
 
-// ReverseReplyAwards reverses what a removed reply earned. A removal by a moderator takes no points.
-func ReverseReplyAwards(tx *database.Tx, replyID uuid.UUID, remover model.Remover) error {
-	return reverseItemAwards(tx, remover, func(query *gorm.DB) *gorm.DB {
-		return query.Where("reply_id = ? AND kind IN ('helpful_mark', 'accepted_answer')", replyID)
-	})
-}
-
-// reverseItemAwards relies on the caller's lock on the item's row to exclude new awards for it.
-func reverseItemAwards(tx *database.Tx, remover model.Remover, filter func(*gorm.DB) *gorm.DB) error {
-	if remover == model.RemovedByModerator {
-		return nil
-	}
-	var userIDs []uuid.UUID
-	if err := selectActiveAwards(tx).Scopes(filter).Distinct().Pluck("user_id", &userIDs).Error; err != nil {
-		return fmt.Errorf("select recipients of awards to reverse: %w", err)
-	}
-	if len(userIDs) == 0 {
-		return nil
-	}
-	if err := user.LockUsers(tx, userIDs...); err != nil {
-		return err
-	}
-	_, err := appendReversals(tx, filter)
-	return err
-}
-
-// appendReversals reverses each active award that matches filter and returns the reversals' sum.
-func appendReversals(tx *database.Tx, filter func(*gorm.DB) *gorm.DB) (int, error) {
-	var awards []model.ReputationEvent
-	if err := selectActiveAwards(tx).Scopes(filter).Find(&awards).Error; err != nil {
-		return 0, fmt.Errorf("select awards to reverse: %w", err)
+// appendInverseEvents undoes each event of query and returns the sum of the appended points. The
+// caller holds the lock on each event's user.
+func appendInverseEvents(tx *database.Tx, query *gorm.DB, invertEvent eventInverter) (int, error) {
+	var events []model.ReputationEvent
+	if err := query.Find(&events).Error; err != nil {
+		return 0, fmt.Errorf("select reputation events to undo: %w", err)
 	}
 	totalPoints := 0
-	for _, award := range awards {
-		reversal := award
-		reversal.Points, reversal.ReversedEventID = -award.Points, &award.ID
-		if err := appendEvent(tx, reversal); err != nil {
+	for _, event := range events {
+		inverse := invertEvent(event)
+		if err := appendEvent(tx, inverse); err != nil {
 			return 0, err
 		}
-		totalPoints += reversal.Points
+		totalPoints += inverse.Points
 	}
 	return totalPoints, nil
+}
+
+func buildReversal(award model.ReputationEvent) model.ReputationEvent {
+	reversal := award
+	reversal.Points, reversal.ReversedEventID, reversal.RestoredEventID = -award.Points, &award.ID, nil
+	return reversal
 }
