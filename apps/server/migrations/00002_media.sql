@@ -19,6 +19,7 @@ CREATE TABLE media (
 );
 CREATE INDEX media_owner_idx ON media (owner_id);
 CREATE INDEX media_parent_idx ON media (parent_id);
+CREATE INDEX media_unused_idx ON media (created_at) WHERE owner_id IS NULL OR parent_id IS NULL;
 CREATE INDEX media_poster_idx ON media (poster_media_id) WHERE poster_media_id IS NOT NULL;
 
 ALTER TABLE users ADD FOREIGN KEY (avatar_media_id) REFERENCES media ON DELETE SET NULL;

@@ -2,6 +2,8 @@
 package media
 
 import (
+	"golang.org/x/sync/semaphore"
+
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/objectstore"
 )
@@ -10,9 +12,11 @@ import (
 type Service struct {
 	db    *database.DB
 	store objectstore.Store
+	// pixelSemaphore bounds the pixels, and so the memory, of the images that are being decoded.
+	pixelSemaphore *semaphore.Weighted
 }
 
 // NewService returns a Service.
 func NewService(db *database.DB, store objectstore.Store) *Service {
-	return &Service{db: db, store: store}
+	return &Service{db: db, store: store, pixelSemaphore: semaphore.NewWeighted(maxImagePixels)}
 }
