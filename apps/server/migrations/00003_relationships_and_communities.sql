@@ -28,9 +28,13 @@ CREATE TABLE communities (
     tags text[] NOT NULL DEFAULT '{}',
     banner_media_id uuid REFERENCES media ON DELETE SET NULL,
     member_count integer NOT NULL DEFAULT 0 CHECK (member_count >= 0),
+    -- True while a report of the community is upheld.
+    is_removed boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX communities_owner_idx ON communities (owner_id);
+CREATE INDEX communities_banner_idx ON communities (banner_media_id) WHERE banner_media_id IS NOT NULL;
+CREATE INDEX communities_recent_idx ON communities (created_at DESC, id DESC);
 CREATE INDEX communities_category_idx ON communities (category, created_at DESC, id DESC);
 CREATE INDEX communities_tags_idx ON communities USING gin (tags);
 
@@ -41,9 +45,12 @@ CREATE TABLE memberships (
     state text NOT NULL CHECK (state IN ('requested', 'active', 'removed')),
     -- Stays true through a later request, so that cancelling the request does not lift the removal.
     was_removed boolean NOT NULL DEFAULT false,
+    -- When the membership entered its current state.
     created_at timestamptz NOT NULL,
-    PRIMARY KEY (community_id, user_id)
+    PRIMARY KEY (community_id, user_id),
+    CHECK (role = 'member' OR state = 'active')
 );
 CREATE INDEX memberships_user_idx ON memberships (user_id, state, community_id);
-CREATE INDEX memberships_list_idx ON memberships (community_id, state, created_at, user_id);
+CREATE INDEX memberships_list_idx ON memberships
+    (community_id, state, (CASE role WHEN 'owner' THEN 0 WHEN 'moderator' THEN 1 ELSE 2 END), created_at, user_id);
 CREATE UNIQUE INDEX memberships_owner_key ON memberships (community_id) WHERE role = 'owner';

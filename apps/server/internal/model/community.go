@@ -20,6 +20,7 @@ type Community struct {
 	Tags          StringArray
 	BannerMediaID *uuid.UUID
 	MemberCount   int
+	IsRemoved     bool
 	CreatedAt     time.Time
 }
 

@@ -29,7 +29,15 @@ func (a CommunityAccess) IsModerator() bool {
 	return a.IsMember() && a.Role != api.MembershipRoleMember
 }
 
-// GetCommunityAccess returns the viewer's access to a community that exists.
+// RequireContent refuses the posts and members of a private community to a viewer who is not a member.
+func (a CommunityAccess) RequireContent() error {
+	if a.Visibility == api.CommunityVisibilityPrivate && !a.IsMember() {
+		return a.newMembershipError()
+	}
+	return nil
+}
+
+// GetCommunityAccess returns the viewer's access to a community that staff have not removed.
 func GetCommunityAccess(db *gorm.DB, viewerID, communityID uuid.UUID) (CommunityAccess, error) {
 	query := selectCommunityAccess(db, viewerID).Where("communities.id = ?", communityID)
 	return database.TakeRow[CommunityAccess](query, "community", communityID)
@@ -38,10 +46,10 @@ func GetCommunityAccess(db *gorm.DB, viewerID, communityID uuid.UUID) (Community
 // RequireCommunityContent refuses a viewer who is not an active member of a private community.
 func RequireCommunityContent(db *gorm.DB, viewerID, communityID uuid.UUID) error {
 	access, err := GetCommunityAccess(db, viewerID, communityID)
-	if err == nil && access.Visibility == api.CommunityVisibilityPrivate && !access.IsMember() {
-		return access.newMembershipError()
+	if err != nil {
+		return err
 	}
-	return err
+	return access.RequireContent()
 }
 
 // RequireModerator refuses a viewer who is neither the owner nor a moderator.
@@ -74,7 +82,8 @@ func RequireAudience(db *gorm.DB, viewerID uuid.UUID, audience api.Audience, com
 func selectCommunityAccess(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Table("communities").
 		Select("communities.id, communities.name, communities.visibility, memberships.state, memberships.role").
-		Joins("LEFT JOIN memberships ON memberships.community_id = communities.id AND memberships.user_id = ?", viewerID)
+		Joins("LEFT JOIN memberships ON memberships.community_id = communities.id AND memberships.user_id = ?", viewerID).
+		Where("NOT communities.is_removed")
 }
 
 func (a CommunityAccess) newMembershipError() error {

@@ -54,7 +54,7 @@ func BuildContributionCondition(viewer string) string {
 			OR (contributions.removed_by IS DISTINCT FROM 'staff'
 				AND ` + buildPurchaseCondition(viewer) + `
 				AND (contributions.community_id IS NULL
-					OR ` + BuildCommunityContentCondition(viewer, "contributions.community_id") + `))))`
+					OR EXISTS (` + buildOpenCommunityQuery(viewer, "contributions.community_id") + `)))))`
 }
 
 // BuildUnlockedCondition holds if the contribution is free, or viewer wrote it, bought it or holds a
@@ -79,12 +79,10 @@ func BuildLiveSessionCondition(viewer string) string {
 		" AND " + buildAudienceCondition(viewer, "live_sessions", "live_sessions.host_id") + ")"
 }
 
-// BuildCommunityContentCondition holds if the community is public or viewer is an active member.
+// BuildCommunityContentCondition holds if staff have not removed the community, and it is public or
+// viewer is an active member.
 func BuildCommunityContentCondition(viewer, communityID string) string {
-	return `(EXISTS (
-			SELECT FROM communities AS public_community
-			WHERE public_community.id = ` + communityID + ` AND public_community.visibility = 'public')
-		OR ` + BuildMemberCondition(viewer, communityID) + `)`
+	return "EXISTS (" + buildOpenCommunityQuery(viewer, communityID) + " AND NOT open_community.is_removed)"
 }
 
 // BuildMemberCondition holds if viewer is an active member of the community.
@@ -113,6 +111,12 @@ func buildAudienceCondition(viewer, table, author string) string {
 		WHEN 'followers' THEN (` + author + ` = ` + viewer + ` OR ` + BuildFollowerCondition(viewer, author) + `)
 		ELSE ` + BuildCommunityContentCondition(viewer, table+".community_id") + `
 	END`
+}
+
+func buildOpenCommunityQuery(viewer, communityID string) string {
+	return `SELECT FROM communities AS open_community
+		WHERE open_community.id = ` + communityID + `
+			AND (open_community.visibility = 'public' OR ` + BuildMemberCondition(viewer, "open_community.id") + `)`
 }
 
 func buildPurchaseCondition(viewer string) string {
