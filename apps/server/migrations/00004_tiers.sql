@@ -1,4 +1,10 @@
 -- +goose Up
+-- The status to restore if the report that suspended the creator is overturned.
+ALTER TABLE users ADD COLUMN creator_status_before_suspension text NOT NULL DEFAULT 'pending'
+    CHECK (creator_status_before_suspension IN ('pending', 'eligible'));
+CREATE INDEX users_pending_creator_idx ON users (creator_status_changed_at, id)
+    WHERE creator_status = 'pending';
+
 CREATE TABLE tiers (
     id uuid PRIMARY KEY,
     creator_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -21,6 +27,6 @@ CREATE TABLE tier_subscriptions (
     created_at timestamptz NOT NULL,
     UNIQUE (user_id, creator_id)
 );
-CREATE INDEX tier_subscriptions_tier_idx ON tier_subscriptions (tier_id);
-CREATE INDEX tier_subscriptions_creator_idx ON tier_subscriptions (creator_id);
+CREATE INDEX tier_subscriptions_tier_idx ON tier_subscriptions (tier_id, state);
+CREATE INDEX tier_subscriptions_creator_idx ON tier_subscriptions (creator_id, state);
 CREATE INDEX tier_subscriptions_due_idx ON tier_subscriptions (renews_at) WHERE state = 'active';

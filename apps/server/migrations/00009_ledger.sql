@@ -48,6 +48,7 @@ CREATE TABLE payouts (
 );
 CREATE INDEX payouts_creator_idx ON payouts (creator_id, created_at DESC, id DESC);
 CREATE UNIQUE INDEX payouts_requested_key ON payouts (creator_id) WHERE state = 'requested';
+CREATE INDEX payouts_requested_idx ON payouts (created_at, id) WHERE state = 'requested';
 
 CREATE TABLE earnings (
     id uuid PRIMARY KEY,
@@ -59,7 +60,8 @@ CREATE TABLE earnings (
     amount_minor integer NOT NULL CHECK (amount_minor > 0),
     currency text NOT NULL,
     state text NOT NULL CHECK (state IN ('pending', 'available', 'paid', 'reversed')),
-    payout_id uuid REFERENCES payouts,
+    -- Deferred because a payout's amount is the sum of the rows that were reserved for it.
+    payout_id uuid REFERENCES payouts DEFERRABLE INITIALLY DEFERRED,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX earnings_creator_idx ON earnings (creator_id, created_at DESC, id DESC);

@@ -1,0 +1,55 @@
+package ledger
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"goodturn/server/internal/api"
+	"goodturn/server/internal/apperror"
+	"goodturn/server/internal/database"
+	"goodturn/server/internal/model"
+	"goodturn/server/internal/visibility"
+)
+
+// UnlockContribution buys permanent access to a contribution. Repeating it returns the current balance.
+func (s *Service) UnlockContribution(ctx context.Context, viewerID uuid.UUID, input api.UnlockInput) (api.CoinBalance, error) {
+	return database.QueryInTransaction(ctx, s.db, func(tx *database.Tx) (api.CoinBalance, error) {
+		contribution, err := visibility.RequireContribution(tx.DB, viewerID, input.ContributionID, lockRowsForShare)
+		if err != nil {
+			return api.CoinBalance{}, err
+		}
+		if contribution.CoinPrice == nil {
+			return api.CoinBalance{}, apperror.New(apperror.Conflict, api.ErrorCodeNotForSale,
+				"contribution %s has access %s, expected coins", contribution.ID, contribution.Access)
+		}
+
+		// The primary key makes a concurrent repeat wait here until the first request has finished.
+		isInserted, err := tx.InsertIfAbsent(&model.Unlock{
+			UserID: viewerID, ContributionID: contribution.ID, CoinsPaid: *contribution.CoinPrice, CreatedAt: tx.Now,
+		})
+		if err != nil {
+			return api.CoinBalance{}, err
+		}
+		if !isInserted {
+			return selectBalance(tx.DB, viewerID)
+		}
+		return PayCreator(tx, Payment{
+			BuyerID:       viewerID,
+			CreatorID:     contribution.AuthorID,
+			Source:        api.EarningSourceUnlock,
+			RefID:         contribution.ID,
+			Price:         *contribution.CoinPrice,
+			ExpectedPrice: input.ExpectedPrice,
+			Activity:      model.Activity{Kind: api.ActivityKindUnlock, RefID: contribution.ID, ContributionID: &contribution.ID},
+		})
+	})
+}
+
+// lockRowsForShare is a scope that delays a removal or a price change until the commit, without
+// serializing the buyers of one contribution.
+func lockRowsForShare(query *gorm.DB) *gorm.DB {
+	return query.Clauses(clause.Locking{Strength: clause.LockingStrengthShare, Table: clause.Table{Name: clause.CurrentTable}})
+}
