@@ -3,6 +3,7 @@ package media
 import (
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -10,6 +11,7 @@ import (
 	"goodturn/server/internal/apperror"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
+	"goodturn/server/internal/textinput"
 )
 
 // Attachments is the complete set of media of one parent.
@@ -21,6 +23,8 @@ type Attachments struct {
 	ParentID   uuid.UUID
 	MediaIDs   []uuid.UUID
 	AllowVideo bool
+	// AltTexts is keyed by ids of MediaIDs. An empty text clears the stored one; no entry keeps it.
+	AltTexts map[string]string
 }
 
 // ReplaceAttachments attaches the media and their posters to the parent, detaches what the parent
@@ -56,7 +60,23 @@ func ReplaceAttachments(tx *database.Tx, attachments Attachments) ([]model.Media
 	if err != nil {
 		return nil, fmt.Errorf("attach media to %s %s: %w", attachments.ParentType, attachments.ParentID, err)
 	}
-	return rows, nil
+	return rows, updateAltTexts(tx, rows, attachments.AltTexts)
+}
+
+// updateAltTexts writes altTexts to the database and to rows.
+func updateAltTexts(tx *database.Tx, rows []model.Media, altTexts map[string]string) error {
+	for mediaID, altText := range altTexts {
+		index := slices.IndexFunc(rows, func(row model.Media) bool { return strings.EqualFold(row.ID.String(), mediaID) })
+		if index < 0 {
+			return apperror.NewInvalidField("mediaAltTexts", api.FieldErrorCodeInvalid)
+		}
+		row := &rows[index]
+		row.AltText = textinput.TrimOptional(&altText)
+		if err := tx.Model(&model.Media{}).Where("id = ?", row.ID).Update("alt_text", row.AltText).Error; err != nil {
+			return fmt.Errorf("update alt text of media %s: %w", row.ID, err)
+		}
+	}
+	return nil
 }
 
 // DetachAll releases a parent's media, which the cleanup job then deletes. The type is part of the
