@@ -12,7 +12,7 @@ CREATE TABLE reputation_events (
     ref_id uuid,
     contribution_id uuid REFERENCES contributions ON DELETE SET NULL,
     reply_id uuid REFERENCES replies ON DELETE SET NULL,
-    -- The source contribution's tags at the time of the award.
+    -- The source contribution's tags at the time of the award; empty if its audience was restricted.
     tags text[] NOT NULL DEFAULT '{}',
     week_start date,
     reversed_event_id uuid UNIQUE REFERENCES reputation_events ON DELETE CASCADE,
@@ -27,6 +27,8 @@ CREATE UNIQUE INDEX reputation_events_week_key ON reputation_events (user_id, we
     WHERE week_start IS NOT NULL;
 CREATE UNIQUE INDEX reputation_events_collaboration_key ON reputation_events (user_id, contribution_id)
     WHERE kind = 'collab_completed' AND reversed_event_id IS NULL AND restored_event_id IS NULL;
+CREATE INDEX reputation_events_collaboration_idx ON reputation_events (user_id) INCLUDE (points)
+    WHERE kind = 'collab_completed';
 -- Serves the profile's reputation summary without reading the table.
 CREATE INDEX reputation_events_summary_idx ON reputation_events (user_id, actor_id)
     INCLUDE (kind, points, reversed_event_id);

@@ -12,6 +12,7 @@ import (
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/user"
+	"goodturn/server/internal/visibility"
 )
 
 const (
@@ -61,6 +62,10 @@ func AwardPoints(tx *database.Tx, award Award) (int, error) {
 	if err != nil {
 		return 0, err
 	}
+	tags, err := getPublicTags(tx, award)
+	if err != nil {
+		return 0, err
+	}
 	return points, appendEvent(tx, model.ReputationEvent{
 		UserID:         award.UserID,
 		Kind:           award.Kind,
@@ -69,7 +74,7 @@ func AwardPoints(tx *database.Tx, award Award) (int, error) {
 		RefID:          &award.RefID,
 		ContributionID: award.ContributionID,
 		ReplyID:        award.ReplyID,
-		Tags:           award.Tags,
+		Tags:           tags,
 	})
 }
 
@@ -91,6 +96,20 @@ func calculatePoints(tx *database.Tx, award Award) (int, error) {
 		return 0, fmt.Errorf("sum daily mark points of user %s: %w", award.UserID, err)
 	}
 	return lo.Clamp(maxDailyMarkPoints-dayPoints, 0, points), nil
+}
+
+// getPublicTags returns award.Tags only if anyone can see the source. Points by tag are public, so
+// they would otherwise reveal the subject of a followers-only or private community post.
+func getPublicTags(tx *database.Tx, award Award) ([]string, error) {
+	if len(award.Tags) == 0 {
+		return nil, nil
+	}
+	isPublic, err := database.HasRows(tx.Table("contributions").Where("contributions.id = ?", award.ContributionID).
+		Where(visibility.ListedCondition, visibility.BindViewer(uuid.Nil)))
+	if err != nil || !isPublic {
+		return nil, err
+	}
+	return award.Tags, nil
 }
 
 // eventFilter is a GORM scope on reputation_events.
