@@ -65,6 +65,7 @@ CREATE TABLE challenge_participants (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (contribution_id, user_id)
 );
+CREATE INDEX challenge_participants_list_idx ON challenge_participants (contribution_id, created_at, user_id);
 CREATE INDEX challenge_participants_user_idx ON challenge_participants (user_id);
 
 CREATE TABLE saves (
@@ -81,15 +82,21 @@ CREATE TABLE replies (
     author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     body text NOT NULL,
     is_entry boolean NOT NULL DEFAULT false,
+    -- Mirrors contributions.accepted_reply_id, so that one index serves the whole list order.
+    is_accepted boolean NOT NULL DEFAULT false,
     helpful_count integer NOT NULL DEFAULT 0 CHECK (helpful_count >= 0),
+    -- Ascending: a question's accepted reply or a challenge's entries by helpful marks, then the rest.
+    sort_rank integer NOT NULL GENERATED ALWAYS AS
+        (CASE WHEN is_accepted THEN -1 WHEN is_entry THEN -1 - helpful_count ELSE 0 END) STORED,
     removed_by text CHECK (removed_by IN ('author', 'moderator', 'staff')),
     edited_at timestamptz,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX replies_contribution_idx ON replies (contribution_id, created_at, id);
+CREATE INDEX replies_contribution_idx ON replies (contribution_id, sort_rank, created_at, id);
 CREATE INDEX replies_author_idx ON replies (author_id, created_at DESC, id DESC);
 CREATE UNIQUE INDEX replies_entry_key ON replies (contribution_id, author_id)
     WHERE is_entry AND removed_by IS NULL;
+CREATE UNIQUE INDEX replies_accepted_key ON replies (contribution_id) WHERE is_accepted;
 
 ALTER TABLE contributions ADD FOREIGN KEY (accepted_reply_id) REFERENCES replies ON DELETE SET NULL;
 CREATE INDEX contributions_accepted_reply_idx ON contributions (accepted_reply_id)

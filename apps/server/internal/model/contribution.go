@@ -91,3 +91,9 @@ const (
 	RemovedByModerator Remover = "moderator"
 	RemovedByStaff     Remover = "staff"
 )
+
+// CanReplace reports whether a removal by r applies to an item whose removed_by column holds previous.
+// Only a staff removal replaces an earlier one.
+func (r Remover) CanReplace(previous *Remover) bool {
+	return previous == nil || (r == RemovedByStaff && *previous != RemovedByStaff)
+}

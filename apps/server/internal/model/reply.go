@@ -13,6 +13,7 @@ type Reply struct {
 	AuthorID       uuid.UUID
 	Body           string
 	IsEntry        bool
+	IsAccepted     bool
 	HelpfulCount   int
 	RemovedBy      *Remover
 	EditedAt       *time.Time
