@@ -18,19 +18,18 @@ import (
 	"github.com/alicebob/miniredis/v2"
 	"github.com/caarlos0/env/v11"
 	"github.com/gin-gonic/gin"
-	"github.com/redis/go-redis/v9"
 
 	"goodturn/server/dev/fakes"
 	"goodturn/server/dev/localdb"
 	"goodturn/server/internal/app"
 	"goodturn/server/internal/config"
-	"goodturn/server/internal/database"
-	"goodturn/server/migrations"
 )
 
 var defaultEnvironment = map[string]string{
 	"PUBLIC_BASE_URL": "http://localhost:8080",
 	"SESSION_SECRET":  "development-only-secret-0123456789abcdef",
+	// The origin of Expo's browser preview.
+	"PASSKEY_ORIGINS": "http://localhost:8081",
 }
 
 func main() {
@@ -71,26 +70,11 @@ func runServer(ctx context.Context, scratchName string) (err error) {
 	if err != nil {
 		return err
 	}
-	redisOptions, err := redis.ParseURL(settings.RedisURL)
-	if err != nil {
-		return fmt.Errorf("parse REDIS_URL: %w", err)
-	}
-	redisClient := redis.NewClient(redisOptions)
-	pool, err := database.OpenPool(settings.DatabaseURL, settings.DatabasePoolSize)
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, redisClient.Close(), pool.Close()) }()
-	if err := migrations.Apply(ctx, pool); err != nil {
-		return err
-	}
-
-	logger := slog.Default()
-	sender, clock := fakes.NewLogSender(logger), &fakes.Clock{}
-	instance, err := app.New(app.Dependencies{
+	// The app logs each request at info level; the console shows only its warnings and the sender's codes.
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	sender, clock := fakes.NewLogSender(slog.Default()), &fakes.Clock{}
+	instance, err := app.Open(ctx, app.Dependencies{
 		Config:     settings,
-		Pool:       pool,
-		Redis:      redisClient,
 		Mail:       sender,
 		Objects:    fakes.DirectoryStore{Directory: mediaDirectory},
 		Receipts:   fakes.ReceiptVerifier{},
@@ -101,7 +85,9 @@ func runServer(ctx context.Context, scratchName string) (err error) {
 	if err != nil {
 		return err
 	}
+	defer func() { err = errors.Join(err, instance.Close()) }()
 	registerDevRoutes(instance, sender)
+	slog.InfoContext(ctx, "starting dev server", "address", settings.HTTPAddress)
 	return instance.Run(ctx)
 }
 

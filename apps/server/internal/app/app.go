@@ -3,37 +3,27 @@ package app
 
 import (
 	"context"
-	"database/sql"
 	"errors"
-	"fmt"
 	"log/slog"
-	"net/http"
 	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/redis/go-redis/v9"
-	"golang.org/x/sync/errgroup"
 
 	"goodturn/server/internal/config"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/httpapi"
 	"goodturn/server/internal/mail"
+	"goodturn/server/internal/metrics"
 	"goodturn/server/internal/objectstore"
+	"goodturn/server/internal/ratelimit"
 	"goodturn/server/internal/realtime"
 	"goodturn/server/internal/receipt"
-)
-
-const (
-	readHeaderTimeout = 10 * time.Second
-	idleTimeout       = 2 * time.Minute
-	shutdownTimeout   = 20 * time.Second
 )
 
 // Dependencies is everything that differs between production, development and tests.
 type Dependencies struct {
 	Config   config.Config
-	Pool     *sql.DB
-	Redis    *redis.Client
 	Mail     mail.Sender
 	Objects  objectstore.Store
 	Receipts receipt.Verifier
@@ -45,59 +35,72 @@ type Dependencies struct {
 
 // App is one server instance.
 type App struct {
+	Pool     *database.Pool
 	DB       *database.DB
 	Services httpapi.Services
 	Router   *gin.Engine
 	Hub      *realtime.Hub
 
 	dependencies Dependencies
+	redisOptions redis.Options
+	redisClient  *redis.Client
+	metrics      *metrics.Registry
 }
 
-// New builds an App on a migrated database.
-func New(dependencies Dependencies) (*App, error) {
-	publisher := realtime.NewPublisher(dependencies.Redis, dependencies.Logger)
-	db, err := database.New(dependencies.Pool, dependencies.Now, publisher)
+// Open applies the pending migrations and builds an App. The caller must call Close.
+func Open(ctx context.Context, dependencies Dependencies) (*App, error) {
+	settings := dependencies.Config
+	redisOptions, err := parseRedisOptions(settings.RedisURL)
 	if err != nil {
 		return nil, err
 	}
-	services := newServices(db, dependencies)
-	hub := realtime.NewHub(dependencies.Redis, services.Live, dependencies.Logger)
-	router, err := httpapi.NewRouter(httpapi.Options{
-		Services:       services,
-		Hub:            hub,
-		Pool:           dependencies.Pool,
-		Logger:         dependencies.Logger,
-		TrustedProxies: dependencies.Config.TrustedProxies,
-		Middleware:     dependencies.Middleware,
-	})
+	if err := database.Migrate(ctx, settings.DatabaseURL); err != nil {
+		return nil, err
+	}
+	pool, err := database.OpenPool(settings.DatabaseURL, settings.DatabasePoolSize, settings.StatementTimeout)
 	if err != nil {
 		return nil, err
 	}
-	return &App{DB: db, Services: services, Router: router, Hub: hub, dependencies: dependencies}, nil
+	instance := &App{
+		Pool:         pool,
+		dependencies: dependencies,
+		redisOptions: *redisOptions,
+		redisClient:  newRequestRedisClient(*redisOptions),
+		metrics:      metrics.NewRegistry(pool),
+	}
+	if err := instance.buildComponents(); err != nil {
+		return nil, errors.Join(err, instance.Close())
+	}
+	return instance, nil
 }
 
-// Run serves until ctx is cancelled, then waits for the requests in progress.
-func (a *App) Run(ctx context.Context) error {
-	server := &http.Server{
-		Addr:              a.dependencies.Config.HTTPAddress,
-		Handler:           a.Router,
-		ReadHeaderTimeout: readHeaderTimeout,
-		IdleTimeout:       idleTimeout,
+// Close releases the connections to Redis and PostgreSQL.
+func (a *App) Close() error {
+	return errors.Join(a.redisClient.Close(), a.Pool.Close())
+}
+
+func (a *App) buildComponents() (err error) {
+	settings, logger := a.dependencies.Config, a.dependencies.Logger
+	publisher := realtime.NewPublisher(a.redisClient, logger)
+	a.DB, err = database.New(a.Pool, a.dependencies.Now, publisher)
+	if err != nil {
+		return err
 	}
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.Hub.Run(ctx) })
-	group.Go(func() error {
-		a.dependencies.Logger.InfoContext(ctx, "listening", "address", server.Addr)
-		if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
-			return fmt.Errorf("listen on HTTP_ADDRESS %s: %w", server.Addr, err)
-		}
-		return nil
+	a.Services, err = newServices(a.DB, a.redisClient, a.dependencies)
+	if err != nil {
+		return err
+	}
+	a.Hub = realtime.NewHub(publisher, a.Services.Live, a.Services.Auth, logger)
+	a.Router, err = httpapi.NewRouter(httpapi.Options{
+		Services:       a.Services,
+		Hub:            a.Hub,
+		Pool:           a.Pool,
+		Limiter:        ratelimit.NewLimiter(a.redisClient, settings.RateLimits, a.dependencies.Now, logger),
+		Metrics:        a.metrics,
+		Logger:         logger,
+		RequestTimeout: settings.RequestTimeout,
+		TrustedProxies: settings.TrustedProxies,
+		Middleware:     a.dependencies.Middleware,
 	})
-	group.Go(func() error {
-		<-ctx.Done()
-		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-		defer cancel()
-		return server.Shutdown(shutdownCtx)
-	})
-	return group.Wait()
+	return err
 }

@@ -1,6 +1,8 @@
 package app
 
 import (
+	"github.com/redis/go-redis/v9"
+
 	"goodturn/server/internal/account"
 	"goodturn/server/internal/activity"
 	"goodturn/server/internal/auth"
@@ -26,20 +28,24 @@ import (
 	"goodturn/server/internal/user"
 )
 
-func newServices(db *database.DB, dependencies Dependencies) httpapi.Services {
+func newServices(db *database.DB, redisClient *redis.Client, dependencies Dependencies) (httpapi.Services, error) {
 	settings := dependencies.Config
 	users := user.NewService(db, settings.PublicBaseURL)
+	authentication, err := auth.NewService(db, users, dependencies.Mail, settings)
+	if err != nil {
+		return httpapi.Services{}, err
+	}
 	return httpapi.Services{
 		Account:      account.NewService(db),
 		Activity:     activity.NewService(db),
-		Auth:         auth.NewService(db, users, dependencies.Mail, settings),
+		Auth:         authentication,
 		Community:    community.NewService(db),
 		Contribution: contribution.NewService(db),
 		Creator:      creator.NewService(db),
 		Discover:     discover.NewService(db),
 		HelpfulMark:  helpfulmark.NewService(db),
 		Ledger:       ledger.NewService(db, dependencies.Receipts),
-		Live:         live.NewService(db, dependencies.Redis, settings.GiftBlockedRegions),
+		Live:         live.NewService(db, redisClient, settings.GiftBlockedRegions),
 		Media:        media.NewService(db, dependencies.Objects),
 		Messaging:    messaging.NewService(db),
 		Moderation:   moderation.NewService(db),
@@ -51,5 +57,5 @@ func newServices(db *database.DB, dependencies Dependencies) httpapi.Services {
 		Studio:       studio.NewService(db),
 		Tier:         tier.NewService(db),
 		User:         users,
-	}
+	}, nil
 }

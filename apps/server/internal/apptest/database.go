@@ -10,16 +10,11 @@ import (
 
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"goodturn/server/dev/localdb"
-	"goodturn/server/internal/database"
 	"goodturn/server/migrations"
 )
-
-// poolSize keeps 4 packages of 4 parallel tests below PostgreSQL's default of 100 connections.
-const poolSize = 4
 
 var checkConnection = sync.OnceValue(func() error {
 	connection, err := localdb.Connect(context.Background(), localdb.GetURL())
@@ -47,14 +42,6 @@ func CreateDatabase(t *testing.T) string {
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
 	}, templateMigrator{}).URL()
-}
-
-func openPool(t *testing.T, databaseURL string) *sql.DB {
-	t.Helper()
-	pool, err := database.OpenPool(databaseURL, poolSize)
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, pool.Close()) })
-	return pool
 }
 
 // templateMigrator implements pgtestdb.Migrator.

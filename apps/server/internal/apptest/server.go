@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -19,6 +18,9 @@ import (
 	"goodturn/server/internal/app"
 	"goodturn/server/internal/config"
 )
+
+// poolSize keeps 4 packages of 4 parallel tests below PostgreSQL's default of 100 connections.
+const poolSize = 4
 
 // startTime is noon on a Wednesday, so no test crosses a UTC day or week unless it advances the clock.
 var startTime = time.Date(2030, time.January, 9, 12, 0, 0, 0, time.UTC)
@@ -37,7 +39,8 @@ type Server struct {
 	dependencies app.Dependencies
 }
 
-// NewServer starts an instance on an empty database. Each override may change its dependencies.
+// NewServer starts an instance on an empty database, with rate limits disabled. Each override may
+// change its dependencies.
 func NewServer(t *testing.T, overrides ...func(*app.Dependencies)) *Server {
 	t.Helper()
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
@@ -50,21 +53,18 @@ func NewServer(t *testing.T, overrides ...func(*app.Dependencies)) *Server {
 	}
 	server.Clock.Set(startTime)
 
-	databaseURL := CreateDatabase(t)
 	settings, err := config.Parse(map[string]string{
 		"PUBLIC_BASE_URL": "https://goodturn.example.com",
-		"DATABASE_URL":    databaseURL,
+		"DATABASE_URL":    CreateDatabase(t),
 		"REDIS_URL":       "redis://" + server.Redis.Addr(),
 		"SESSION_SECRET":  "test-only-secret-0123456789abcdefghij",
 	})
 	require.NoError(t, err)
-	redisClient := redis.NewClient(&redis.Options{Addr: server.Redis.Addr()})
-	t.Cleanup(func() { assert.NoError(t, redisClient.Close()) })
+	settings.DatabasePoolSize = poolSize
+	settings.RateLimits = config.RateLimits{}
 
 	server.dependencies = app.Dependencies{
 		Config:   settings,
-		Pool:     openPool(t, databaseURL),
-		Redis:    redisClient,
 		Mail:     server.Mail,
 		Objects:  server.Objects,
 		Receipts: fakes.ReceiptVerifier{},
@@ -80,17 +80,20 @@ func NewServer(t *testing.T, overrides ...func(*app.Dependencies)) *Server {
 // StartInstance starts another instance that shares this one's database, Redis and fakes.
 func (s *Server) StartInstance() *Server {
 	s.t.Helper()
-	instance, err := app.New(s.dependencies)
+	instance, err := app.Open(s.t.Context(), s.dependencies)
 	require.NoError(s.t, err)
 
 	hubCtx, stopHub := context.WithCancel(context.Background())
 	var hubGroup errgroup.Group
 	hubGroup.Go(func() error { return instance.Hub.Run(hubCtx) })
-	httpServer := httptest.NewServer(instance.Router)
+	httpServer := httptest.NewUnstartedServer(nil)
+	httpServer.Config = instance.NewAPIServer()
+	httpServer.Start()
 	s.t.Cleanup(func() {
 		stopHub()
 		assert.NoError(s.t, hubGroup.Wait())
 		httpServer.Close()
+		assert.NoError(s.t, instance.Close())
 	})
 
 	started := *s
@@ -102,6 +105,13 @@ func (s *Server) StartInstance() *Server {
 func (s *Server) ExecSQL(statement string, arguments ...any) {
 	s.t.Helper()
 	require.NoError(s.t, s.DB.WithContext(s.t.Context()).Exec(statement, arguments...).Error)
+}
+
+// CountStatements returns the number of SQL statements that the instance sends while action runs.
+func (s *Server) CountStatements(action func()) int {
+	initialCount := s.Pool.GetStatementCount()
+	action()
+	return int(s.Pool.GetStatementCount() - initialCount)
 }
 
 // QueryInt returns the one integer that query selects.

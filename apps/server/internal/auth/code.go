@@ -20,6 +20,7 @@ import (
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/mail"
 	"goodturn/server/internal/model"
+	"goodturn/server/internal/textinput"
 	"goodturn/server/internal/user"
 )
 
@@ -74,10 +75,14 @@ func (s *Service) sendCode(ctx context.Context, row model.EmailCode, purpose mai
 		return fmt.Errorf("store code: %w", err)
 	}
 
-	if err := s.sender.SendCode(ctx, mail.CodeMessage{Address: row.Email, Code: code, Purpose: purpose}); err != nil {
+	message := mail.CodeMessage{Address: row.Email, Code: code, Purpose: purpose, Lifetime: codeLifetime}
+	if err := s.sender.SendCode(ctx, message); err != nil {
 		// An undelivered code does not count toward the request limit.
 		deleteErr := s.db.WithContext(context.WithoutCancel(ctx)).Delete(&row).Error
 		refusal := apperror.New(apperror.Unavailable, api.ErrorCodeMailUnavailable, "the mail server is unavailable")
+		if errors.Is(err, mail.ErrAddressRejected) {
+			refusal = apperror.NewInvalidField("email", api.FieldErrorCodeInvalid)
+		}
 		return errors.Join(refusal, err, deleteErr)
 	}
 	return nil
@@ -121,7 +126,7 @@ func (s *Service) hashCode(email, code string) []byte {
 
 // parseEmail normalizes input and refuses anything but a bare address, such as "Ana <ana@example.com>".
 func parseEmail(input string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(input))
+	email := textinput.NormalizeEmail(input)
 	address, err := netmail.ParseAddress(email)
 	if err != nil || address.Address != email {
 		return "", apperror.NewInvalidField("email", api.FieldErrorCodeInvalid)

@@ -8,11 +8,13 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
+	"goodturn/server/internal/pagination"
 	"goodturn/server/internal/realtime"
 )
 
@@ -78,6 +80,36 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (Identity
 		}
 	}
 	return identity, nil
+}
+
+// FindRevokedSessionIDs returns those of sessionIDs whose session is deleted or expired.
+func (s *Service) FindRevokedSessionIDs(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
+	var openIDs []uuid.UUID
+	err := s.db.WithContext(ctx).Model(&model.Session{}).
+		Where("id = ANY(?) AND last_used_at > ?", model.UUIDArray(sessionIDs), s.db.Now().Add(-sessionIdleTimeout)).
+		Pluck("id", &openIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("select %d sessions: %w", len(sessionIDs), err)
+	}
+	return lo.Without(sessionIDs, openIDs...), nil
+}
+
+// ListSessions returns the viewer's open sessions, newest first.
+func (s *Service) ListSessions(ctx context.Context, viewer Identity, request pagination.Request) (api.SessionPage, error) {
+	query := s.db.WithContext(ctx).Where("user_id = ? AND last_used_at > ?", viewer.UserID, s.db.Now().Add(-sessionIdleTimeout))
+	rows, nextCursor, err := pagination.FetchPage(query, request, newestFirst, func(row model.Session) pagination.Key {
+		return pagination.Key{Time: row.CreatedAt, ID: row.ID}
+	})
+	items := lo.Map(rows, func(row model.Session, _ int) api.Session {
+		return api.Session{
+			ID:         row.ID,
+			DeviceName: row.DeviceName,
+			IsCurrent:  row.ID == viewer.SessionID,
+			LastUsedAt: row.LastUsedAt,
+			CreatedAt:  row.CreatedAt,
+		}
+	})
+	return api.SessionPage{Items: items, NextCursor: nextCursor}, err
 }
 
 // RevokeSession deletes one of the viewer's sessions and closes its sockets.

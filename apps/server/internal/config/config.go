@@ -2,9 +2,11 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"net/url"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -21,7 +23,22 @@ type Config struct {
 	SessionSecret      string   `env:"SESSION_SECRET,notEmpty"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 	GiftBlockedRegions []string `env:"GIFT_BLOCKED_REGIONS"`
-	Apps               Apps
+	// MetricsAddress is empty if metrics and profiles are not served.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
+	// PasskeyOrigins may use passkeys in addition to the origin of PublicBaseURL.
+	PasskeyOrigins   []string      `env:"PASSKEY_ORIGINS"`
+	RequestTimeout   time.Duration `env:"REQUEST_TIMEOUT" envDefault:"30s"`
+	StatementTimeout time.Duration `env:"STATEMENT_TIMEOUT" envDefault:"10s"`
+	RateLimits       RateLimits
+	Apps             Apps
+}
+
+// RateLimits holds request limits that are shared by all instances. 0 disables a limit.
+type RateLimits struct {
+	// WritesPerMinute applies to each user.
+	WritesPerMinute int `env:"RATE_LIMIT_WRITES_PER_MINUTE" envDefault:"300"`
+	// SignInsPerMinute applies to each IP address.
+	SignInsPerMinute int `env:"RATE_LIMIT_SIGN_INS_PER_MINUTE" envDefault:"120"`
 }
 
 // Apps identifies the store builds, for association files, passkeys and receipts.
@@ -45,6 +62,12 @@ func Parse(environment map[string]string) (Config, error) {
 	}
 	if len(settings.SessionSecret) < minSecretLength {
 		return Config{}, fmt.Errorf("SESSION_SECRET must have at least %d characters", minSecretLength)
+	}
+	if settings.DatabasePoolSize <= 0 || settings.RequestTimeout <= 0 || settings.StatementTimeout <= 0 {
+		return Config{}, errors.New("DATABASE_POOL_SIZE, REQUEST_TIMEOUT and STATEMENT_TIMEOUT must be positive")
+	}
+	if settings.RateLimits.WritesPerMinute < 0 || settings.RateLimits.SignInsPerMinute < 0 {
+		return Config{}, errors.New("RATE_LIMIT_WRITES_PER_MINUTE and RATE_LIMIT_SIGN_INS_PER_MINUTE must not be negative")
 	}
 	return settings, nil
 }

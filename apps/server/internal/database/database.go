@@ -3,14 +3,12 @@ package database
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -20,21 +18,13 @@ import (
 	"goodturn/server/internal/realtime"
 )
 
-const uniqueViolationCode = "23505"
-
-// OpenPool returns a connection pool for databaseURL. It does not connect.
-func OpenPool(databaseURL string, poolSize int) (*sql.DB, error) {
-	connectionConfig, err := pgx.ParseConfig(databaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	connectionConfig.RuntimeParams["timezone"] = "UTC"
-
-	pool := stdlib.OpenDB(*connectionConfig)
-	pool.SetMaxOpenConns(poolSize)
-	pool.SetMaxIdleConns(poolSize)
-	return pool, nil
-}
+// SQLSTATE codes.
+const (
+	uniqueViolationCode = "23505"
+	deadlockCode        = "40P01"
+	queryCancelledCode  = "57014"
+	adminShutdownCode   = "57P01"
+)
 
 // DB gives services PostgreSQL, the injected clock and after-commit events.
 type DB struct {
@@ -44,9 +34,9 @@ type DB struct {
 }
 
 // New returns a DB on pool that reads the time from now.
-func New(pool *sql.DB, now func() time.Time, publisher *realtime.Publisher) (*DB, error) {
+func New(pool *Pool, now func() time.Time, publisher *realtime.Publisher) (*DB, error) {
 	db := &DB{now: now, publisher: publisher}
-	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool.DB}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                db.Now,
 		// GORM's logger prints bound values, which include users' text.
@@ -88,6 +78,22 @@ func ClaimRows(query *gorm.DB) *gorm.DB {
 func IsUniqueViolation(err error, constraintName string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && postgresError.Code == uniqueViolationCode && postgresError.ConstraintName == constraintName
+}
+
+// IsDeadlock reports whether PostgreSQL rolled the transaction back to resolve a deadlock.
+func IsDeadlock(err error) bool {
+	return hasCode(err, deadlockCode)
+}
+
+// IsTransient reports whether err is a deadlock, a statement timeout or a lost or refused connection.
+func IsTransient(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	return isConnectError || hasCode(err, deadlockCode, queryCancelledCode, adminShutdownCode)
+}
+
+func hasCode(err error, codes ...string) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && slices.Contains(codes, postgresError.Code)
 }
 
 // TakeRow returns the one row of query, or a not-found error that names entityName and key.

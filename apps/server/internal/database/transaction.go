@@ -27,7 +27,7 @@ func (db *DB) RunTransaction(ctx context.Context, run func(tx *Tx) error) error 
 		return run(tx)
 	})
 	if err == nil && len(tx.envelopes) > 0 {
-		db.publisher.Publish(ctx, tx.envelopes...)
+		db.Publish(ctx, tx.envelopes...)
 	}
 	return err
 }
@@ -40,6 +40,11 @@ func QueryInTransaction[Result any](ctx context.Context, db *DB, run func(tx *Tx
 		return err
 	})
 	return result, err
+}
+
+// Publish sends the events of a write that has committed outside a transaction.
+func (db *DB) Publish(ctx context.Context, envelopes ...realtime.Envelope) {
+	db.publisher.Publish(ctx, envelopes...)
 }
 
 // QueueEvent holds envelope until the transaction commits. A rollback discards it.

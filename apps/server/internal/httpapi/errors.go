@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"math"
@@ -12,7 +13,15 @@ import (
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
+	"goodturn/server/internal/database"
 )
+
+// statusClientClosedRequest is nginx's status for a client that disconnected. It keeps those requests
+// out of the error log and the 5xx rate.
+const statusClientClosedRequest = 499
+
+var errTemporaryFailure = apperror.New(apperror.Unavailable, api.ErrorCodeServiceUnavailable,
+	"the request timed out or PostgreSQL is unavailable")
 
 var statusByKind = map[apperror.Kind]int{
 	apperror.Invalid:      http.StatusBadRequest,
@@ -28,7 +37,18 @@ var statusByKind = map[apperror.Kind]int{
 // abortWithError is the only mapping from an error to a response. It records err for logRequest.
 func abortWithError(c *gin.Context, err error) {
 	c.Errors = append(c.Errors, &gin.Error{Err: err, Type: gin.ErrorTypePrivate})
+	if c.Writer.Written() {
+		c.Abort()
+		return
+	}
+	if errors.Is(err, context.Canceled) && c.Request.Context().Err() != nil {
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
 	refusal, ok := errors.AsType[*apperror.Error](err)
+	if !ok && (errors.Is(err, context.DeadlineExceeded) || database.IsTransient(err)) {
+		refusal, ok = errTemporaryFailure, true
+	}
 	if !ok {
 		c.AbortWithStatusJSON(http.StatusInternalServerError, api.APIError{
 			Code:    api.ErrorCodeInternalError,

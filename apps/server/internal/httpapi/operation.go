@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -25,11 +26,16 @@ const (
 
 // operation is what the contract says about one route.
 type operation struct {
+	id           string
 	route        *routers.Route
 	requiredRole role
 	// isUpload is true for a multipart body, which the handler streams and limits itself.
 	isUpload bool
+	// isStream is true for an operation that REQUEST_TIMEOUT does not apply to.
+	isStream bool
 }
+
+var streamOperationIDs = []string{"uploadMedia", "downloadMedia", "openSocket"}
 
 // loadOperations indexes the contract's operations by method and Gin path, such as "GET /users/:id".
 func loadOperations() (map[string]operation, error) {
@@ -49,9 +55,11 @@ func loadOperations() (map[string]operation, error) {
 			unsecured := *definition
 			unsecured.Security = openapi3.NewSecurityRequirements()
 			operations[method+" "+toGinPath.Replace(path)] = operation{
+				id:           definition.OperationID,
 				route:        &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: &unsecured},
 				requiredRole: requiredRole,
 				isUpload:     definition.RequestBody != nil && definition.RequestBody.Value.Content["multipart/form-data"] != nil,
+				isStream:     slices.Contains(streamOperationIDs, definition.OperationID),
 			}
 		}
 	}

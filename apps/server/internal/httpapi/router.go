@@ -3,14 +3,17 @@
 package httpapi
 
 import (
-	"database/sql"
 	"fmt"
 	"log/slog"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
+	"goodturn/server/internal/database"
+	"goodturn/server/internal/metrics"
+	"goodturn/server/internal/ratelimit"
 	"goodturn/server/internal/realtime"
 )
 
@@ -18,8 +21,11 @@ import (
 type Options struct {
 	Services       Services
 	Hub            *realtime.Hub
-	Pool           *sql.DB
+	Pool           *database.Pool
+	Limiter        *ratelimit.Limiter
+	Metrics        *metrics.Registry
 	Logger         *slog.Logger
+	RequestTimeout time.Duration
 	TrustedProxies []string
 	Middleware     []gin.HandlerFunc
 }
@@ -28,10 +34,13 @@ type Options struct {
 type handler struct {
 	api.StrictServerInterface // TODO: remove when every operation is implemented.
 	Services
-	hub        *realtime.Hub
-	pool       *sql.DB
-	logger     *slog.Logger
-	operations map[string]operation
+	hub            *realtime.Hub
+	pool           *database.Pool
+	limiter        *ratelimit.Limiter
+	metrics        *metrics.Registry
+	logger         *slog.Logger
+	requestTimeout time.Duration
+	operations     map[string]operation
 }
 
 // NewRouter returns the router for every operation of the contract.
@@ -41,7 +50,14 @@ func NewRouter(options Options) (*gin.Engine, error) {
 		return nil, err
 	}
 	h := &handler{
-		Services: options.Services, hub: options.Hub, pool: options.Pool, logger: options.Logger, operations: operations,
+		Services:       options.Services,
+		hub:            options.Hub,
+		pool:           options.Pool,
+		limiter:        options.Limiter,
+		metrics:        options.Metrics,
+		logger:         options.Logger,
+		requestTimeout: options.RequestTimeout,
+		operations:     operations,
 	}
 
 	gin.SetMode(gin.ReleaseMode)
@@ -56,7 +72,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 		abortWithError(c, apperror.NewNotFound("route", c.Request.Method+" "+c.Request.URL.Path))
 	})
 
-	routes := router.Group("", h.authorizeRequest, h.validateRequest)
+	routes := router.Group("", h.applyTimeout, h.authorizeRequest, h.limitRate, h.validateRequest, h.extendStreamDeadlines)
 	strictHandler := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{copyContext},
 		api.StrictGinServerOptions{
 			RequestErrorHandlerFunc:  abortWithMalformedRequest,

@@ -1,7 +1,14 @@
 // Package mail sends one-time codes by e-mail.
 package mail
 
-import "context"
+import (
+	"context"
+	"errors"
+	"time"
+)
+
+// ErrAddressRejected reports that the mail server works but the recipient does not exist.
+var ErrAddressRejected = errors.New("recipient address rejected")
 
 // Purpose is what a code confirms.
 type Purpose string
@@ -14,9 +21,10 @@ const (
 
 // CodeMessage is a one-time code for one recipient.
 type CodeMessage struct {
-	Address string
-	Code    string
-	Purpose Purpose
+	Address  string
+	Code     string
+	Purpose  Purpose
+	Lifetime time.Duration
 }
 
 // Sender delivers one-time codes.

@@ -4,6 +4,7 @@ package model
 import (
 	"time"
 
+	"github.com/go-webauthn/webauthn/webauthn"
 	"github.com/google/uuid"
 
 	"goodturn/server/internal/api"
@@ -56,12 +57,12 @@ type FailedCodeAttempt struct {
 	CreatedAt time.Time
 }
 
-// Passkey is a WebAuthn credential. Credential holds go-webauthn's JSON form.
+// Passkey is a WebAuthn credential.
 type Passkey struct {
 	ID           uuid.UUID
 	UserID       uuid.UUID
 	CredentialID []byte
-	Credential   []byte
+	Credential   webauthn.Credential `gorm:"serializer:json"`
 	Name         string
 	LastUsedAt   *time.Time
 	CreatedAt    time.Time
@@ -71,6 +72,6 @@ type Passkey struct {
 type PasskeyChallenge struct {
 	ID          uuid.UUID
 	UserID      *uuid.UUID
-	SessionData []byte
+	SessionData webauthn.SessionData `gorm:"serializer:json"`
 	ExpiresAt   time.Time
 }

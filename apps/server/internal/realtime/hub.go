@@ -18,8 +18,8 @@ type Hub struct {
 }
 
 // NewHub returns a Hub that receives envelopes from client.
-func NewHub(client *redis.Client, rooms Rooms, logger *slog.Logger) *Hub {
-	return &Hub{client: client, rooms: rooms, logger: logger}
+func NewHub(publisher *Publisher, rooms Rooms, _ any, logger *slog.Logger) *Hub {
+	return &Hub{client: publisher.client, rooms: rooms, logger: logger}
 }
 
 // Run returns when ctx is cancelled.

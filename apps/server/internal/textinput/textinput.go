@@ -46,6 +46,11 @@ func NormalizeTags(tags []string) []string {
 	return normalizedTags
 }
 
+// NormalizeEmail trims address and lower-cases it.
+func NormalizeEmail(address string) string {
+	return strings.ToLower(strings.TrimSpace(address))
+}
+
 // NormalizeHandle trims handle, strips a leading "@" and lower-cases it.
 func NormalizeHandle(handle string) string {
 	return strings.ToLower(strings.TrimPrefix(strings.TrimSpace(handle), "@"))

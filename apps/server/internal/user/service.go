@@ -7,10 +7,13 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"goodturn/server/internal/api"
+	"goodturn/server/internal/apperror"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
+	"goodturn/server/internal/textinput"
 )
 
 // Service implements the operations on the viewer's own account.
@@ -59,6 +62,30 @@ func (s *Service) GetAccount(ctx context.Context, viewerID uuid.UUID) (api.Accou
 		ShareBaseURL: s.shareBaseURL,
 		CreatedAt:    row.CreatedAt,
 	}, nil
+}
+
+// UpdateEmail sets a normalized address that the caller has verified.
+func (s *Service) UpdateEmail(ctx context.Context, viewerID uuid.UUID, email string) (api.Account, error) {
+	err := s.db.WithContext(ctx).Model(&model.User{}).Where("id = ?", viewerID).Update("email", email).Error
+	if database.IsUniqueViolation(err, "users_email_key") {
+		return api.Account{}, apperror.New(apperror.Conflict, api.ErrorCodeEmailTaken, "email belongs to another account")
+	}
+	if err != nil {
+		return api.Account{}, fmt.Errorf("update email of user %s: %w", viewerID, err)
+	}
+	return s.GetAccount(ctx, viewerID)
+}
+
+// GrantStaff gives the staff role to the account with the address email.
+func GrantStaff(db *gorm.DB, email string) error {
+	result := db.Model(&model.User{}).Where("email = ?", textinput.NormalizeEmail(email)).Update("is_staff", true)
+	if result.Error != nil {
+		return fmt.Errorf("grant staff role: %w", result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return apperror.NewNotFound("account", email)
+	}
+	return nil
 }
 
 // UpdateNotificationSettings replaces the kinds of Activity that the viewer has muted.
