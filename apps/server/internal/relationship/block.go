@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"goodturn/server/internal/database"
+	"goodturn/server/internal/ledger"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/realtime"
 )
@@ -30,7 +31,7 @@ func (s *Service) BlockUser(ctx context.Context, viewerID, userID uuid.UUID) err
 			return err
 		}
 		tx.QueueEvent(realtime.Envelope{RecheckedUserIDs: []uuid.UUID{viewerID, userID}})
-		return nil
+		return ledger.RefundBlockedBuyer(tx, viewerID, userID)
 	})
 }
 
