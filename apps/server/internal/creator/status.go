@@ -58,3 +58,15 @@ func buildUpheldReportCondition(since string) string {
 		SELECT FROM reports
 		WHERE reports.target_user_id = users.id AND reports.state = 'upheld' AND reports.decided_at >= ` + since + `)`
 }
+
+func setStatus(tx *database.Tx, status api.CreatorStatus, declineReason *string, userIDs ...uuid.UUID) error {
+	err := tx.Model(&model.User{}).Where("id = ANY(?)", model.UUIDArray(userIDs)).Updates(map[string]any{
+		"creator_status":            status,
+		"creator_status_changed_at": tx.Now,
+		"creator_decline_reason":    declineReason,
+	}).Error
+	if err != nil {
+		return fmt.Errorf("set creator status %s for users %v: %w", status, userIDs, err)
+	}
+	return nil
+}

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"goodturn/server/internal/api"
+	"goodturn/server/internal/pagination"
 )
 
 func (h *handler) GetCoinBalance(ctx context.Context, _ api.GetCoinBalanceRequestObject) (api.GetCoinBalanceResponseObject, error) {
@@ -23,4 +24,9 @@ func (h *handler) PurchaseCoins(ctx context.Context, request api.PurchaseCoinsRe
 func (h *handler) UnlockContribution(ctx context.Context, request api.UnlockContributionRequestObject) (api.UnlockContributionResponseObject, error) {
 	balance, err := h.Ledger.UnlockContribution(ctx, getViewerID(ctx), *request.Body)
 	return api.UnlockContribution200JSONResponse(balance), err
+}
+
+func (h *handler) ListCoinLedgerEntries(ctx context.Context, request api.ListCoinLedgerEntriesRequestObject) (api.ListCoinLedgerEntriesResponseObject, error) {
+	page, err := h.Ledger.ListEntries(ctx, getViewerID(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+	return api.ListCoinLedgerEntries200JSONResponse(page), err
 }
