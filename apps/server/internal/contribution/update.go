@@ -45,6 +45,9 @@ func applyUpdate(tx *database.Tx, viewerID, contributionID uuid.UUID, update api
 	if err != nil {
 		return err
 	}
+	if err := next.applyDefaultTags(tx); err != nil {
+		return err
+	}
 	if !hasSameContent(previous, next) {
 		next.EditedAt = &tx.Now
 	}
