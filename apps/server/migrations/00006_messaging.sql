@@ -16,6 +16,7 @@ CREATE TABLE thread_members (
     thread_id uuid NOT NULL REFERENCES threads ON DELETE CASCADE,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     state text NOT NULL CHECK (state IN ('active', 'requested', 'declined')),
+    -- A group's creator is their own inviter. In a two-person thread it is the other person.
     inviter_id uuid REFERENCES users ON DELETE SET NULL,
     -- The member reads only messages with a greater sequence.
     joined_sequence integer NOT NULL DEFAULT 0,

@@ -19,7 +19,8 @@ CREATE TABLE live_sessions (
 );
 CREATE INDEX live_sessions_host_idx ON live_sessions (host_id, scheduled_at DESC, id DESC);
 CREATE INDEX live_sessions_community_idx ON live_sessions (community_id) WHERE community_id IS NOT NULL;
-CREATE INDEX live_sessions_open_idx ON live_sessions (scheduled_at, id) WHERE state IN ('scheduled', 'live');
+CREATE INDEX live_sessions_open_idx ON live_sessions (CAST(state = 'scheduled' AS integer), scheduled_at, id)
+    WHERE state IN ('scheduled', 'live');
 
 CREATE TABLE live_participants (
     session_id uuid NOT NULL REFERENCES live_sessions ON DELETE CASCADE,

@@ -31,6 +31,8 @@ type Envelope struct {
 	// RecheckedUserIDs may have lost access to the room that they are in, which is checked again
 	// before they receive another room event.
 	RecheckedUserIDs []uuid.UUID `json:"recheckedUserIds,omitempty"`
+	// RecheckedRoomIDs is RecheckedUserIDs for everyone in these rooms.
+	RecheckedRoomIDs []uuid.UUID `json:"recheckedRoomIds,omitempty"`
 }
 
 // Publisher sends envelopes to every instance.
