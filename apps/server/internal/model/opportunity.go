@@ -15,6 +15,7 @@ type Opportunity struct {
 	Skills         StringArray
 	State          api.OpportunityState
 	CollaboratorID *uuid.UUID
+	CreatedAt      time.Time
 }
 
 // OpportunityResponse is a member's private response to an opportunity.
