@@ -30,16 +30,14 @@ var (
 
 type sessionRow struct {
 	model.LiveSession
-	Host                user.SummaryRow `gorm:"embedded;embeddedPrefix:host__"`
-	Key                 pagination.Key  `gorm:"embedded;embeddedPrefix:key__"`
-	CommunityName       string
-	CommunityVisibility api.CommunityVisibility
+	Host      user.SummaryRow                `gorm:"embedded;embeddedPrefix:host__"`
+	Key       pagination.Key                 `gorm:"embedded;embeddedPrefix:key__"`
+	Community visibility.CommunitySummaryRow `gorm:"embedded;embeddedPrefix:communities__"`
 }
 
 var sessionColumns = `live_sessions.id, live_sessions.title, live_sessions.state, live_sessions.audience,
 	live_sessions.gifts_enabled, live_sessions.viewer_count, live_sessions.scheduled_at, live_sessions.started_at,
-	live_sessions.ended_at, live_sessions.community_id, communities.name AS community_name,
-	communities.visibility AS community_visibility, ` + user.BuildSummaryColumns("host")
+	live_sessions.ended_at, ` + visibility.CommunitySummaryColumns + ", " + user.BuildSummaryColumns("host")
 
 // ListSessions returns the visible rooms that are live, then the scheduled ones, earliest first.
 func (s *Service) ListSessions(
@@ -82,20 +80,17 @@ func joinSessionTables(query *gorm.DB) *gorm.DB {
 }
 
 func (r sessionRow) toSession() api.LiveSession {
-	session := api.LiveSession{
+	return api.LiveSession{
 		ID:           r.ID,
 		Host:         r.Host.ToSummary(),
 		Title:        r.Title,
 		State:        r.State,
 		Audience:     r.Audience,
+		Community:    r.Community.ToOptionalSummary(),
 		GiftsEnabled: r.GiftsEnabled,
 		ViewerCount:  r.ViewerCount,
 		ScheduledAt:  r.ScheduledAt,
 		StartedAt:    r.StartedAt,
 		EndedAt:      r.EndedAt,
 	}
-	if r.CommunityID != nil {
-		session.Community = &api.CommunitySummary{ID: *r.CommunityID, Name: r.CommunityName, Visibility: r.CommunityVisibility}
-	}
-	return session
 }
