@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"goodturn/server/internal/activity"
 	"goodturn/server/internal/api"
@@ -24,33 +25,37 @@ func CloseHostedSessions(tx *database.Tx, hostID uuid.UUID) error {
 		if session.State == api.LiveStateLive {
 			closeSession = endSession
 		}
-		if err := closeSession(tx, session.ID); err != nil {
+		if err := closeSession(tx, session); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// endSession ends a locked session that is live.
-func endSession(tx *database.Tx, sessionID uuid.UUID) error {
-	queueEndEvent(tx, sessionID, api.LiveEndReasonEnded)
-	return updateSession(tx, sessionID, map[string]any{"state": api.LiveStateEnded, "ended_at": tx.Now, "viewer_count": 0})
+func endSession(tx *database.Tx, session model.LiveSession) error {
+	if err := requireState(session, api.LiveStateLive); err != nil {
+		return err
+	}
+	queueEndEvent(tx, session.ID, api.LiveEndReasonEnded)
+	return updateSession(tx.DB, session.ID, map[string]any{"state": api.LiveStateEnded, "ended_at": tx.Now, "viewer_count": 0})
 }
 
-// cancelSession cancels a locked session that is scheduled, and withdraws its reminders.
-func cancelSession(tx *database.Tx, sessionID uuid.UUID) error {
-	if err := updateSession(tx, sessionID, map[string]any{"state": api.LiveStateCancelled}); err != nil {
+func cancelSession(tx *database.Tx, session model.LiveSession) error {
+	if err := requireState(session, api.LiveStateScheduled); err != nil {
 		return err
 	}
-	if err := activity.DeleteItems(tx, api.ActivityKindLiveReminder, sessionID); err != nil {
+	if err := updateSession(tx.DB, session.ID, map[string]any{"state": api.LiveStateCancelled}); err != nil {
 		return err
 	}
-	followerIDs, err := listFollowerIDs(tx, sessionID)
+	if err := activity.DeleteItems(tx, api.ActivityKindLiveReminder, session.ID); err != nil {
+		return err
+	}
+	followerIDs, err := listFollowerIDs(tx, session.ID)
 	if err != nil {
 		return err
 	}
-	queueScheduleEvent(tx, sessionID, followerIDs)
-	queueEndEvent(tx, sessionID, api.LiveEndReasonCancelled)
+	queueScheduleEvent(tx, session.ID, followerIDs)
+	queueEndEvent(tx, session.ID, api.LiveEndReasonCancelled)
 	return nil
 }
 
@@ -59,8 +64,8 @@ func queueEndEvent(tx *database.Tx, sessionID uuid.UUID, reason api.LiveEndReaso
 	tx.QueueEvent(realtime.Envelope{Event: event, RoomID: sessionID})
 }
 
-func updateSession(tx *database.Tx, sessionID uuid.UUID, columns map[string]any) error {
-	if err := tx.Model(&model.LiveSession{}).Where("id = ?", sessionID).Updates(columns).Error; err != nil {
+func updateSession(db *gorm.DB, sessionID uuid.UUID, columns map[string]any) error {
+	if err := db.Model(&model.LiveSession{}).Where("id = ?", sessionID).Updates(columns).Error; err != nil {
 		return fmt.Errorf("update Live session %s: %w", sessionID, err)
 	}
 	return nil

@@ -4,7 +4,9 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -33,12 +35,18 @@ type Envelope struct {
 	RecheckedUserIDs []uuid.UUID `json:"recheckedUserIds,omitempty"`
 	// RecheckedRoomIDs is RecheckedUserIDs for everyone in these rooms.
 	RecheckedRoomIDs []uuid.UUID `json:"recheckedRoomIds,omitempty"`
+	// Loss is set only by the Publisher, after a failure.
+	Loss *Loss `json:"loss,omitempty"`
 }
 
 // Publisher sends envelopes to every instance.
 type Publisher struct {
 	client *redis.Client
 	logger *slog.Logger
+
+	mutex sync.Mutex
+	// unreportedLoss is sent ahead of the next envelopes.
+	unreportedLoss *Loss
 }
 
 // NewPublisher returns a Publisher that uses client.
@@ -47,16 +55,49 @@ func NewPublisher(client *redis.Client, logger *slog.Logger) *Publisher {
 }
 
 // Publish sends envelopes in order. It logs a failure and does not return it: the write that caused
-// the events has committed, and clients refetch when they reconnect.
+// the events has committed, and the sockets that missed them are closed once Redis is reachable.
 func (p *Publisher) Publish(ctx context.Context, envelopes ...Envelope) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
-	defer cancel()
-
-	payload, err := json.Marshal(envelopes)
-	if err == nil {
-		err = p.client.Publish(ctx, channelName, payload).Err()
-	}
-	if err != nil {
+	if err := p.sendAfterLoss(context.WithoutCancel(ctx), envelopes); err != nil {
 		p.logger.WarnContext(ctx, "publish realtime events", "envelope_count", len(envelopes), "error", err)
 	}
+}
+
+// reportLoss sends the unreported loss, if there is one, without waiting for the next Publish.
+func (p *Publisher) reportLoss(ctx context.Context) error {
+	return p.sendAfterLoss(ctx, nil)
+}
+
+func (p *Publisher) sendAfterLoss(ctx context.Context, envelopes []Envelope) error {
+	p.mutex.Lock()
+	loss := p.unreportedLoss
+	p.unreportedLoss = nil
+	p.mutex.Unlock()
+
+	batch := envelopes
+	if loss != nil {
+		batch = append([]Envelope{{Loss: loss}}, envelopes...)
+	}
+	err := p.sendBatch(ctx, batch)
+	if err != nil {
+		p.mutex.Lock()
+		defer p.mutex.Unlock()
+		p.unreportedLoss = mergeLosses(mergeLosses(loss, p.unreportedLoss), newLoss(envelopes))
+	}
+	return err
+}
+
+func (p *Publisher) sendBatch(ctx context.Context, batch []Envelope) error {
+	if len(batch) == 0 {
+		return nil
+	}
+	payload, err := json.Marshal(batch)
+	if err != nil {
+		return fmt.Errorf("encode %d envelopes: %w", len(batch), err)
+	}
+	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
+	defer cancel()
+	if err := p.client.Publish(ctx, channelName, payload).Err(); err != nil {
+		return fmt.Errorf("publish to channel %s: %w", channelName, err)
+	}
+	return nil
 }
