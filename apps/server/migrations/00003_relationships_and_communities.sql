@@ -6,6 +6,7 @@ CREATE TABLE follows (
     PRIMARY KEY (follower_id, followee_id),
     CHECK (follower_id <> followee_id)
 );
+CREATE INDEX follows_follower_idx ON follows (follower_id, created_at DESC, followee_id DESC);
 CREATE INDEX follows_followee_idx ON follows (followee_id, created_at DESC, follower_id DESC);
 
 CREATE TABLE blocks (

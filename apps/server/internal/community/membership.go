@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"goodturn/server/internal/activity"
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
@@ -38,15 +39,19 @@ func transitionMembership(tx *database.Tx, membership model.Membership, state ap
 	if err := writeState(tx, membership, state); err != nil {
 		return fmt.Errorf("set membership of user %s to state %q: %w", membership.UserID, state, err)
 	}
-	switch api.MembershipStateActive {
-	case state:
+	if membership.State == api.MembershipStateRequested {
+		if err := activity.DeleteActorItems(tx, api.ActivityKindJoinRequested, membership.CommunityID, membership.UserID); err != nil {
+			return err
+		}
+	}
+	if state == api.MembershipStateActive {
 		return adjustMemberCount(tx, membership.CommunityID, 1)
-	case membership.State:
+	}
+	if membership.State == api.MembershipStateActive {
 		tx.QueueEvent(realtime.Envelope{RecheckedUserIDs: []uuid.UUID{membership.UserID}})
 		return adjustMemberCount(tx, membership.CommunityID, -1)
-	default:
-		return nil
 	}
+	return nil
 }
 
 // closeRequest ends a cancelled or declined request. An earlier removal stays in force.

@@ -23,8 +23,18 @@ type Report struct {
 	State          api.ReportState
 	DecisionNote   *string
 	DecidedAt      *time.Time
+	RestorePoint   *RestorePoint `gorm:"serializer:json"`
 	ModeratedAt    *time.Time
 	CreatedAt      time.Time
+}
+
+// RestorePoint is the state that a target had before an upheld report removed it.
+type RestorePoint struct {
+	// RemovedBy is set if a contribution or a reply was already removed.
+	RemovedBy *Remover `json:"removedBy,omitempty"`
+	// Bio and AvatarMediaID belong to a user.
+	Bio           string     `json:"bio,omitempty"`
+	AvatarMediaID *uuid.UUID `json:"avatarMediaId,omitempty"`
 }
 
 // AuditEntry records a staff action, or a moderator action if CommunityID is set.

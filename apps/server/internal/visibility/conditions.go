@@ -25,6 +25,9 @@ var (
 	ListedCondition = "(" + BuildUnblockedCondition(Viewer, "contributions.author_id") +
 		" AND " + buildPublishedCondition(Viewer) + ")"
 
+	// ReportableCondition is ContributionCondition without blocks, which never prevent a report.
+	ReportableCondition = buildAccessCondition(Viewer)
+
 	// ReplyCondition reads replies and its parent row in contributions.
 	ReplyCondition = "(replies.removed_by IS NULL AND " + BuildUnblockedCondition(Viewer, "replies.author_id") +
 		" AND " + ContributionCondition + " AND " + UnlockedCondition + ")"
@@ -49,12 +52,7 @@ func BuildUnblockedCondition(viewer, otherUser string) string {
 // BuildContributionCondition holds if viewer can open the contribution, locked or not. A buyer keeps
 // it after an unfollow and after any removal except by staff.
 func BuildContributionCondition(viewer string) string {
-	return `(` + BuildUnblockedCondition(viewer, "contributions.author_id") + `
-		AND (` + buildPublishedCondition(viewer) + `
-			OR (contributions.removed_by IS DISTINCT FROM 'staff'
-				AND ` + buildPurchaseCondition(viewer) + `
-				AND (contributions.community_id IS NULL
-					OR EXISTS (` + buildOpenCommunityQuery(viewer, "contributions.community_id") + `)))))`
+	return "(" + BuildUnblockedCondition(viewer, "contributions.author_id") + " AND " + buildAccessCondition(viewer) + ")"
 }
 
 // BuildUnlockedCondition holds if the contribution is free, or viewer wrote it, bought it or holds a
@@ -98,6 +96,14 @@ func BuildFollowerCondition(viewer, followee string) string {
 	return `EXISTS (
 		SELECT FROM follows AS viewer_follow
 		WHERE viewer_follow.follower_id = ` + viewer + ` AND viewer_follow.followee_id = ` + followee + `)`
+}
+
+func buildAccessCondition(viewer string) string {
+	return `(` + buildPublishedCondition(viewer) + `
+		OR (contributions.removed_by IS DISTINCT FROM 'staff'
+			AND ` + buildPurchaseCondition(viewer) + `
+			AND (contributions.community_id IS NULL
+				OR EXISTS (` + buildOpenCommunityQuery(viewer, "contributions.community_id") + `))))`
 }
 
 func buildPublishedCondition(viewer string) string {
