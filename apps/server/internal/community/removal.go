@@ -15,7 +15,7 @@ func RemoveCommunity(tx *database.Tx, communityID uuid.UUID) error {
 	if err := writeRemoval(tx, communityID, true); err != nil {
 		return err
 	}
-	return recheckLiveParticipants(tx, communityID)
+	return recheckLiveRooms(tx, communityID)
 }
 
 // RestoreCommunity reverses RemoveCommunity.
@@ -47,7 +47,7 @@ func deleteCommunity(tx *database.Tx, communityID uuid.UUID) error {
 	if err := media.DetachAll(tx, model.MediaParentCommunity, communityID); err != nil {
 		return err
 	}
-	if err := recheckLiveParticipants(tx, communityID); err != nil {
+	if err := recheckLiveRooms(tx, communityID); err != nil {
 		return err
 	}
 	return tx.Where("id = ?", communityID).Delete(&model.Community{}).Error

@@ -94,7 +94,7 @@ func updateSettings(tx *database.Tx, viewerID uuid.UUID, updated model.Community
 		if current.Visibility == api.CommunityVisibilityPrivate {
 			return apperror.NewInvalidState("private community %s cannot become public", current.ID)
 		}
-		if err := recheckLiveParticipants(tx, current.ID); err != nil {
+		if err := recheckLiveRooms(tx, current.ID); err != nil {
 			return err
 		}
 	}
@@ -148,16 +148,14 @@ func replaceBanner(tx *database.Tx, uploaderID uuid.UUID, community model.Commun
 	return err
 }
 
-// recheckLiveParticipants has the hub check the access of everyone in the community's open Live rooms.
-func recheckLiveParticipants(tx *database.Tx, communityID uuid.UUID) error {
-	var userIDs []uuid.UUID
-	err := tx.Table("live_participants").
-		Joins("JOIN live_sessions ON live_sessions.id = live_participants.session_id").
-		Where("live_sessions.community_id = ? AND live_sessions.state IN ('scheduled', 'live')", communityID).
-		Distinct().Pluck("live_participants.user_id", &userIDs).Error
+// recheckLiveRooms has the hub check the access of everyone in the community's open Live rooms.
+func recheckLiveRooms(tx *database.Tx, communityID uuid.UUID) error {
+	var sessionIDs []uuid.UUID
+	err := tx.Table("live_sessions").Where("community_id = ? AND state IN ('scheduled', 'live')", communityID).
+		Pluck("id", &sessionIDs).Error
 	if err != nil {
-		return fmt.Errorf("select Live participants of community %s: %w", communityID, err)
+		return fmt.Errorf("select open Live sessions of community %s: %w", communityID, err)
 	}
-	tx.QueueEvent(realtime.Envelope{RecheckedUserIDs: userIDs})
+	tx.QueueEvent(realtime.Envelope{RecheckedRoomIDs: sessionIDs})
 	return nil
 }

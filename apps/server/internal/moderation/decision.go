@@ -14,6 +14,7 @@ import (
 	"goodturn/server/internal/audit"
 	"goodturn/server/internal/creator"
 	"goodturn/server/internal/database"
+	"goodturn/server/internal/ledger"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/reputation"
 	"goodturn/server/internal/textinput"
@@ -110,7 +111,11 @@ func upholdReport(tx *database.Tx, report model.Report, note *string) error {
 	if err := notifyTargetUser(tx, report, api.ActivityKindReportUpheld, points, note); err != nil {
 		return err
 	}
-	return creator.Suspend(tx, report.TargetUserID)
+	if err := creator.Suspend(tx, report.TargetUserID); err != nil || item.Type != api.ReportTargetTypeContribution {
+		return err
+	}
+	// The refund comes last because wallets are locked after users. An overturn does not reverse it.
+	return ledger.RefundContribution(tx, item.ID)
 }
 
 // overturnReport overturns all of the target's upheld reports and reverses their effects, latest first.

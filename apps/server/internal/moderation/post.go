@@ -8,7 +8,6 @@ import (
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/contribution"
 	"goodturn/server/internal/database"
-	"goodturn/server/internal/ledger"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/reply"
 )
@@ -44,14 +43,10 @@ func removePost(tx *database.Tx, item target, remover model.Remover) error {
 	if item.Type == api.ReportTargetTypeReply {
 		return reply.RemoveReply(tx, item.ID, remover)
 	}
-	if err := contribution.RemoveContribution(tx, item.ID, remover); err != nil || remover != model.RemovedByStaff {
-		return err
-	}
-	return ledger.RefundContribution(tx, item.ID)
+	return contribution.RemoveContribution(tx, item.ID, remover)
 }
 
 // restorePost reverses a staff removal. If previousRemover is set, that earlier removal applies again.
-// Refunds are final.
 func restorePost(tx *database.Tx, item target, previousRemover *model.Remover) error {
 	restoreItem := contribution.RestoreContribution
 	if item.Type == api.ReportTargetTypeReply {
