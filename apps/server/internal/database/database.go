@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -45,8 +46,18 @@ func New(pool *Pool, now func() time.Time, publisher *realtime.Publisher) (*DB, 
 	if err != nil {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
+	orm.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	db.orm = orm
 	return db, nil
+}
+
+// buildLiteralLimit replaces GORM's "LIMIT $n". PostgreSQL costs a parameter limit at a tenth of the
+// rows, so it would reject the cached plan of a list and plan every execution again.
+func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	if limit, ok := limitClause.Expression.(clause.Limit); ok && limit.Limit != nil && *limit.Limit >= 0 && limit.Offset == 0 {
+		limitClause.Expression = clause.Expr{SQL: "LIMIT " + strconv.Itoa(*limit.Limit)}
+	}
+	limitClause.Build(builder)
 }
 
 // Now returns the injected clock's time in UTC, at PostgreSQL's precision.
