@@ -26,9 +26,10 @@ type SMTPConfig struct {
 
 // SMTPSender is a Sender that opens one connection per message. It requires TLS except on loopback.
 type SMTPSender struct {
-	serverURL *url.URL
-	from      *netmail.Address
-	tlsConfig *tls.Config
+	serverURL        *url.URL
+	from             *netmail.Address
+	tlsConfig        *tls.Config
+	requiresSTARTTLS bool
 }
 
 // NewSMTPSender validates settings. It does not connect.
@@ -45,7 +46,14 @@ func NewSMTPSender(settings SMTPConfig) (*SMTPSender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse MAIL_FROM %q: %w", settings.From, err)
 	}
-	return &SMTPSender{serverURL: serverURL, from: from, tlsConfig: &tls.Config{ServerName: serverURL.Hostname()}}, nil
+	host := serverURL.Hostname()
+	isLoopback := host == "localhost" || net.ParseIP(host).IsLoopback()
+	return &SMTPSender{
+		serverURL:        serverURL,
+		from:             from,
+		tlsConfig:        &tls.Config{ServerName: host},
+		requiresSTARTTLS: serverURL.Scheme == "smtp" && !isLoopback,
+	}, nil
 }
 
 // SendCode implements Sender.
@@ -84,8 +92,7 @@ func (s *SMTPSender) openSession(connection net.Conn) (*smtp.Client, error) {
 	if err := client.Hello(getDomain(s.from)); err != nil {
 		return nil, err
 	}
-	isLoopback := host == "localhost" || net.ParseIP(host).IsLoopback()
-	if s.serverURL.Scheme == "smtp" && !isLoopback {
+	if s.requiresSTARTTLS {
 		if err := client.StartTLS(s.tlsConfig); err != nil {
 			return nil, fmt.Errorf("STARTTLS: %w", err)
 		}

@@ -30,8 +30,8 @@ func TrimOptional(value *string) *string {
 
 // NormalizeTag strips a leading "#", collapses white space, lower-cases and applies NFC.
 func NormalizeTag(tag string) string {
-	words := strings.Fields(strings.TrimLeft(strings.TrimSpace(tag), "#"))
-	return norm.NFC.String(strings.ToLower(strings.Join(words, " ")))
+	collapsed := strings.Join(strings.Fields(tag), " ")
+	return norm.NFC.String(strings.ToLower(strings.TrimLeft(collapsed, "# ")))
 }
 
 // NormalizeTags normalizes each tag and drops empty and repeated ones. It never returns nil.

@@ -30,3 +30,14 @@ func TestTrimRequiredRefusesWhiteSpace(t *testing.T) {
 
 	assert.True(t, apperror.IsKind(err, apperror.Invalid))
 }
+
+// A stored tag is normalized again when the app sends it back as a filter.
+func FuzzNormalizeTagIsIdempotent(f *testing.F) {
+	for _, seed := range []string{" #Retrofit ", "c#", "disen\u0303o", "# #go", "İ", "J\u030c"} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, input string) {
+		tag := textinput.NormalizeTag(input)
+		assert.Equal(t, tag, textinput.NormalizeTag(tag))
+	})
+}
