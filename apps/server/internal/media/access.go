@@ -1,8 +1,9 @@
 package media
 
 import (
+	"database/sql"
+
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"goodturn/server/internal/database"
@@ -10,51 +11,69 @@ import (
 	"goodturn/server/internal/visibility"
 )
 
-const staffCondition = "EXISTS (SELECT FROM users WHERE users.id = @viewer AND users.is_staff)"
+// accessRule holds SQL conditions on the parent's row in table. They may read @viewer and @media.
+type accessRule struct {
+	table string
+	// publicCondition holds if a shared cache may store the media. It is false for a public contribution
+	// too, which a price, a removal or a change of its community can restrict at any time.
+	publicCondition string
+	// viewerCondition holds if the viewer can read media that is not public.
+	viewerCondition string
+}
 
-var (
-	reportedContributionCondition = buildReportedCondition("contribution", "contributions.id")
+var accessRulesByParentType = map[model.MediaParentType]accessRule{
+	model.MediaParentUser: {
+		table:           "users",
+		publicCondition: "users.avatar_media_id = @media",
+		viewerCondition: "false",
+	},
+	model.MediaParentCommunity: {
+		table:           "communities",
+		publicCondition: "NOT communities.is_removed",
+		viewerCondition: "false",
+	},
+	model.MediaParentContribution: {
+		table:           "contributions",
+		publicCondition: "false",
+		viewerCondition: visibility.ContributionCondition + " AND " + visibility.UnlockedCondition,
+	},
+	model.MediaParentMessage: {
+		table:           "messages",
+		publicCondition: "false",
+		// A two-person thread keeps its history after a block.
+		viewerCondition: `messages.removed_by IS NULL AND EXISTS (
+			SELECT FROM thread_members JOIN threads ON threads.id = thread_members.thread_id
+			WHERE thread_members.thread_id = messages.thread_id AND thread_members.user_id = @viewer
+				AND thread_members.state <> 'declined' AND messages.sequence > thread_members.joined_sequence
+				AND (threads.kind <> 'group'
+					OR ` + visibility.BuildUnblockedCondition(visibility.Viewer, "messages.sender_id") + `))`,
+	},
+}
 
-	// Staff and moderators review an item regardless of blocks, audience and price.
-	contributionAccessCondition = `((` + visibility.ContributionCondition + ` AND ` + visibility.UnlockedCondition + `)
-		OR (` + staffCondition + ` AND ` + reportedContributionCondition + `)
-		OR ((contributions.state = 'published' OR ` + reportedContributionCondition + `) AND EXISTS (
+// reviewerCondition holds if the parent is reported and the viewer is staff or moderates its community.
+// A reviewer reads the media regardless of blocks, audience, price and removal.
+const reviewerCondition = `EXISTS (
+	SELECT FROM reports WHERE reports.target_type = @parent_type AND reports.target_id = @parent AND (
+		EXISTS (SELECT FROM users AS reviewer WHERE reviewer.id = @viewer AND reviewer.is_staff)
+		OR EXISTS (
 			SELECT FROM memberships
-			WHERE memberships.community_id = contributions.community_id AND memberships.user_id = @viewer
+			WHERE memberships.community_id = reports.community_id AND memberships.user_id = @viewer
 				AND memberships.state = 'active' AND memberships.role <> 'member')))`
 
-	messageAccessCondition = `((messages.removed_by IS NULL
-			AND ` + visibility.BuildUnblockedCondition(visibility.Viewer, "messages.sender_id") + `
-			AND EXISTS (
-				SELECT FROM thread_members
-				WHERE thread_members.thread_id = messages.thread_id AND thread_members.user_id = @viewer
-					AND thread_members.state <> 'declined' AND messages.sequence > thread_members.joined_sequence))
-		OR (` + staffCondition + ` AND ` + buildReportedCondition("message", "messages.id") + `))`
-)
-
-func buildReportedCondition(targetType, targetID string) string {
-	return "EXISTS (SELECT FROM reports WHERE reports.target_type = '" + targetType +
-		"' AND reports.target_id = " + targetID + ")"
+type mediaAccess struct {
+	IsPublic  bool
+	IsAllowed bool
 }
 
-// isPublic reports whether row is an avatar or a banner, the only media that cannot become restricted
-// while it is attached.
-func isPublic(row model.Media) bool {
-	parentType := lo.FromPtr(row.ParentType)
-	return parentType == model.MediaParentUser || parentType == model.MediaParentCommunity
-}
-
-// canViewMedia applies the rule of the row's parent. Only its owner can view an unattached row.
-func canViewMedia(db *gorm.DB, viewerID uuid.UUID, row model.Media) (bool, error) {
-	viewer := visibility.BindViewer(viewerID)
-	switch lo.FromPtr(row.ParentType) {
-	case model.MediaParentContribution:
-		return database.HasRows(
-			db.Table("contributions").Where("contributions.id = ?", row.ParentID).Where(contributionAccessCondition, viewer))
-	case model.MediaParentMessage:
-		return database.HasRows(
-			db.Table("messages").Where("messages.id = ?", row.ParentID).Where(messageAccessCondition, viewer))
-	default:
-		return isPublic(row) || (row.OwnerID != nil && *row.OwnerID == viewerID), nil
+// getAccess applies the rule of the row's parent. Only its owner can read an unattached row.
+func getAccess(db *gorm.DB, viewerID uuid.UUID, row model.Media) (mediaAccess, error) {
+	if row.ParentType == nil {
+		return mediaAccess{IsAllowed: row.OwnerID != nil && *row.OwnerID == viewerID}, nil
 	}
+	rule := accessRulesByParentType[*row.ParentType]
+	columns := "(" + rule.publicCondition + ") AS is_public, (" +
+		rule.publicCondition + " OR (" + rule.viewerCondition + ") OR " + reviewerCondition + ") AS is_allowed"
+	query := db.Table(rule.table).Where("id = ?", row.ParentID).Select(columns, visibility.BindViewer(viewerID),
+		sql.Named("media", row.ID), sql.Named("parent_type", row.ParentType), sql.Named("parent", row.ParentID))
+	return database.TakeRow[mediaAccess](query, "media", row.ID)
 }

@@ -36,23 +36,23 @@ func (s *Service) AuthorizeDownload(
 ) (Download, error) {
 	db := s.db.WithContext(ctx)
 	// A row without an owner belongs to a deleted account and awaits DeleteUnusedMedia.
-	query := db.Select("owner_id, kind, remote_id, content_type, parent_type, parent_id").
+	query := db.Select("id, owner_id, kind, remote_id, content_type, parent_type, parent_id").
 		Where("id = ? AND owner_id IS NOT NULL", mediaID)
 	row, err := database.TakeRow[model.Media](query, "media", mediaID)
 	if err != nil {
 		return Download{}, err
 	}
-	isAllowed, err := canViewMedia(db, viewerID, row)
+	access, err := getAccess(db, viewerID, row)
 	if err != nil {
 		return Download{}, fmt.Errorf("check access to media %s: %w", mediaID, err)
 	}
-	if !isAllowed || !slices.Contains(variantsByKind[row.Kind], variant) {
+	if !access.IsAllowed || !slices.Contains(variantsByKind[row.Kind], variant) {
 		return Download{}, apperror.NewNotFound("media", mediaID)
 	}
 	return Download{
 		ContentType: row.ContentType,
 		ETag:        fmt.Sprintf(`"%s-%s"`, path.Base(row.RemoteID), variant),
-		IsPublic:    isPublic(row),
+		IsPublic:    access.IsPublic,
 		mediaID:     mediaID,
 		objectKey:   buildObjectKey(row, variant),
 	}, nil
