@@ -1,0 +1,54 @@
+package discover
+
+import (
+	"database/sql"
+	"time"
+
+	"goodturn/server/internal/pagination"
+	"goodturn/server/internal/visibility"
+)
+
+// initialPosition sorts before every contribution, so a first page uses the statement of later pages.
+var initialPosition = pagination.Key{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
+
+// feedSource is the union of one index range per key, such as the contributions of each followed author.
+type feedSource struct {
+	// name prefixes the parameters of the source's position, so that one statement can read several sources.
+	name string
+	// keyQuery selects the keys.
+	keyQuery string
+	// tables is a FROM list that includes contributions.
+	tables string
+	// condition selects the contributions of source.key.
+	condition string
+	// order names the columns that follow the key in the index.
+	order pagination.Order
+}
+
+// buildQuery returns a statement that selects id and created_at of the source's newest listed
+// contributions. Its parameters are @viewer, @limit and those of bindPosition.
+//
+// It first reads one row per key. Only the keys with the newest @limit of those rows can contribute,
+// and nothing older than the last of them, so the cost does not grow with the keys' history.
+func (s feedSource) buildQuery() string {
+	timeColumn, idColumn := s.order.TimeColumn, s.order.IDColumn
+	keyScan := `SELECT ` + idColumn + ` AS id, ` + timeColumn + ` AS created_at FROM ` + s.tables + `
+		WHERE ` + s.condition + ` AND ` + visibility.ListedCondition + `
+			AND (` + timeColumn + `, ` + idColumn + `) < (@` + s.name + `_time, @` + s.name + `_id)`
+	return `
+		WITH heads AS (
+			SELECT source.key, head.created_at
+			FROM (` + s.keyQuery + `) AS source (key),
+				LATERAL (` + keyScan + ` ORDER BY created_at DESC, id DESC LIMIT 1) AS head
+			ORDER BY head.created_at DESC, head.id DESC LIMIT @limit)
+		SELECT DISTINCT item.id, item.created_at
+		FROM heads AS source, LATERAL (` + keyScan + ` AND ` + timeColumn + ` >= (
+				SELECT CASE WHEN count(*) = @limit THEN min(heads.created_at) ELSE '-infinity' END FROM heads)
+			ORDER BY created_at DESC, id DESC LIMIT @limit) AS item
+		ORDER BY item.created_at DESC, item.id DESC LIMIT @limit`
+}
+
+// bindPosition restricts the statement of buildQuery to the rows that sort after position.
+func (s feedSource) bindPosition(position pagination.Key) []any {
+	return []any{sql.Named(s.name+"_time", position.Time), sql.Named(s.name+"_id", position.ID)}
+}
