@@ -82,7 +82,7 @@ func (a *App) Close() error {
 func (a *App) buildComponents() (err error) {
 	settings, logger := a.dependencies.Config, a.dependencies.Logger
 	publisher := realtime.NewPublisher(a.redisClient, logger)
-	a.DB, err = database.New(a.Pool, a.dependencies.Now, publisher)
+	a.DB, err = database.New(a.Pool, a.dependencies.Now, publisher.Publish)
 	if err != nil {
 		return err
 	}

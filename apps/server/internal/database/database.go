@@ -27,16 +27,20 @@ const (
 	adminShutdownCode   = "57P01"
 )
 
+// PublishFunc sends realtime events. It is a function and not *realtime.Publisher because the
+// compiler spends seconds on every package whose types can reach redis.Client.
+type PublishFunc func(ctx context.Context, envelopes ...realtime.Envelope)
+
 // DB gives services PostgreSQL, the injected clock and after-commit events.
 type DB struct {
-	orm       *gorm.DB
-	now       func() time.Time
-	publisher *realtime.Publisher
+	orm     *gorm.DB
+	now     func() time.Time
+	publish PublishFunc
 }
 
 // New returns a DB on pool that reads the time from now.
-func New(pool *Pool, now func() time.Time, publisher *realtime.Publisher) (*DB, error) {
-	db := &DB{now: now, publisher: publisher}
+func New(pool *Pool, now func() time.Time, publish PublishFunc) (*DB, error) {
+	db := &DB{now: now, publish: publish}
 	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool.DB}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                db.Now,

@@ -44,7 +44,7 @@ func QueryInTransaction[Result any](ctx context.Context, db *DB, run func(tx *Tx
 
 // Publish sends the events of a write that has committed outside a transaction.
 func (db *DB) Publish(ctx context.Context, envelopes ...realtime.Envelope) {
-	db.publisher.Publish(ctx, envelopes...)
+	db.publish(ctx, envelopes...)
 }
 
 // QueueEvent holds envelope until the transaction commits. A rollback discards it.
