@@ -2279,7 +2279,13 @@ paths:
       security: []
       responses:
         "101":
-          description: Switching Protocols
+          description: Switching Protocols. The schema describes the socket's frames.
+          content:
+            application/json:
+              schema:
+                oneOf:
+                  - $ref: "#/components/schemas/ServerEvent"
+                  - $ref: "#/components/schemas/ClientCommand"
         default:
           $ref: "#/components/responses/Error"
   /contributions/{id}/replies:

@@ -6,7 +6,14 @@ paths:
       tags: [realtime, raw]
       security: []
       responses:
-        '101': { description: Switching Protocols }
+        '101':
+          description: Switching Protocols. The schema describes the socket's frames.
+          content:
+            application/json:
+              schema:
+                oneOf:
+                  - { $ref: '#/components/schemas/ServerEvent' }
+                  - { $ref: '#/components/schemas/ClientCommand' }
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
