@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import testConfig from './playwright.config';
+import { VIEWPORTS } from './support/environment';
+
+export default defineConfig({
+  ...testConfig,
+  testDir: 'screenshots',
+  timeout: 600_000,
+  use: { ...testConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+  projects: [
+    { name: 'phone', use: { viewport: VIEWPORTS.phone } },
+    { name: 'tablet', use: { viewport: VIEWPORTS.tabletLandscape } },
+  ],
+});
