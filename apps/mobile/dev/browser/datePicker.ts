@@ -1,0 +1,3 @@
+import type { DatePicker } from '../../src/services/datePicker';
+
+export const browserDatePicker: DatePicker = {}; // TODO

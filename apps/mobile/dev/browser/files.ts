@@ -1,0 +1,3 @@
+import type { Files } from '../../src/services/files';
+
+export const browserFiles: Files = {}; // TODO

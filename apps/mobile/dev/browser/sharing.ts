@@ -1,0 +1,3 @@
+import type { Sharing } from '../../src/services/sharing';
+
+export const browserSharing: Sharing = {}; // TODO

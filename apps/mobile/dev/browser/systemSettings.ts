@@ -1,0 +1,3 @@
+import type { SystemSettings } from '../../src/services/systemSettings';
+
+export const browserSystemSettings: SystemSettings = {}; // TODO

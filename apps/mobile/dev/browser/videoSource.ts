@@ -1,0 +1,3 @@
+import type { VideoSource } from '../../src/services/videoSource';
+
+export const browserVideoSource: VideoSource = {}; // TODO

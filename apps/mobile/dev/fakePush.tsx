@@ -1,0 +1,7 @@
+import type { Push } from '../src/services/push';
+
+export const fakePush: Push = {}; // TODO
+
+export function FakePushBanner() {
+  return null;
+}

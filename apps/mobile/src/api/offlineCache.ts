@@ -1,0 +1,96 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { setInForeground } from '../store/connectivitySlice';
+import type { AppThunk, StartListening } from '../store/types';
+import { api } from './api';
+import { type CachedQuery, listCachedQueries, replaceQueryData } from './cachedEntities';
+import { getEntityId } from './entityTree';
+import { storeOfflineEntries } from './offlineCacheSlice';
+
+const SNAPSHOT_INTERVAL_MS = 1000;
+const MAX_STORED_PAGES = 2;
+
+const OFFLINE_ENDPOINTS = [
+  api.endpoints.forYouFeed,
+  api.endpoints.followingFeed,
+  api.endpoints.communityFeed,
+  api.endpoints.opportunities,
+  api.endpoints.suggestedPeople,
+  api.endpoints.suggestedCommunities,
+  api.endpoints.userContributions,
+  api.endpoints.savedContributions,
+  api.endpoints.unlockedContributions,
+  api.endpoints.getContribution,
+  api.endpoints.replies,
+  api.endpoints.getProfile,
+  api.endpoints.ownCommunities,
+  api.endpoints.getCommunity,
+  api.endpoints.threads,
+  api.endpoints.getThread,
+  api.endpoints.messages,
+  api.endpoints.activity,
+  api.endpoints.getCoinBalance,
+  api.endpoints.coinLedgerEntries,
+];
+
+type QueryStart = UnknownAction & { meta: { arg: CachedQuery & { queryCacheKey: string } } };
+
+function isOfflineQueryStart(action: UnknownAction): action is QueryStart {
+  return OFFLINE_ENDPOINTS.some((endpoint) => endpoint.matchPending(action));
+}
+
+function limitPages(data: unknown): unknown {
+  if (typeof data !== 'object' || data === null || !('pages' in data && 'pageParams' in data))
+    return data;
+  const keepFirstPages = (values: unknown) =>
+    Array.isArray(values) ? values.slice(0, MAX_STORED_PAGES) : values;
+  return { pages: keepFirstPages(data.pages), pageParams: keepFirstPages(data.pageParams) };
+}
+
+function storeSnapshot(): AppThunk {
+  return (dispatch, getState) => {
+    if (!getState().session.token) return;
+    const entries = listCachedQueries(getState())
+      .filter((query) => OFFLINE_ENDPOINTS.some(({ name }) => name === query.endpointName))
+      .map(({ cacheKey, originalArgs, data }) => ({
+        cacheKey,
+        entityId: getEntityId(originalArgs),
+        data: limitPages(data),
+      }))
+      .map((entry) => ({ ...entry, characterCount: JSON.stringify(entry).length }));
+    dispatch(storeOfflineEntries(entries));
+  };
+}
+
+export function registerOfflineCacheListeners(startListening: StartListening) {
+  // A query starts with its stored data, which stays visible if the request fails.
+  startListening({
+    predicate: isOfflineQueryStart,
+    effect: ({ meta: { arg: query } }, listener) => {
+      const state = listener.getState();
+      if (state.api.queries[query.queryCacheKey]?.data) return;
+      const entry = state.offlineCache.entries.find(
+        ({ cacheKey }) => cacheKey === query.queryCacheKey,
+      );
+      if (entry) listener.dispatch(replaceQueryData(query, entry.data));
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
+    effect: async (_action, listener) => {
+      listener.unsubscribe();
+      await listener.delay(SNAPSHOT_INTERVAL_MS);
+      listener.subscribe();
+      listener.dispatch(storeSnapshot());
+    },
+  });
+
+  // The system can end a background app before the next interval.
+  startListening({
+    actionCreator: setInForeground,
+    effect: ({ payload: isInForeground }, { dispatch }) => {
+      if (!isInForeground) dispatch(storeSnapshot());
+    },
+  });
+}

@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { useScreenInsets } from '../hooks/useLayout';
+import { useColors } from '../theme/theme';
+import { GUTTER, sizes, spacing } from '../theme/tokens';
+import { Screen, type ScreenLayoutProps } from './Screen';
+
+interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKeyboard'> {
+  /** The submit button, pinned above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A screen of fields that scrolls the focused one above the keyboard and the footer. */
+export function FormScreen({ footer, children, ...screenProps }: FormScreenProps) {
+  const colors = useColors();
+  const insets = useScreenInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Screen {...screenProps} maxWidth={sizes.formColumn} avoidsKeyboard={false}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer !== undefined && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { backgroundColor: colors.background }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: spacing.xl, padding: GUTTER },
+  footer: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.md },
+});

@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { type ColorName, fixedColors } from '../theme/colors';
+import { useColors } from '../theme/theme';
+import { spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  isDestructive?: boolean;
+}
+
+function RowContent({ title, subtitle, icon, iconColor, isDestructive }: RowContentProps) {
+  return (
+    <>
+      {icon && <IconDisc icon={icon} color={isDestructive ? 'danger' : iconColor} />}
+      <Column flex={1}>
+        <Text isBold color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textTertiary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  /** Replaces the chevron of a pressable row. In a pressable row it must not be a control. */
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+}
+
+/** A row of a menu or a history. Its parent supplies the horizontal padding. */
+export function ListRow({ onPress, trailing, isDisabled, ...content }: ListRowProps) {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} />
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={() => onPress()} disabled={isDisabled} style={styles.row}>
+      <RowContent {...content} />
+      {trailing === undefined ? <Icon name="chevron-right" /> : trailing}
+    </Touchable>
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onSelect: () => void;
+  isDisabled?: boolean;
+}
+
+export function RadioRow({ isSelected, onSelect, isDisabled, ...content }: RadioRowProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect()}
+      disabled={isDisabled}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <Icon
+        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+        color={isSelected ? 'accent' : 'border'}
+      />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <View style={styles.row}>
+      <RowContent {...content} />
+      <Switch
+        aria-label={content.title}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        trackColor={{ true: colors.accent, false: colors.border }}
+        thumbColor={fixedColors.onImage}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,9 @@
+import { Text } from './Text';
+
+export function SectionTitle({ children }: { children: string }) {
+  return (
+    <Text role="heading" variant="overline" color="textTertiary">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,5 @@
+import type { StartListening } from '../../store/types';
+
+export function registerDraftListeners(_startListening: StartListening) {
+  // TODO
+}

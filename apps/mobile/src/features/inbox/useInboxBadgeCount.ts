@@ -1,0 +1,3 @@
+export function useInboxBadgeCount(): number {
+  return 0; // TODO
+}

@@ -1,0 +1,21 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const RAIL_MIN_WIDTH = 700;
+const TWO_PANE_MIN_WIDTH = 1000;
+
+export function useLayout() {
+  const { width } = useWindowDimensions();
+  return { hasRail: width >= RAIL_MIN_WIDTH, hasTwoPanes: width >= TWO_PANE_MIN_WIDTH };
+}
+
+/** Returns the safe-area insets that the tab bar or the rail does not already cover. */
+export function useScreenInsets() {
+  const insets = useSafeAreaInsets();
+  const isInTabs = use(BottomTabBarHeightContext) !== undefined;
+  const { hasRail } = useLayout();
+  if (!isInTabs) return insets;
+  return hasRail ? { ...insets, left: 0 } : { ...insets, bottom: 0 };
+}

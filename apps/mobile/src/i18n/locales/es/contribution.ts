@@ -1,0 +1,3 @@
+import type { contribution as english } from '../en/contribution';
+
+export const contribution: typeof english = {};

@@ -1,0 +1,3 @@
+import type { messaging as english } from '../en/messaging';
+
+export const messaging: typeof english = {};

@@ -1,0 +1,3 @@
+import type { opportunity as english } from '../en/opportunity';
+
+export const opportunity: typeof english = {};

@@ -1,0 +1,3 @@
+import type { reputation as english } from '../en/reputation';
+
+export const reputation: typeof english = {};

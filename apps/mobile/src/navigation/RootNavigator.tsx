@@ -1,0 +1,75 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { use } from 'react';
+
+import { api } from '../api/api';
+import { CodeScreen } from '../features/auth/CodeScreen';
+import { SignInScreen } from '../features/auth/SignInScreen';
+import { GuidelinesScreen } from '../features/legal/GuidelinesScreen';
+import { PrivacyScreen } from '../features/legal/PrivacyScreen';
+import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { PasskeyOfferScreen } from '../features/onboarding/PasskeyOfferScreen';
+import { AccountContext } from '../hooks/useAccount';
+import { useAppSelector } from '../store/hooks';
+import { selectAccount } from '../store/sessionSlice';
+import type { RootState } from '../store/types';
+import { ColorSchemeContext, useColors } from '../theme/theme';
+import { linking } from './linking';
+import { memberScreens } from './memberScreens';
+import { RootStack } from './navigators';
+import { TabNavigator } from './TabNavigator';
+
+const SCREENS_BY_STAGE = {
+  signedOut: (
+    <>
+      <RootStack.Screen name="SignIn" component={SignInScreen} />
+      <RootStack.Screen name="Code" component={CodeScreen} />
+    </>
+  ),
+  onboarding: <RootStack.Screen name="Onboarding" component={OnboardingScreen} />,
+  passkeyOffer: <RootStack.Screen name="PasskeyOffer" component={PasskeyOfferScreen} />,
+  member: (
+    <>
+      <RootStack.Screen name="Tabs" component={TabNavigator} />
+      {memberScreens}
+    </>
+  ),
+};
+
+function selectStage(state: RootState): keyof typeof SCREENS_BY_STAGE {
+  const account = selectAccount(state);
+  if (!account) return 'signedOut';
+  if (!account.isOnboarded) return 'onboarding';
+  return state.session.isPasskeyOfferPending ? 'passkeyOffer' : 'member';
+}
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  const colors = useColors();
+  const colorScheme = use(ColorSchemeContext);
+  const account = useAppSelector(selectAccount);
+  const stage = useAppSelector(selectStage);
+  // Keeps the stored account current; a session listener copies each response.
+  api.endpoints.getAccount.useQuerySubscription(undefined, { skip: !account });
+
+  const theme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background },
+  };
+
+  return (
+    <AccountContext value={account}>
+      <NavigationContainer theme={theme} linking={linking} initialState={initialState}>
+        <BottomSheetModalProvider>
+          <RootStack.Navigator screenOptions={{ headerShown: false }}>
+            {SCREENS_BY_STAGE[stage]}
+            <RootStack.Group navigationKey={stage}>
+              <RootStack.Screen name="Guidelines" component={GuidelinesScreen} />
+              <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+            </RootStack.Group>
+          </RootStack.Navigator>
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}

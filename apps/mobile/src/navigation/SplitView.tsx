@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../components/EmptyState';
+import { CommunityScreen } from '../features/community/CommunityScreen';
+import { ContributionScreen } from '../features/detail/ContributionScreen';
+import { ThreadScreen } from '../features/messaging/ThreadScreen';
+import { UserProfileScreen } from '../features/profile/UserProfileScreen';
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useLayout } from '../hooks/useLayout';
+import { createStyles } from '../theme/theme';
+import { sizes } from '../theme/tokens';
+import { TAB_ICONS } from './tabIcons';
+import { type Pane, PaneContext, type PaneRoute } from './useNavigator';
+
+const PANE_SCREENS = {
+  Contribution: ContributionScreen,
+  Community: CommunityScreen,
+  Thread: ThreadScreen,
+  UserProfile: UserProfileScreen,
+};
+
+interface SplitViewProps {
+  tab: 'Discover' | 'Communities' | 'Inbox';
+  children: ReactNode;
+}
+
+/**
+ * Shows a tab's list with the opened item beside it, or over it where only one pane fits. Both stay
+ * mounted when the window changes size, so rotation keeps scroll positions and typed text.
+ */
+export function SplitView({ tab, children }: SplitViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { hasRail, hasTwoPanes } = useLayout();
+  const isFocused = useIsFocused();
+  const [detailRoute, setDetailRoute] = useState<PaneRoute | null>(null);
+  const isListCovered = detailRoute !== null && !hasTwoPanes;
+
+  useAndroidBack(isFocused && isListCovered, () => setDetailRoute(null));
+
+  const listPane = useMemo<Pane | null>(
+    () => (hasRail ? { side: 'list', openDetail: setDetailRoute } : null),
+    [hasRail],
+  );
+  const detailPane = useMemo<Pane>(
+    () => ({ side: 'detail', closeDetail: () => setDetailRoute(null), isBesideList: hasTwoPanes }),
+    [hasTwoPanes],
+  );
+
+  return (
+    <View style={styles.container}>
+      <View style={hasTwoPanes ? styles.listBesideDetail : styles.fill} aria-hidden={isListCovered}>
+        <PaneContext value={listPane}>{children}</PaneContext>
+      </View>
+      {detailRoute && (
+        <View style={hasTwoPanes ? styles.fill : StyleSheet.absoluteFill}>
+          <PaneContext value={detailPane}>
+            <DetailPane key={detailRoute[1].id} route={detailRoute} />
+          </PaneContext>
+        </View>
+      )}
+      {!detailRoute && hasTwoPanes && (
+        <View style={styles.placeholder}>
+          <EmptyState
+            icon={TAB_ICONS[tab].inactive}
+            title={t(`common.pane.${tab}.title`)}
+            description={t(`common.pane.${tab}.description`)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function DetailPane({ route: [name, params] }: { route: PaneRoute }) {
+  const PaneScreen = PANE_SCREENS[name];
+  return <PaneScreen route={{ params }} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  listBesideDetail: { width: sizes.listPane, borderRightWidth: 1, borderColor: colors.divider },
+  placeholder: { flex: 1, justifyContent: 'center' },
+}));

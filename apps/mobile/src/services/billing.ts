@@ -1,0 +1,4 @@
+// TODO
+export type Billing = object;
+
+export const deviceBilling: Billing = {};

@@ -1,0 +1,4 @@
+// TODO
+export type DatePicker = object;
+
+export const deviceDatePicker: DatePicker = {};

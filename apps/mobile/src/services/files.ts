@@ -1,0 +1,4 @@
+// TODO
+export type Files = object;
+
+export const deviceFiles: Files = {};

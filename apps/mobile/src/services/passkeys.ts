@@ -1,0 +1,4 @@
+// TODO
+export type Passkeys = object;
+
+export const devicePasskeys: Passkeys = {};

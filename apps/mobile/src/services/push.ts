@@ -1,0 +1,4 @@
+// TODO
+export type Push = object;
+
+export const devicePush: Push = {};

@@ -1,0 +1,4 @@
+// TODO
+export type Sharing = object;
+
+export const deviceSharing: Sharing = {};

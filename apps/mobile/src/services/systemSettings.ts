@@ -1,0 +1,4 @@
+// TODO
+export type SystemSettings = object;
+
+export const deviceSystemSettings: SystemSettings = {};

@@ -1,0 +1,4 @@
+// TODO
+export type VideoSource = object;
+
+export const deviceVideoSource: VideoSource = {};

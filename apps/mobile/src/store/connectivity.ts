@@ -1,0 +1,67 @@
+import NetInfo from '@react-native-community/netinfo';
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { AppState } from 'react-native';
+
+import { api } from '../api/api';
+import { selectIsOffline, setInForeground, setNetworkConnected } from './connectivitySlice';
+import type { AppStore, RootState, StartListening } from './types';
+
+const PROBE_INTERVAL_MS = 3000;
+
+const healthApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    probeServer: build.mutation<null, undefined>({ query: () => '/healthz' }),
+  }),
+});
+
+/** Mirrors the network and foreground state into the store. Returns a function that stops it. */
+export function watchDeviceState(store: AppStore): () => void {
+  // NetInfo's own reachability check calls a third-party host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) => {
+    let wasOffline = false;
+    const unsubscribeStore = store.subscribe(() => {
+      const isOffline = selectIsOffline(store.getState());
+      if (isOffline === wasOffline) return;
+      wasOffline = isOffline;
+      dispatch(isOffline ? onOffline() : onOnline());
+    });
+    const unsubscribeNetwork = NetInfo.addEventListener(({ isConnected }) => {
+      dispatch(setNetworkConnected(isConnected !== false));
+    });
+    const appStateSubscription = AppState.addEventListener('change', (status) => {
+      dispatch(setInForeground(status !== 'background'));
+    });
+    return () => {
+      unsubscribeStore();
+      unsubscribeNetwork();
+      appStateSubscription.remove();
+    };
+  });
+}
+
+function shouldProbeServer({ connectivity }: RootState): boolean {
+  return (
+    connectivity.isNetworkConnected &&
+    connectivity.isInForeground &&
+    !connectivity.isServerReachable
+  );
+}
+
+/** Polls an unreachable server. The base query marks it reachable on the first response. */
+export function registerConnectivityListeners(startListening: StartListening) {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      shouldProbeServer(state) !== shouldProbeServer(previousState),
+    effect: async (_action, listener) => {
+      listener.cancelActiveListeners();
+      while (shouldProbeServer(listener.getState())) {
+        await listener.delay(PROBE_INTERVAL_MS);
+        await listener.dispatch(
+          healthApi.endpoints.probeServer.initiate(undefined, { track: false }),
+        );
+      }
+    },
+  });
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '../../services/billing';
+
+export function createMockBilling() {
+  return {} satisfies Billing; // TODO
+}

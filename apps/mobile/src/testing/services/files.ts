@@ -1,0 +1,5 @@
+import type { Files } from '../../services/files';
+
+export function createMockFiles() {
+  return {} satisfies Files; // TODO
+}

@@ -1,0 +1,5 @@
+import type { Passkeys } from '../../services/passkeys';
+
+export function createMockPasskeys() {
+  return {} satisfies Passkeys; // TODO
+}

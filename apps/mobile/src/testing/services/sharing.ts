@@ -1,0 +1,5 @@
+import type { Sharing } from '../../services/sharing';
+
+export function createMockSharing() {
+  return {} satisfies Sharing; // TODO
+}

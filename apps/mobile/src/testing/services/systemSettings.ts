@@ -1,0 +1,5 @@
+import type { SystemSettings } from '../../services/systemSettings';
+
+export function createMockSystemSettings() {
+  return {} satisfies SystemSettings; // TODO
+}

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { PHONE_SIZE, setWindowSize } from './device';
+import { FakeSocket } from './FakeSocket';
+import { mockServer } from './mockApi';
+
+// The timeout only bounds a failing test; it is long enough for a loaded machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeAll(() => {
+  // Responses and timers update the real store at any time, outside act; tests wait for the result.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  mockServer.listen();
+  Object.assign(globalThis, { WebSocket: FakeSocket });
+});
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  mockServer.resetHandlers();
+  FakeSocket.instances = [];
+  setWindowSize(PHONE_SIZE);
+  await AsyncStorage.clear();
+});
+
+afterAll(() => mockServer.close());
