@@ -1,3 +1,12 @@
 import type { VideoSource } from '../../src/services/videoSource';
 
-export const browserVideoSource: VideoSource = {}; // TODO
+/** A video element cannot send headers, so the preview downloads the whole file first. */
+export const browserVideoSource: VideoSource = {
+  async resolveSource({ uri, headers }, signal) {
+    const response = await fetch(uri, { headers, signal });
+    if (!response.ok) throw new Error(`GET ${uri} returned ${response.status}`);
+    const objectUrl = URL.createObjectURL(await response.blob());
+    signal.addEventListener('abort', () => URL.revokeObjectURL(objectUrl));
+    return { uri: objectUrl };
+  },
+};

@@ -1,4 +1,102 @@
-// TODO
-export type Files = object;
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { createVideoPlayer } from 'expo-video';
 
-export const deviceFiles: Files = {};
+import { encodeJpeg, type ImageSize } from './jpeg';
+
+const DIRECTORY_NAME = 'attachments';
+
+export interface FileUpload {
+  fileName: string;
+  url: string;
+  headers: Record<string, string>;
+  /** On iOS, such an upload survives the app's suspension and waits out a lost connection. */
+  continuesInBackground: boolean;
+  signal: AbortSignal;
+  /** Receives the fraction sent, from 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
+
+/**
+ * Persistent storage for attachments. Files have relative names, because iOS changes the path of
+ * the document directory with each app update.
+ */
+export interface Files {
+  /** Stores an image of any format that the device decodes as a resized JPEG. */
+  storeImage: (sourceUri: string, fileName: string) => Promise<ImageSize>;
+  measureVideo: (asset: ImagePickerAsset) => { durationSec: number; byteCount: number };
+  storeVideo: (sourceUri: string, fileName: string) => Promise<void>;
+  /** Stores the first frame of a video as a JPEG. */
+  storePoster: (videoUri: string, fileName: string) => Promise<void>;
+  /** Resolves to null if the file does not exist. */
+  getFileUri: (fileName: string) => Promise<string | null>;
+  /** Posts the multipart field `file`. Rejects only if no response arrives. */
+  uploadFile: (upload: FileUpload) => Promise<{ status: number; body: string }>;
+  deleteFile: (fileName: string) => void;
+  deleteAllFiles: () => void;
+}
+
+const getDirectory = () => new Directory(Paths.document, DIRECTORY_NAME);
+const getFile = (fileName: string) => new File(getDirectory(), fileName);
+
+/** Takes a file out of the cache directory, which the system may clear at any time. */
+async function moveToDocuments(cacheUri: string, fileName: string) {
+  getDirectory().create({ idempotent: true });
+  await new File(cacheUri).move(getFile(fileName));
+}
+
+export const deviceFiles: Files = {
+  async storeImage(sourceUri, fileName) {
+    const { uri, width, height } = await encodeJpeg(sourceUri);
+    await moveToDocuments(uri, fileName);
+    return { width, height };
+  },
+
+  measureVideo: (asset) => ({
+    durationSec: (asset.duration ?? 0) / 1000,
+    byteCount: asset.fileSize ?? new File(asset.uri).size,
+  }),
+
+  storeVideo: moveToDocuments,
+
+  async storePoster(videoUri, fileName) {
+    const player = createVideoPlayer(null);
+    try {
+      // iOS returns no frames until the player has loaded its source.
+      await player.replaceAsync(videoUri);
+      const [frame] = await player.generateThumbnailsAsync([0]);
+      if (!frame) throw new Error(`video ${videoUri} has no frame at 0 s`);
+      await moveToDocuments((await encodeJpeg(frame)).uri, fileName);
+    } finally {
+      player.release();
+    }
+  },
+
+  getFileUri(fileName) {
+    const file = getFile(fileName);
+    return Promise.resolve(file.exists ? file.uri : null);
+  },
+
+  uploadFile: ({ fileName, url, headers, continuesInBackground, signal, onProgress }) =>
+    getFile(fileName)
+      .createUploadTask(url, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        sessionType: continuesInBackground ? 'background' : 'foreground',
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) =>
+          onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
+      })
+      .uploadAsync(),
+
+  deleteFile(fileName) {
+    const file = getFile(fileName);
+    if (file.exists) file.delete();
+  },
+
+  deleteAllFiles() {
+    const directory = getDirectory();
+    if (directory.exists) directory.delete();
+  },
+};

@@ -1,4 +1,29 @@
-// TODO
-export type Sharing = object;
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
-export const deviceSharing: Sharing = {};
+/** The system's share sheet. Each function also resolves if the user cancels. */
+export interface Sharing {
+  shareLink: (title: string, url: string) => Promise<void>;
+  shareTextFile: (fileName: string, mimeType: string, text: string) => Promise<void>;
+  sharePngImage: (fileName: string, base64: string) => Promise<void>;
+}
+
+export const deviceSharing: Sharing = {
+  // expo-sharing takes only files. Android's share intent ignores `url`.
+  async shareLink(title, url) {
+    await Share.share(Platform.OS === 'ios' ? { title, url } : { title, message: url });
+  },
+
+  async shareTextFile(fileName, mimeType, text) {
+    const file = new File(Paths.cache, fileName);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async sharePngImage(fileName, base64) {
+    const file = new File(Paths.cache, fileName);
+    file.write(base64, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png' });
+  },
+};

@@ -1,4 +1,8 @@
-// TODO
-export type SystemSettings = object;
+import { openSettings } from 'expo-linking';
 
-export const deviceSystemSettings: SystemSettings = {};
+export interface SystemSettings {
+  /** Opens the app's page in the system settings, where its permissions are. */
+  openSettings: () => Promise<void>;
+}
+
+export const deviceSystemSettings: SystemSettings = { openSettings };

@@ -1,5 +1,10 @@
 import type { Sharing } from '../../services/sharing';
 
 export function createMockSharing() {
-  return {} satisfies Sharing; // TODO
+  const sharing: Sharing = {
+    shareLink: jest.fn(() => Promise.resolve()),
+    shareTextFile: jest.fn(() => Promise.resolve()),
+    sharePngImage: jest.fn(() => Promise.resolve()),
+  };
+  return jest.mocked(sharing);
 }

@@ -1,5 +1,5 @@
 import type { SystemSettings } from '../../services/systemSettings';
 
 export function createMockSystemSettings() {
-  return {} satisfies SystemSettings; // TODO
+  return { openSettings: jest.fn(() => Promise.resolve()) } satisfies SystemSettings;
 }

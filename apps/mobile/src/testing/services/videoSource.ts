@@ -1,5 +1,5 @@
-import type { VideoSource } from '../../services/videoSource';
+import { deviceVideoSource, type VideoSource } from '../../services/videoSource';
 
 export function createMockVideoSource() {
-  return {} satisfies VideoSource; // TODO
+  return { resolveSource: jest.fn(deviceVideoSource.resolveSource) } satisfies VideoSource;
 }
