@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import {
   API_ADDRESS,
@@ -9,6 +9,29 @@ import {
   findChromium,
   VIEWPORTS,
 } from './support/environment';
+
+export function buildWebServers({
+  isSeeded,
+}: {
+  isSeeded: boolean;
+}): PlaywrightTestConfig['webServer'] {
+  return [
+    {
+      command: `go run ./dev -scratch-database ${DATABASE_NAME} -seed=${String(isSeeded)}`,
+      cwd: '../apps/server',
+      // Passkeys are bound to the origin of the page that creates them.
+      env: { HTTP_ADDRESS: API_ADDRESS, PUBLIC_BASE_URL: APP_URL, REDIS_URL: '' },
+      url: `${API_URL}/readyz`,
+      stderr: process.env.E2E_SERVER_LOG ? 'pipe' : 'ignore',
+      timeout: 600_000,
+    },
+    {
+      command: `sirv apps/mobile/dev/dist --single --quiet --etag --port ${APP_PORT}`,
+      cwd: '..',
+      url: APP_URL,
+    },
+  ];
+}
 
 export default defineConfig({
   testDir: 'tests',
@@ -30,20 +53,5 @@ export default defineConfig({
     { name: 'phone', use: { viewport: VIEWPORTS.phone } },
     { name: 'tablet', use: { viewport: VIEWPORTS.tabletLandscape }, grep: /acceptance check/ },
   ],
-  webServer: [
-    {
-      command: `go run ./dev -scratch-database ${DATABASE_NAME}`,
-      cwd: '../apps/server',
-      // Passkeys are bound to the origin of the page that creates them.
-      env: { HTTP_ADDRESS: API_ADDRESS, PUBLIC_BASE_URL: APP_URL, REDIS_URL: '' },
-      url: `${API_URL}/readyz`,
-      stderr: process.env.E2E_SERVER_LOG ? 'pipe' : 'ignore',
-      timeout: 600_000,
-    },
-    {
-      command: `sirv apps/mobile/dev/dist --single --quiet --etag --port ${APP_PORT}`,
-      cwd: '..',
-      url: APP_URL,
-    },
-  ],
+  webServer: buildWebServers({ isSeeded: false }),
 });

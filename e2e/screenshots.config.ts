@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
-import testConfig from './playwright.config';
+import testConfig, { buildWebServers } from './playwright.config';
 import { VIEWPORTS } from './support/environment';
 
 export default defineConfig({
   ...testConfig,
   testDir: 'screenshots',
+  webServer: buildWebServers({ isSeeded: true }),
   timeout: 600_000,
   use: { ...testConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   projects: [

@@ -80,3 +80,17 @@ export async function readLatestCode(email: string): Promise<string> {
   const { code } = await sendRequest<{ code: string }>('GET', `/dev/latest-code?email=${email}`);
   return code;
 }
+
+async function createMemberWithRole(role: 'creators' | 'staff', profile?: Partial<ProfileInput>) {
+  const member = await createMember(profile);
+  await sendRequest('POST', `/dev/${role}?email=${member.account.email}`);
+  return signInMember(member.account.email);
+}
+
+export function createCreator(profile?: Partial<ProfileInput>): Promise<Member> {
+  return createMemberWithRole('creators', profile);
+}
+
+export function createStaff(profile?: Partial<ProfileInput>): Promise<Member> {
+  return createMemberWithRole('staff', profile);
+}

@@ -21,6 +21,7 @@ import (
 
 	"goodturn/server/dev/fakes"
 	"goodturn/server/dev/localdb"
+	"goodturn/server/dev/seed"
 	"goodturn/server/internal/app"
 	"goodturn/server/internal/config"
 )
@@ -35,10 +36,11 @@ var defaultEnvironment = map[string]string{
 func main() {
 	scratchName := flag.String("scratch-database", "",
 		"drop, recreate and use the database with this name on the server of DATABASE_URL")
+	shouldSeed := flag.Bool("seed", true, "fill an empty database with the demo community")
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runServer(ctx, *scratchName)
+	err := runServer(ctx, *scratchName, *shouldSeed)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -46,7 +48,7 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context, scratchName string) (err error) {
+func runServer(ctx context.Context, scratchName string, shouldSeed bool) (err error) {
 	environment := maps.Clone(defaultEnvironment)
 	maps.Copy(environment, env.ToMap(os.Environ()))
 
@@ -86,6 +88,12 @@ func runServer(ctx context.Context, scratchName string) (err error) {
 		return err
 	}
 	defer func() { err = errors.Join(err, instance.Close()) }()
+	if shouldSeed {
+		// An interrupted seed would leave a database that is neither empty nor complete.
+		if err := seed.PopulateDatabase(context.WithoutCancel(ctx), instance.DB, instance.Services, clock); err != nil {
+			return err
+		}
+	}
 	registerDevRoutes(instance, sender)
 	slog.InfoContext(ctx, "starting dev server", "address", settings.HTTPAddress)
 	return instance.Run(ctx)

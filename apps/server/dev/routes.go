@@ -11,14 +11,12 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"goodturn/server/dev/fakes"
+	"goodturn/server/dev/seed"
 	"goodturn/server/internal/app"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/user"
 )
-
-// demoDomain is reserved for examples, so the dev routes never expose a real person's account.
-const demoDomain = "@example.com"
 
 // newPreviewCORS lets the browser preview, which Expo serves from another local port, call the API.
 func newPreviewCORS() gin.HandlerFunc {
@@ -36,34 +34,52 @@ func newPreviewCORS() gin.HandlerFunc {
 func registerDevRoutes(instance *app.App, sender *fakes.LogSender) {
 	routes := instance.Router.Group("/dev", requireDemoAddress)
 
+	routes.GET("/accounts", respondWithJSON(func(*gin.Context) (any, error) {
+		return seed.ListDemoAccounts()
+	}))
+
 	routes.GET("/latest-code", func(c *gin.Context) {
-		if message, ok := sender.FindLatest(cmp.Or(c.Query("email"), demoDomain)); ok {
+		if message, ok := sender.FindLatest(cmp.Or(c.Query("email"), seed.EmailSuffix)); ok {
 			c.JSON(http.StatusOK, gin.H{"email": message.Address, "code": message.Code})
 		} else {
 			c.JSON(http.StatusOK, nil)
 		}
 	})
 
-	routes.POST("/sessions", func(c *gin.Context) {
+	routes.POST("/sessions", respondWithJSON(func(c *gin.Context) (any, error) {
 		ctx := c.Request.Context()
 		account, err := database.QueryInTransaction(ctx, instance.DB, func(tx *database.Tx) (model.User, error) {
-			return user.FindOrCreate(tx, c.DefaultQuery("email", "guest"+demoDomain))
+			return user.FindOrCreate(tx, c.DefaultQuery("email", "guest"+seed.EmailSuffix))
 		})
 		if err != nil {
-			c.String(http.StatusInternalServerError, "%v", err)
-			return
+			return nil, err
 		}
-		grant, err := instance.Services.Auth.CreateSession(ctx, account.ID, "Demo device")
-		if err != nil {
-			c.String(http.StatusInternalServerError, "%v", err)
-			return
-		}
-		c.JSON(http.StatusOK, grant)
-	})
+		return instance.Services.Auth.CreateSession(ctx, account.ID, "Demo device")
+	}))
+
+	// End-to-end tests use these two routes for roles that take 30 days or a shell to obtain.
+	routes.POST("/staff", respondWithJSON(func(c *gin.Context) (any, error) {
+		return nil, instance.Services.Moderation.GrantStaff(c.Request.Context(), c.Query("email"))
+	}))
+	routes.POST("/creators", respondWithJSON(func(c *gin.Context) (any, error) {
+		return nil, instance.DB.WithContext(c.Request.Context()).
+			Exec("UPDATE users SET creator_status = 'eligible' WHERE email = ?", c.Query("email")).Error
+	}))
 }
 
+func respondWithJSON(handleRequest func(c *gin.Context) (any, error)) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if result, err := handleRequest(c); err != nil {
+			c.String(http.StatusInternalServerError, "%v", err)
+		} else {
+			c.JSON(http.StatusOK, result)
+		}
+	}
+}
+
+// requireDemoAddress keeps the dev routes from exposing a real person's account.
 func requireDemoAddress(c *gin.Context) {
-	if email, ok := c.GetQuery("email"); ok && !strings.HasSuffix(email, demoDomain) {
+	if email, ok := c.GetQuery("email"); ok && !strings.HasSuffix(email, seed.EmailSuffix) {
 		c.AbortWithStatus(http.StatusNotFound)
 	}
 }
