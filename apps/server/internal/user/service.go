@@ -7,13 +7,11 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm"
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
-	"goodturn/server/internal/textinput"
 )
 
 // Service implements the operations on the viewer's own account.
@@ -74,18 +72,6 @@ func (s *Service) UpdateEmail(ctx context.Context, viewerID uuid.UUID, email str
 		return api.Account{}, fmt.Errorf("update email of user %s: %w", viewerID, err)
 	}
 	return s.GetAccount(ctx, viewerID)
-}
-
-// GrantStaff gives the staff role to the account with the address email.
-func GrantStaff(db *gorm.DB, email string) error {
-	result := db.Model(&model.User{}).Where("email = ?", textinput.NormalizeEmail(email)).Update("is_staff", true)
-	if result.Error != nil {
-		return fmt.Errorf("grant staff role: %w", result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.NewNotFound("account", email)
-	}
-	return nil
 }
 
 // UpdateNotificationSettings replaces the kinds of Activity that the viewer has muted.
