@@ -50,9 +50,9 @@ func TestOpenListRanksBySkillMatchesAtEveryPageSize(t *testing.T) {
 	}
 }
 
-func TestOpenListServesMatchesPastRankingLimitOnce(t *testing.T) {
+func TestOpenListServesMatchesPastRankingWindowOnce(t *testing.T) {
 	t.Parallel()
-	const opportunityCount = 230
+	const opportunityCount = 1030
 	server := apptest.NewServer(t)
 	server.ExecSQL(`
 		WITH inserted AS (
@@ -63,6 +63,7 @@ func TestOpenListServesMatchesPastRankingLimitOnce(t *testing.T) {
 			RETURNING id, created_at)
 		INSERT INTO opportunities (contribution_id, kind, skills, state, created_at)
 		SELECT id, 'need', '{solar}', 'open', created_at FROM inserted`, opportunityCount, server.CreateUser().ID)
+	server.ExecSQL("ANALYZE contributions, opportunities")
 
 	ids := listOpenIDs(t, createViewer(server), api.ListOpportunitiesParams{Limit: new(45)})
 

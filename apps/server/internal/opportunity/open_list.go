@@ -16,13 +16,13 @@ import (
 	"goodturn/server/internal/visibility"
 )
 
-// maxRankedMatchCount bounds the rows that a request sorts, so its cost does not grow with the data.
-const maxRankedMatchCount = 200
+// rankingWindowSize bounds the rows that a request ranks, so its cost does not grow with the data.
+const rankingWindowSize = 1000
 
 const (
-	viewerTags           = `CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[])`
-	matchCondition       = "opportunities.skills && " + viewerTags
-	rankedMatchCondition = "(" + matchCondition + " AND opportunities.created_at > @ranked_after)"
+	viewerTags = `CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[])`
+	// IS TRUE makes PostgreSQL scan the window by time. The skills index would read every open match.
+	rankedMatchCondition = "((opportunities.skills && " + viewerTags + ") IS TRUE AND opportunities.created_at > @ranked_after)"
 )
 
 var (
@@ -32,8 +32,8 @@ var (
 	}
 )
 
-// openListPosition is the content of a cursor. The list has two sections: the newest skill matches,
-// ranked by the number of matching skills, and then the remainder, newest first.
+// openListPosition is the content of a cursor. The list has two sections: the skill matches among
+// the newest rankingWindowSize rows, by the number of matching skills, and then the remainder, newest first.
 type openListPosition struct {
 	// RankedAfter is fixed by the first page, so that no item changes section between pages.
 	RankedAfter   time.Time `json:"t"`
@@ -88,11 +88,10 @@ func (l openList) resolvePosition(cursor string) (*openListPosition, error) {
 	if err != nil || position != nil {
 		return position, err
 	}
-	// RankedAfter keeps its zero value if every match can be ranked.
+	// RankedAfter keeps its zero value if every row fits in the window.
 	position = &openListPosition{}
 	err = l.selectOpportunities().Select("opportunities.created_at").
-		Where(matchCondition, visibility.BindViewer(l.viewerID)).
-		Order("opportunities.created_at DESC").Offset(maxRankedMatchCount).Limit(1).
+		Order("opportunities.created_at DESC").Offset(rankingWindowSize).Limit(1).
 		Scan(&position.RankedAfter).Error
 	if err != nil {
 		return nil, fmt.Errorf("select newest unranked opportunity for user %s: %w", l.viewerID, err)
