@@ -66,3 +66,15 @@ func TestOnlyAuthorEditsOrDeletes(t *testing.T) {
 		apptest.AssertError(t, response, http.StatusForbidden, api.ErrorCodeForbidden)
 	}
 }
+
+func TestClearingOpportunityTagsStoresItsSkills(t *testing.T) {
+	t.Parallel()
+	poster := apptest.NewServer(t).CreateUser()
+	item := poster.PublishOpportunity(func(input *api.OpportunityInput) {
+		input.Skills, input.Tags = []string{"plumbing"}, &[]string{"heating"}
+	})
+
+	edited := poster.UpdateContribution(item.ID, api.ContributionUpdate{Tags: &[]string{}})
+
+	assert.Equal(t, []string{"plumbing"}, edited.Tags)
+}
