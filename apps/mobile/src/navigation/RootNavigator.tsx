@@ -14,10 +14,10 @@ import { useAppSelector } from '../store/hooks';
 import { selectAccount } from '../store/sessionSlice';
 import type { RootState } from '../store/types';
 import { ColorSchemeContext, useColors } from '../theme/theme';
-import { linking } from './linking';
 import { memberScreens } from './memberScreens';
 import { RootStack } from './navigators';
 import { TabNavigator } from './TabNavigator';
+import { useDeepLinks } from './useDeepLinks';
 
 const SCREENS_BY_STAGE = {
   signedOut: (
@@ -48,6 +48,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const colorScheme = use(ColorSchemeContext);
   const account = useAppSelector(selectAccount);
   const stage = useAppSelector(selectStage);
+  const { navigationRef, linking } = useDeepLinks(stage === 'member');
   // Keeps the stored account current; a session listener copies each response.
   api.endpoints.getAccount.useQuerySubscription(undefined, { skip: !account });
 
@@ -59,7 +60,12 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <AccountContext value={account}>
-      <NavigationContainer theme={theme} linking={linking} initialState={initialState}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        linking={linking}
+        initialState={initialState}
+      >
         <BottomSheetModalProvider>
           <RootStack.Navigator screenOptions={{ headerShown: false }}>
             {SCREENS_BY_STAGE[stage]}

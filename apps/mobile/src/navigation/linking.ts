@@ -1,11 +1,39 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getInitialURL } from 'expo-linking';
 
 import type { RootRoutes } from './routes';
 
+const APP_PREFIX = 'goodturn://';
+const SHARED_PATH_PATTERN = /(?:^|\/)((?:c|communities|live)\/[\da-f-]{36}|u\/\w{3,20})\/?$/;
+
+/**
+ * Returns the path of a link that people can share, with any scheme or host: the system passes the
+ * app only those in app.json. Other paths and all query parameters are ignored, because screens
+ * trust their params.
+ */
+function extractSharedPath(url: string): string | undefined {
+  return SHARED_PATH_PATTERN.exec(url.replace(/[?#].*/, '').toLowerCase())?.[1];
+}
+
+export interface LinkedRoute {
+  name: string;
+  params?: object;
+}
+
+export function parseSharedLink(url: string): LinkedRoute | undefined {
+  const path = extractSharedPath(url);
+  return path === undefined ? undefined : getStateFromPath(path, linking.config)?.routes.at(-1);
+}
+
 export const linking: LinkingOptions<RootRoutes> = {
-  // The system passes the app https links only for the domains in app.json.
-  prefixes: [createURL('/'), 'goodturn://', 'https://*'],
+  prefixes: [APP_PREFIX],
+  // The default gives up after 150 ms, which loses the link on a slow start.
+  async getInitialURL() {
+    const path = extractSharedPath((await getInitialURL()) ?? '');
+    return path && APP_PREFIX + path;
+  },
+  // useDeepLinks opens the links that arrive while the app is running.
+  subscribe: () => undefined,
   config: {
     initialRouteName: 'Tabs',
     screens: {

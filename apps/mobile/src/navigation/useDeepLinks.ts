@@ -1,0 +1,70 @@
+import {
+  getStateFromPath,
+  type NavigationContainerRef,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
+import { Linking } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { type LinkedRoute, linking, parseSharedLink } from './linking';
+import type { RootRoutes } from './routes';
+
+type Navigation = NavigationContainerRef<RootRoutes>;
+
+function isCurrentRoute(navigation: Navigation, route: LinkedRoute | undefined): boolean {
+  const currentRoute = navigation.getCurrentRoute();
+  return currentRoute?.name === route?.name && shallowEqual(currentRoute?.params, route?.params);
+}
+
+/** React Navigation would navigate instead, which replaces an open screen of the same name. */
+function pushRoute(navigation: Navigation, route: LinkedRoute | undefined) {
+  if (route && navigation.isReady() && !isCurrentRoute(navigation, route)) {
+    navigation.dispatch(StackActions.push(route.name, route.params));
+  }
+}
+
+/**
+ * Opens shared links above the tabs. A link is kept until a member leaves its screen, so it survives
+ * sign-in, onboarding and a session that turns out to have expired.
+ *
+ * React Navigation's `lastUnhandled` option is not used, because it restores a link that arrived
+ * while signed out as the only route, with no screen for Back.
+ */
+export function useDeepLinks(isMember: boolean) {
+  const navigationRef = useNavigationContainerRef<RootRoutes>();
+  const linkedRoute = useRef<LinkedRoute>(undefined);
+
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      const route = parseSharedLink(url);
+      if (!route) return;
+      linkedRoute.current = route;
+      if (isMember) pushRoute(navigationRef, route);
+    });
+    return () => subscription.remove();
+  }, [isMember, navigationRef]);
+
+  useEffect(() => {
+    if (!isMember) return;
+    pushRoute(navigationRef, linkedRoute.current);
+    return navigationRef.addListener('state', () => {
+      if (!isCurrentRoute(navigationRef, linkedRoute.current)) linkedRoute.current = undefined;
+    });
+  }, [isMember, navigationRef]);
+
+  const recordingLinking = useMemo<typeof linking>(
+    () => ({
+      ...linking,
+      // Receives the path that started the app.
+      getStateFromPath(path, config) {
+        linkedRoute.current = parseSharedLink(path) ?? linkedRoute.current;
+        return getStateFromPath(path, config);
+      },
+    }),
+    [],
+  );
+
+  return { navigationRef, linking: recordingLinking };
+}
