@@ -1,10 +1,11 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
 import { encodeJpeg, type ImageSize } from './jpeg';
 
 const DIRECTORY_NAME = 'attachments';
+const VIDEO_LOAD_TIMEOUT_MS = 5000;
 
 export interface FileUpload {
   fileName: string;
@@ -45,6 +46,17 @@ async function moveToDocuments(cacheUri: string, fileName: string) {
   await new File(cacheUri).move(getFile(fileName));
 }
 
+/** Also resolves on an error or a timeout, which the request for a frame then reports. */
+function waitUntilLoaded(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve) => {
+    if (player.status === 'readyToPlay') resolve();
+    player.addListener('statusChange', ({ status }) => {
+      if (status === 'readyToPlay' || status === 'error') resolve();
+    });
+    setTimeout(resolve, VIDEO_LOAD_TIMEOUT_MS);
+  });
+}
+
 export const deviceFiles: Files = {
   async storeImage(sourceUri, fileName) {
     const { uri, width, height } = await encodeJpeg(sourceUri);
@@ -60,10 +72,10 @@ export const deviceFiles: Files = {
   storeVideo: moveToDocuments,
 
   async storePoster(videoUri, fileName) {
-    const player = createVideoPlayer(null);
+    const player = createVideoPlayer(videoUri);
     try {
       // iOS returns no frames until the player has loaded its source.
-      await player.replaceAsync(videoUri);
+      await waitUntilLoaded(player);
       const [frame] = await player.generateThumbnailsAsync([0]);
       if (!frame) throw new Error(`video ${videoUri} has no frame at 0 s`);
       await moveToDocuments((await encodeJpeg(frame)).uri, fileName);

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-const MAX_EDGE_PIXELS = 2048;
+/** The size of the server's largest variant. */
+const MAX_EDGE_PIXELS = 2560;
 const JPEG_QUALITY = 0.85;
 
 export interface ImageSize {

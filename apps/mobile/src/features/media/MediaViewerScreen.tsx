@@ -1,5 +1,38 @@
-import { Screen } from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-export function MediaViewerScreen() {
-  return <Screen title="MediaViewer">{null}</Screen>; // TODO
+import { Column } from '../../components/Layout';
+import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { fixedColors } from '../../theme/colors';
+import { ColorSchemeContext } from '../../theme/theme';
+import { PhotoGallery } from './PhotoGallery';
+import { VideoPlayer } from './VideoPlayer';
+
+/** Shows photos or a video on black, in both themes. */
+export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>) {
+  const { media, index } = route.params;
+  const isFocused = useIsFocused();
+  const video = media.find(({ kind }) => kind === 'video');
+  return (
+    <ColorSchemeContext value="dark">
+      {isFocused && <StatusBar style="light" />}
+      {video ? (
+        <SafeAreaView style={styles.page}>
+          <ScreenHeader leading={<BackButton kind="close" />} />
+          <Column flex={1}>
+            <VideoPlayer media={video} />
+          </Column>
+        </SafeAreaView>
+      ) : (
+        <View style={styles.page}>
+          <PhotoGallery photos={media} initialIndex={index} />
+        </View>
+      )}
+    </ColorSchemeContext>
+  );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: fixedColors.black } });

@@ -61,8 +61,10 @@ export const media = {
     next: 'Next photo',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    photoFailed: "This photo didn't load",
-    videoFailed: "This video didn't play",
-    failureHint: 'Check your connection and try again.',
+    failure: {
+      image: "This photo didn't load",
+      video: "This video didn't play",
+      description: 'Check your connection and try again.',
+    },
   },
 };

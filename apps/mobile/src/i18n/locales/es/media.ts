@@ -63,8 +63,10 @@ export const media: typeof english = {
     next: 'Foto siguiente',
     zoomIn: 'Ampliar',
     zoomOut: 'Reducir',
-    photoFailed: 'No se pudo cargar esta foto',
-    videoFailed: 'No se pudo reproducir este vídeo',
-    failureHint: 'Comprueba tu conexión e inténtalo de nuevo.',
+    failure: {
+      image: 'No se pudo cargar esta foto',
+      video: 'No se pudo reproducir este vídeo',
+      description: 'Comprueba tu conexión e inténtalo de nuevo.',
+    },
   },
 };
