@@ -27,6 +27,17 @@ var checkConnection = sync.OnceValue(func() error {
 // CreateDatabase returns the URL of a new migrated database, which is dropped if the test passes.
 func CreateDatabase(t *testing.T) string {
 	t.Helper()
+	return cloneTemplate(t, templateMigrator{})
+}
+
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(t *testing.T) string {
+	t.Helper()
+	return cloneTemplate(t, pgtestdb.NoopMigrator{})
+}
+
+func cloneTemplate(t *testing.T, migrator pgtestdb.Migrator) string {
+	t.Helper()
 	require.NoError(t, checkConnection())
 	serverURL, err := url.Parse(localdb.GetURL())
 	require.NoError(t, err, "parse DATABASE_URL")
@@ -41,7 +52,7 @@ func CreateDatabase(t *testing.T) string {
 		Database:                  "postgres",
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
-	}, templateMigrator{}).URL()
+	}, migrator).URL()
 }
 
 // templateMigrator implements pgtestdb.Migrator.

@@ -37,6 +37,7 @@ type Server struct {
 
 	t            *testing.T
 	dependencies app.Dependencies
+	getCode      func(email string) string
 }
 
 // NewServer starts an instance on an empty database, with rate limits disabled. Each override may
@@ -52,6 +53,10 @@ func NewServer(t *testing.T, overrides ...func(*app.Dependencies)) *Server {
 		t:       t,
 	}
 	server.Clock.Set(startTime)
+	server.getCode = func(email string) string {
+		message, _ := server.Mail.FindLatest(email)
+		return message.Code
+	}
 
 	settings, err := config.Parse(map[string]string{
 		"PUBLIC_BASE_URL": "https://goodturn.example.com",

@@ -30,9 +30,9 @@ type User struct {
 func (s *Server) RequestCode(email string) string {
 	s.t.Helper()
 	RequireSuccess(s.t, lo.Must(s.NewClient("").RequestSignInCodeWithResponse(s.t.Context(), api.CodeRequest{Email: email})))
-	message, ok := s.Mail.FindLatest(email)
-	require.True(s.t, ok, "no code was sent to %s", email)
-	return message.Code
+	code := s.getCode(email)
+	require.NotEmpty(s.t, code, "no code was sent to %s", email)
+	return code
 }
 
 // SignIn opens a session for email. A new address gives an account that is not onboarded.

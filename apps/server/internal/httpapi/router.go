@@ -32,7 +32,6 @@ type Options struct {
 
 // handler implements api.StrictServerInterface, with one file per feature.
 type handler struct {
-	api.StrictServerInterface // TODO: remove when every operation is implemented.
 	Services
 	hub            *realtime.Hub
 	pool           *database.Pool
