@@ -60,7 +60,7 @@ func TestReleasingLastMemberDeletesCommunityAndDetachesMedia(t *testing.T) {
 	owner := server.CreateUser()
 	communityID := owner.CreateCommunity(func(input *api.CommunityInput) { input.BannerMediaID = new(owner.UploadImage().ID) }).ID
 	formerMember := owner.CreateMember(communityID)
-	formerMember.Publish(api.ContributionTypeMedia, apptest.WithCommunity(communityID))
+	formerMember.PublishText(apptest.WithCommunity(communityID), apptest.WithMedia(formerMember.UploadImage().ID))
 	owner.RemoveMember(communityID, formerMember.ID)
 
 	releaseUser(t, server, owner)
