@@ -5,6 +5,7 @@ import (
 	"github.com/samber/lo"
 
 	"goodturn/server/internal/api"
+	"goodturn/server/internal/apptest/apiclient"
 )
 
 // WithCoinPrice is a contribution override that sells the item for price Coins.
@@ -44,9 +45,28 @@ func (u *User) GetBalance() int {
 // Unlock buys a contribution at its current price. The balance must cover it.
 func (u *User) Unlock(contributionID uuid.UUID) {
 	u.t.Helper()
-	input := api.UnlockInput{
-		ContributionID: contributionID,
-		ExpectedPrice:  u.server.QueryInt("SELECT coin_price FROM contributions WHERE id = ?", contributionID),
-	}
-	RequireSuccess(u.t, lo.Must(u.Client.UnlockContributionWithResponse(u.t.Context(), input)))
+	price := u.server.QueryInt("SELECT coin_price FROM contributions WHERE id = ?", contributionID)
+	RequireSuccess(u.t, u.SendUnlock(contributionID, price))
+}
+
+// SendUnlock requests an unlock and returns the response, whatever its status.
+func (u *User) SendUnlock(contributionID uuid.UUID, expectedPrice int) *apiclient.UnlockContributionResponse {
+	input := api.UnlockInput{ContributionID: contributionID, ExpectedPrice: expectedPrice}
+	return lo.Must(u.Client.UnlockContributionWithResponse(u.t.Context(), input))
+}
+
+// ListLedgerEntries returns the first page of the user's Coin transactions.
+func (u *User) ListLedgerEntries() []api.CoinLedgerEntry {
+	u.t.Helper()
+	response := lo.Must(u.Client.ListCoinLedgerEntriesWithResponse(u.t.Context(), nil))
+	RequireSuccess(u.t, response)
+	return response.JSON200.Items
+}
+
+// CreateBuyer returns a new user whose balance is coins.
+func (s *Server) CreateBuyer(coins int) *User {
+	s.t.Helper()
+	buyer := s.CreateUser()
+	buyer.CreditCoins(coins)
+	return buyer
 }

@@ -68,6 +68,5 @@ func (s *Service) GetStudio(ctx context.Context, viewerID uuid.UUID) (api.Studio
 // ListPaidContributions returns the viewer's items that cost Coins or need a tier, newest first.
 func (s *Service) ListPaidContributions(ctx context.Context, viewerID uuid.UUID, request pagination.Request) (api.ContributionPage, error) {
 	query := s.db.WithContext(ctx).Table("contributions").Where(paidCondition, visibility.BindViewer(viewerID))
-	order := pagination.Order{TimeColumn: "contributions.created_at", IDColumn: "contributions.id"}
-	return contribution.FetchPage(query, viewerID, request, order)
+	return contribution.FetchPage(query, viewerID, request, contribution.NewestFirst)
 }
