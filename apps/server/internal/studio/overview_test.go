@@ -111,3 +111,31 @@ func TestPaidListHasOnlyOwnPaidContributions(t *testing.T) {
 	actualIDs := lo.Map(items, func(item api.Contribution, _ int) uuid.UUID { return item.ID })
 	assert.Equal(t, []uuid.UUID{tierItem.ID, coinItem.ID}, actualIDs)
 }
+
+func TestStudioShowsEarliestScheduledLive(t *testing.T) {
+	t.Parallel()
+	creator := apptest.NewServer(t).CreateCreator()
+	creator.ScheduleLive(2 * time.Hour)
+
+	earliestSession := creator.ScheduleLive(time.Hour)
+
+	assert.WithinDuration(t, earliestSession.ScheduledAt, *creator.GetStudio().NextLiveAt, time.Millisecond)
+}
+
+func TestStatementCountDoesNotGrowWithPageSize(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	creator := server.CreateCreator()
+	creator.CreditCoins(30)
+	for range 3 {
+		creator.SellContribution(5)
+		creator.JoinTier(server.CreateCreator().CreateTier(10))
+	}
+
+	for _, path := range []string{"/studio/earnings", "/studio/contributions", "/coins/ledger", "/me/tier-subscriptions"} {
+		expectedCount := server.CountStatements(func() { apptest.RequireSuccess(t, creator.FetchPath(path+"?limit=1")) })
+		actualCount := server.CountStatements(func() { apptest.RequireSuccess(t, creator.FetchPath(path+"?limit=50")) })
+
+		assert.Equal(t, expectedCount, actualCount, path)
+	}
+}
