@@ -57,7 +57,7 @@ func TestRandomOperationsPreserveLedgerInvariants(t *testing.T) {
 			s := newSimulation(t, seed)
 			operations := []func(){
 				s.purchasePack, s.purchasePack, s.unlockContribution, s.unlockContribution, s.joinTier,
-				s.runJobs, s.refundByBlock, s.requestPayout, s.decidePayouts,
+				s.runJobs, s.refundByBlock, s.requestPayouts, s.decidePayouts,
 			}
 			for step := range stepCount {
 				pickElement(s.random, operations)()
@@ -121,8 +121,10 @@ func (s simulation) refundByBlock() {
 	creator.Unblock(buyer)
 }
 
-func (s simulation) requestPayout() {
-	s.requireSuccessOrConflict(pickElement(s.random, s.users).SendPayoutRequest(uuid.New()))
+func (s simulation) requestPayouts() {
+	for _, creator := range s.users {
+		s.requireSuccessOrConflict(creator.SendPayoutRequest(uuid.New()))
+	}
 }
 
 func (s simulation) decidePayouts() {
