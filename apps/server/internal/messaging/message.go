@@ -39,15 +39,18 @@ func (s *Service) ListMessages(
 		return api.MessagePage{}, err
 	}
 	db := s.db.WithContext(ctx)
-	query := selectViewerThreads(db, viewerID).Select(messageColumns).
-		Joins("JOIN messages ON "+messageCondition, visibility.BindViewer(viewerID)).Joins(senderJoin).
-		Where("threads.id = ?", threadID)
+	// Limiting inside the LATERAL subquery reads one page of the index, whatever the thread's length.
+	pageQuery := db.Table("messages").Where(messageCondition, visibility.BindViewer(viewerID)).
+		Order("messages.sequence DESC").Limit(request.Limit + 1)
 	if before != nil {
 		// The cast accepts any sequence that a client puts in a cursor.
-		query = query.Where("messages.sequence < ?::bigint", before.Sequence)
+		pageQuery = pageQuery.Where("messages.sequence < ?::bigint", before.Sequence)
 	}
 	var rows []messageRow
-	if err := query.Order("messages.sequence DESC").Limit(request.Limit + 1).Find(&rows).Error; err != nil {
+	err = selectViewerThreads(db, viewerID).Select(messageColumns).
+		Joins("CROSS JOIN LATERAL (?) AS messages", pageQuery).Joins(senderJoin).
+		Where("threads.id = ?", threadID).Order("messages.sequence DESC").Find(&rows).Error
+	if err != nil {
 		return api.MessagePage{}, fmt.Errorf("select messages of thread %s: %w", threadID, err)
 	}
 
