@@ -31,23 +31,23 @@ type Socket struct {
 	server     *Server
 }
 
-// DialSocket opens a socket to this instance without authenticating it.
-func (s *Server) DialSocket() *Socket {
-	s.t.Helper()
+// DialSocket opens a socket to the server at baseURL without authenticating it.
+func DialSocket(t *testing.T, baseURL string) *Socket {
+	t.Helper()
 	var dialer websocket.Dialer
-	connection, response, err := dialer.DialContext(s.t.Context(), "ws"+strings.TrimPrefix(s.URL, "http")+"/ws", nil)
-	require.NoError(s.t, err)
-	require.NoError(s.t, response.Body.Close())
-	socket := &Socket{connection: connection, t: s.t, server: s}
-	s.t.Cleanup(socket.Close)
+	connection, response, err := dialer.DialContext(t.Context(), "ws"+strings.TrimPrefix(baseURL, "http")+"/ws", nil)
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	socket := &Socket{connection: connection, t: t}
+	t.Cleanup(socket.Close)
 	return socket
 }
 
 // OpenSocket opens a socket of user to this instance, and waits until it is ready.
 func (s *Server) OpenSocket(user *User) *Socket {
 	s.t.Helper()
-	socket := s.DialSocket()
-	socket.userID = user.ID
+	socket := DialSocket(s.t, s.URL)
+	socket.userID, socket.server = user.ID, s
 	socket.SendCommand(api.AuthenticateCommand{Type: api.AuthenticateCommandTypeAuthenticate, Token: user.Token})
 	WaitForEvent[api.ReadyEvent](socket, "ready")
 	return socket
