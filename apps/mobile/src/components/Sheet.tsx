@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
@@ -36,6 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const account = use(AccountContext);
+  const navigation = use(NavigationContext);
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -43,6 +45,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     sheetRef.current?.present();
   }, []);
   useAndroidBack(true, onClose);
+  // A link or a notification can open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   function handleDismiss() {
     // The library also reports the end of the closing animation after an unmount, when the ref is null.

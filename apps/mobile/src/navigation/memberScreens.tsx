@@ -73,7 +73,8 @@ export const memberScreens = (
     <RootStack.Screen
       name="MediaViewer"
       component={MediaViewerScreen}
-      options={{ animation: 'fade' }}
+      // The back swipe would compete with swiping to the previous photo.
+      options={{ animation: 'fade', gestureEnabled: false }}
     />
     <RootStack.Screen name="OwnOpportunities" component={OwnOpportunitiesScreen} />
     <RootStack.Screen name="Community" component={CommunityScreen} />
