@@ -29,6 +29,7 @@ const TAG_TYPES = [
   'Thread',
   'ThreadList',
   'Tier',
+  'UserReplies',
   'Wallet',
 ] as const;
 
@@ -69,6 +70,7 @@ export const api = pagedApi.enhanceEndpoints({
   addTagTypes: TAG_TYPES,
   endpoints: {
     getAccount: { providesTags: ['Account'] },
+    userReplies: { providesTags: ['UserReplies'] },
     getProfile: { providesTags: ['Profile'] },
     followers: { providesTags: ['Followers'] },
     blockedUsers: { providesTags: ['Blocked'] },
@@ -133,6 +135,8 @@ export const api = pagedApi.enhanceEndpoints({
     unsaveContribution: { invalidatesTags: ['Saved'] },
     joinChallenge: { invalidatesTags: ['Participants'] },
     leaveChallenge: { invalidatesTags: ['Participants'] },
+    createReply: { invalidatesTags: ['UserReplies', 'Profile'] },
+    deleteReply: { invalidatesTags: ['Profile'] },
     acceptReply: { invalidatesTags: ['Reply', 'Profile'] },
     markActivityRead: { invalidatesTags: ['ActivityCount'] },
     createCommunity: { invalidatesTags: ['Communities'] },

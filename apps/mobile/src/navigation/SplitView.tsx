@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/theme';
 import { sizes } from '../theme/tokens';
 import { TAB_ICONS } from './tabIcons';
-import { type Pane, PaneContext, type PaneRoute } from './useNavigator';
+import { type ExitGuard, type Pane, PaneContext, type PaneRoute } from './useNavigator';
 
 const PANE_SCREENS = {
   Contribution: ContributionScreen,
@@ -39,15 +39,31 @@ export function SplitView({ tab, children }: SplitViewProps) {
   const [detailRoute, setDetailRoute] = useState<PaneRoute | null>(null);
   const isListCovered = detailRoute !== null && !hasTwoPanes;
 
-  useAndroidBack(isFocused && isListCovered, () => setDetailRoute(null));
+  const exitGuard = useRef<ExitGuard | null>(null);
+  const changeDetail = useCallback((route: PaneRoute | null) => {
+    if (exitGuard.current) void exitGuard.current(() => setDetailRoute(route));
+    else setDetailRoute(route);
+  }, []);
+
+  useAndroidBack(isFocused && isListCovered, () => changeDetail(null));
 
   const listPane = useMemo<Pane | null>(
-    () => (hasRail ? { side: 'list', openDetail: setDetailRoute } : null),
-    [hasRail],
+    () => (hasRail ? { side: 'list', openDetail: changeDetail } : null),
+    [hasRail, changeDetail],
   );
   const detailPane = useMemo<Pane>(
-    () => ({ side: 'detail', closeDetail: () => setDetailRoute(null), isBesideList: hasTwoPanes }),
-    [hasTwoPanes],
+    () => ({
+      side: 'detail',
+      closeDetail: () => changeDetail(null),
+      isBesideList: hasTwoPanes,
+      registerExitGuard: (guard) => {
+        exitGuard.current = guard;
+        return () => {
+          exitGuard.current = null;
+        };
+      },
+    }),
+    [hasTwoPanes, changeDetail],
   );
 
   return (

@@ -7,10 +7,19 @@ const PANE_ROUTE_NAMES = ['Contribution', 'Community', 'Thread', 'UserProfile'] 
 
 export type PaneRoute = RouteArguments<Pick<MemberRoutes, (typeof PANE_ROUTE_NAMES)[number]>>;
 
+/** Calls `exit` if the pane's content may be replaced. */
+export type ExitGuard = (exit: () => void) => Promise<void>;
+
 /** The side of a tablet's split view that a component is in. It is null outside a split view. */
 export type Pane =
   | { side: 'list'; openDetail: (route: PaneRoute) => void }
-  | { side: 'detail'; closeDetail: () => void; isBesideList: boolean };
+  | {
+      side: 'detail';
+      closeDetail: () => void;
+      isBesideList: boolean;
+      /** Returns a function that removes the guard. */
+      registerExitGuard: (guard: ExitGuard) => () => void;
+    };
 
 export const PaneContext = createContext<Pane | null>(null);
 
