@@ -1,3 +1,4 @@
+import type { ErrorCode } from '../../api/generated';
 import type { Files, FileUpload } from '../../services/files';
 import { buildMedia } from '../factories/media';
 
@@ -6,6 +7,10 @@ export function buildUploadResponse({ url, fileName }: FileUpload) {
   const id = new URL(url).searchParams.get('id') ?? crypto.randomUUID();
   const media = buildMedia({ id, kind: fileName.endsWith('.jpg') ? 'image' : 'video' });
   return { status: 201, body: JSON.stringify(media) };
+}
+
+export function buildUploadError(status: number, code: ErrorCode) {
+  return { status, body: JSON.stringify({ code, message: code }) };
 }
 
 /** By default every file exists and every upload succeeds at once. */
