@@ -35,7 +35,8 @@ var accessRulesByParentType = map[model.MediaParentType]accessRule{
 	model.MediaParentContribution: {
 		table:           "contributions",
 		publicCondition: "false",
-		viewerCondition: visibility.ContributionCondition + " AND " + visibility.UnlockedCondition,
+		viewerCondition: visibility.UnlockedCondition +
+			" AND (" + visibility.ContributionCondition + " OR " + moderatorCondition + ")",
 	},
 	model.MediaParentMessage: {
 		table:           "messages",
@@ -50,15 +51,19 @@ var accessRulesByParentType = map[model.MediaParentType]accessRule{
 	},
 }
 
-// reviewerCondition holds if the parent is reported and the viewer is staff or moderates its community.
-// A reviewer reads the media regardless of blocks, audience, price and removal.
-const reviewerCondition = `EXISTS (
-	SELECT FROM reports WHERE reports.target_type = @parent_type AND reports.target_id = @parent AND (
-		EXISTS (SELECT FROM users AS reviewer WHERE reviewer.id = @viewer AND reviewer.is_staff)
-		OR EXISTS (
-			SELECT FROM memberships
-			WHERE memberships.community_id = reports.community_id AND memberships.user_id = @viewer
-				AND memberships.state = 'active' AND memberships.role <> 'member')))`
+const (
+	reportedCondition = "EXISTS (SELECT FROM reports WHERE reports.target_type = @parent_type AND reports.target_id = @parent)"
+
+	// staffCondition opens a reported parent's media regardless of blocks, audience, removal and price.
+	staffCondition = "(" + reportedCondition + `
+		AND EXISTS (SELECT FROM users AS reviewer WHERE reviewer.id = @viewer AND reviewer.is_staff))`
+
+	// moderatorCondition holds for a reported contribution in a community that the viewer moderates.
+	moderatorCondition = "(" + reportedCondition + ` AND EXISTS (
+		SELECT FROM memberships
+		WHERE memberships.community_id = contributions.community_id AND memberships.user_id = @viewer
+			AND memberships.state = 'active' AND memberships.role <> 'member'))`
+)
 
 type mediaAccess struct {
 	IsPublic  bool
@@ -72,7 +77,7 @@ func getAccess(db *gorm.DB, viewerID uuid.UUID, row model.Media) (mediaAccess, e
 	}
 	rule := accessRulesByParentType[*row.ParentType]
 	columns := "(" + rule.publicCondition + ") AS is_public, (" +
-		rule.publicCondition + " OR (" + rule.viewerCondition + ") OR " + reviewerCondition + ") AS is_allowed"
+		rule.publicCondition + " OR (" + rule.viewerCondition + ") OR " + staffCondition + ") AS is_allowed"
 	query := db.Table(rule.table).Where("id = ?", row.ParentID).Select(columns, visibility.BindViewer(viewerID),
 		sql.Named("media", row.ID), sql.Named("parent_type", row.ParentType), sql.Named("parent", row.ParentID))
 	return database.TakeRow[mediaAccess](query, "media", row.ID)

@@ -1,0 +1,4 @@
+package media
+
+// ProcessVideo exposes processVideo to the fuzz target.
+var ProcessVideo = processVideo
