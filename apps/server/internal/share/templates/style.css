@@ -139,6 +139,9 @@ pre {
   gap: 1rem;
   padding-inline-start: 1.75rem;
 }
+.steps > li > * + * {
+  margin-top: 0.5rem;
+}
 .steps > li::marker {
   color: var(--accent);
   font-weight: 600;
