@@ -29,7 +29,7 @@ func (r testRoom) endAbandonedSessionsAfter(t *testing.T, elapsed time.Duration)
 	jobTime := r.host.GetLiveRoom(r.id).Session.StartedAt.Add(elapsed)
 	redisClient := redis.NewClient(&redis.Options{Addr: r.server.Redis.Addr()})
 	t.Cleanup(func() { assert.NoError(t, redisClient.Close()) })
-	db := lo.Must(database.New(r.server.Pool, func() time.Time { return jobTime }, realtime.NewPublisher(redisClient, slog.Default())))
+	db := lo.Must(database.New(r.server.Pool, func() time.Time { return jobTime }, realtime.NewPublisher(redisClient, slog.Default()).Publish))
 	require.NoError(t, live.NewService(db, redisClient, nil).EndAbandonedSessions(t.Context()))
 }
 

@@ -143,3 +143,16 @@ func TestThreadWithDeletedAccountIsReadOnly(t *testing.T) {
 	assert.False(t, actualThread.CanSend)
 	assert.Empty(t, actualThread.Members)
 }
+
+func TestCollaborationThreadLinksToItsOpportunity(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	collaborator := server.CreateUser()
+	opportunityID := server.CreateUser().StartCollaboration(collaborator)
+
+	threads := collaborator.ListThreads(api.ThreadStateActive)
+
+	require.Len(t, threads, 1)
+	require.NotNil(t, threads[0].Opportunity)
+	assert.Equal(t, opportunityID, threads[0].Opportunity.ContributionID)
+}
