@@ -1,0 +1,25 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { renderAsync } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from '../AppProviders';
+import { AccountContext } from '../hooks/useAccount';
+import { setSession } from '../store/sessionSlice';
+import { createAppStore } from '../store/store';
+import { buildAccount } from './factories/user';
+import { createMockServices } from './mockServices';
+
+/** Renders a component that several screens share, signed in and without a navigator. */
+export async function renderComponent(element: ReactElement, services = createMockServices()) {
+  const { store } = createAppStore(services);
+  const account = buildAccount();
+  store.dispatch(setSession({ token: 'test-token', account }));
+  await renderAsync(
+    <AppProviders services={services} store={store}>
+      <AccountContext value={account}>
+        <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
+      </AccountContext>
+    </AppProviders>,
+  );
+  return services;
+}
