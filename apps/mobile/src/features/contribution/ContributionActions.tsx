@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { api } from '../../api/api';
 import type { Contribution } from '../../api/generated';
@@ -19,16 +19,15 @@ import { HelpfulButton } from './HelpfulButton';
 
 interface ContributionActionsProps {
   contribution: Contribution;
-  onPressReplies: () => void;
+  /** Without it, the reply count is plain text. */
+  onPressReplies?: () => void;
 }
 
 /** Helpful, replies, Save and Share. */
 export function ContributionActions({ contribution, onPressReplies }: ContributionActionsProps) {
-  const { t } = useTranslation();
-  const { formatCompactNumber } = useFormat();
   const [markHelpful] = api.useMarkContributionHelpfulMutation();
   const [unmarkHelpful] = api.useUnmarkContributionHelpfulMutation();
-  const { id, replyCount } = contribution;
+  const { id } = contribution;
   const isRemoved = contribution.state === 'removed';
 
   return (
@@ -38,20 +37,30 @@ export function ContributionActions({ contribution, onPressReplies }: Contributi
         isReadOnly={contribution.isLocked || isRemoved}
         sendMark={(isMarked) => (isMarked ? markHelpful({ id }) : unmarkHelpful({ id })).unwrap()}
       />
-      <Touchable
-        aria-label={t('contribution.replyCount', { count: replyCount })}
-        onPress={onPressReplies}
-        style={actionStyles.action}
-      >
-        <Icon name="message-outline" size={ACTION_ICON_SIZE} />
-        {replyCount > 0 && <Text color="textSecondary">{formatCompactNumber(replyCount)}</Text>}
-      </Touchable>
+      <ReplyCount count={contribution.replyCount} onPress={onPressReplies} />
       <Row style={[styles.trailingActions, actionStyles.trailingIcon]}>
         <SaveButton contribution={contribution} />
         {!isRemoved && <ShareButton key={id} contribution={contribution} />}
       </Row>
     </Row>
   );
+}
+
+function ReplyCount({ count, onPress }: { count: number; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const { formatCompactNumber } = useFormat();
+  const props = {
+    'aria-label': t('contribution.replyCount', { count }),
+    style: actionStyles.action,
+    children: (
+      <>
+        <Icon name="message-outline" size={ACTION_ICON_SIZE} />
+        {count > 0 && <Text color="textSecondary">{formatCompactNumber(count)}</Text>}
+      </>
+    ),
+  };
+  if (onPress) return <Touchable {...props} onPress={onPress} />;
+  return count > 0 && <View {...props} accessible role="img" />;
 }
 
 function SaveButton({ contribution }: { contribution: Contribution }) {
@@ -97,8 +106,7 @@ function ShareButton({ contribution }: { contribution: Contribution }) {
           title={getHeadline(t, contribution)}
           path={`/c/${contribution.id}`}
           onClose={closeSheet}
-        >
-        </ShareSheet>
+        ></ShareSheet>
       )}
     </>
   );

@@ -32,7 +32,7 @@ export function ContributionList({ isInCommunity, ...listProps }: ContributionLi
   );
 }
 
-function ContributionListSkeleton() {
+export function ContributionListSkeleton() {
   return (
     <Skeleton count={4}>
       <Column gap="md" padding="lg">

@@ -35,15 +35,12 @@ export const reply = {
     title: 'Editing your reply',
     placeholder: 'Edit your reply',
     cancel: 'Cancel editing',
+    discardTitle: 'Discard this edit?',
+    discardDescription: 'Your reply stays as it was.',
   },
   delete: {
     title: 'Delete this reply?',
     description: "The reputation it earned you goes with it. You can't undo this.",
     success: 'Reply deleted',
-  },
-  profile: {
-    ownEmpty: 'Answering questions is the quickest way to build your reputation.',
-    otherEmpty: 'Their answers and replies will show up here.',
-    findQuestion: 'Find a question',
   },
 };

@@ -37,15 +37,12 @@ export const reply: typeof english = {
     title: 'Editando tu respuesta',
     placeholder: 'Edita tu respuesta',
     cancel: 'Cancelar la edición',
+    discardTitle: '¿Descartar esta edición?',
+    discardDescription: 'Tu respuesta se queda como estaba.',
   },
   delete: {
     title: '¿Eliminar esta respuesta?',
     description: 'Perderás la reputación que te dio. No se puede deshacer.',
     success: 'Respuesta eliminada',
-  },
-  profile: {
-    ownEmpty: 'Responder preguntas es la forma más rápida de ganar reputación.',
-    otherEmpty: 'Sus respuestas aparecerán aquí.',
-    findQuestion: 'Buscar una pregunta',
   },
 };

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Contribution } from '../../api/generated';
+import { Card, Column } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { AuthorLine } from '../contribution/AuthorLine';
+import { ChallengeCard } from '../contribution/ChallengeCard';
+import { ContributionActions } from '../contribution/ContributionActions';
+import { LinkCard } from '../contribution/LinkCard';
+import { PollOptions } from '../contribution/PollOptions';
+import { FollowButton } from '../people/FollowButton';
+import { LinkedText } from '../richText/LinkedText';
+import { MarkdownText } from '../richText/MarkdownText';
+import { GuideSteps } from './GuideSteps';
+
+interface ContributionArticleProps {
+  contribution: Contribution;
+  /** Undefined where the viewer cannot reply. */
+  onPressReplies?: () => void;
+}
+
+/** The reading view of a contribution. Its parent supplies the horizontal padding. */
+export function ContributionArticle({ contribution, onPressReplies }: ContributionArticleProps) {
+  const { title, steps, poll, url, challenge } = contribution;
+  const isRemoved = contribution.state === 'removed';
+  return (
+    <Column gap="sm">
+      {isRemoved && <RemovalNotice />}
+      <AuthorLine contribution={contribution} omittedPart="type">
+        <FollowButton user={contribution.author} />
+      </AuthorLine>
+      {title !== undefined && (
+        <Text role="heading" variant="display" selectable>
+          {title}
+        </Text>
+      )}
+      <ArticleText contribution={contribution} />
+      {steps && <GuideSteps steps={steps} />}
+      {poll && <PollOptions contribution={contribution} poll={poll} hasSummary />}
+      {url !== undefined && <LinkCard url={url} />}
+      {challenge && <ChallengeCard contribution={contribution} challenge={challenge} />}
+      <Column>
+        <ContributionActions contribution={contribution} onPressReplies={onPressReplies} />
+      </Column>
+    </Column>
+  );
+}
+
+function ArticleText({ contribution }: { contribution: Contribution }) {
+  const { type, body, preview, isLocked } = contribution;
+  const text = isLocked ? preview : body;
+  if (!text) return null;
+  if (type === 'guide' && !isLocked) return <MarkdownText>{text}</MarkdownText>;
+  return (
+    <LinkedText variant="content" selectable>
+      {text}
+    </LinkedText>
+  );
+}
+
+/** Only its buyers can open a removed contribution. */
+function RemovalNotice() {
+  const { t } = useTranslation();
+  return (
+    <Card paddingHorizontal="md" paddingVertical="xs">
+      <ListRow
+        icon="archive-outline"
+        title={t('contribution.removed.title')}
+        subtitle={t('contribution.removed.description')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { GuideStep } from '../../api/generated';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { tintColor } from '../../theme/colors';
+import { createStyles } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { MediaCarousel } from '../media/MediaCarousel';
+import { MarkdownText } from '../richText/MarkdownText';
+
+const MARKER_SIZE = 28;
+
+/** A guide's steps, along a line of numbered markers. */
+export function GuideSteps({ steps }: { steps: GuideStep[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column gap="xs" paddingVertical="sm">
+      {steps.map((step, index) => {
+        const hasNextStep = index < steps.length - 1;
+        return (
+          <Row key={index} align="stretch" gap="md">
+            <Column align="center" gap="xs">
+              <View
+                accessible
+                role="heading"
+                aria-label={t('contribution.guide.step', {
+                  number: index + 1,
+                  total: steps.length,
+                })}
+                style={styles.marker}
+              >
+                <Text variant="label" color="accent">
+                  {index + 1}
+                </Text>
+              </View>
+              {hasNextStep && <View style={styles.connector} />}
+            </Column>
+            <Column flex={1} gap="md" style={hasNextStep && styles.stepSpacing}>
+              <MarkdownText>{step.body}</MarkdownText>
+              {step.media && <MediaCarousel media={[step.media]} variant="row" />}
+            </Column>
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  marker: {
+    minWidth: MARKER_SIZE,
+    minHeight: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: tintColor(colors.accent),
+  },
+  connector: { flex: 1, width: 2, borderRadius: radius.full, backgroundColor: colors.divider },
+  stepSpacing: { paddingBottom: spacing.xl },
+}));

@@ -1,0 +1,113 @@
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import {
+  type RefObject,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { api } from '../../api/api';
+import type { Contribution, Reply } from '../../api/generated';
+import { EmptyState } from '../../components/EmptyState';
+import { type PagedListProps, PagedRows, usePagedItems } from '../../components/PagedList';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useAccount } from '../../hooks/useAccount';
+import { GUTTER, spacing } from '../../theme/tokens';
+import { buildConversationRows, type ConversationRow } from './conversationRows';
+import { ReplyComposer, type ReplyComposerHandle } from './ReplyComposer';
+import { ReplyRow } from './ReplyRow';
+
+interface ConversationProps extends Pick<
+  PagedListProps<Reply>,
+  'header' | 'onRefresh' | 'onScroll'
+> {
+  contribution: Contribution;
+  composerRef: RefObject<ReplyComposerHandle | null>;
+}
+
+const getRowType = (row: ConversationRow) => ('title' in row ? 'title' : 'reply');
+
+/** The replies to an unlocked contribution, between `header` and the composer. */
+export function Conversation({ contribution, composerRef, ...listProps }: ConversationProps) {
+  const { t } = useTranslation();
+  const query = api.useRepliesInfiniteQuery({ id: contribution.id });
+  const replies = usePagedItems(query);
+  const rows = useMemo(
+    () => buildConversationRows(t, contribution, replies),
+    [t, contribution, replies],
+  );
+  const { listRef, scrollToRow } = useRowScroll(rows);
+
+  const editReply = useCallback(
+    (reply: Reply) => composerRef.current?.editReply(reply),
+    [composerRef],
+  );
+  const renderItem = useCallback<ListRenderItem<ConversationRow>>(
+    ({ item }) =>
+      'title' in item ? (
+        <View style={styles.sectionTitle}>
+          <SectionTitle>{item.title}</SectionTitle>
+        </View>
+      ) : (
+        <ReplyRow reply={item} contribution={contribution} onEdit={editReply} />
+      ),
+    [contribution, editReply],
+  );
+
+  return (
+    <>
+      <PagedRows
+        {...listProps}
+        listRef={listRef}
+        query={query}
+        rows={rows}
+        renderItem={renderItem}
+        getItemType={getRowType}
+        empty={<NoReplies contribution={contribution} />}
+      />
+      {contribution.state !== 'removed' && (
+        <ReplyComposer ref={composerRef} contribution={contribution} onCreated={scrollToRow} />
+      )}
+    </>
+  );
+}
+
+/** Scrolls to a row by id, after the render that adds it to `rows`. */
+function useRowScroll(rows: ConversationRow[]) {
+  const listRef = useRef<FlashListRef<ConversationRow>>(null);
+  const [targetId, setTargetId] = useState<string>();
+  const index = rows.findIndex((row) => row.id === targetId);
+  const isTargetListed = index >= 0;
+  const scrollToTarget = useEffectEvent(() =>
+    listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 }),
+  );
+  useEffect(() => {
+    if (isTargetListed) void scrollToTarget();
+  }, [targetId, isTargetListed]);
+  return { listRef, scrollToRow: setTargetId };
+}
+
+function NoReplies({ contribution }: { contribution: Contribution }) {
+  const { t } = useTranslation();
+  const isOwn = useAccount().id === contribution.author.id;
+  const kind = contribution.type === 'question' ? 'answers' : 'replies';
+  if (contribution.state === 'removed') return null;
+  return (
+    <EmptyState
+      icon="message-outline"
+      title={t(`reply.${kind}.emptyTitle`)}
+      description={t(
+        isOwn ? `reply.${kind}.ownEmptyDescription` : `reply.${kind}.emptyDescription`,
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionTitle: { paddingHorizontal: GUTTER, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});
