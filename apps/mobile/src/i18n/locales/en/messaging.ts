@@ -1,1 +1,4 @@
-export const messaging = {};
+export const messaging = {
+  showEarlier: 'Show earlier messages',
+  jumpToLatest: 'Jump to the latest message',
+};

@@ -1,0 +1,128 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, View } from 'react-native';
+
+import { useIsOffline } from '../hooks/useIsOffline';
+import { createStyles } from '../theme/theme';
+import { radius, spacing } from '../theme/tokens';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import type { PagedQuery } from './PagedList';
+
+/** Within this many points of the end, the list counts as scrolled to the bottom. */
+const BOTTOM_THRESHOLD = 40;
+const START_AT_BOTTOM = { startRenderingFromBottom: true };
+
+export interface ChatListRef {
+  /** Call it when the user sends a message. */
+  scrollToBottom: () => void;
+}
+
+interface ChatListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'getItemType'> {
+  /** Oldest first. Each row supplies its own padding. */
+  rows: Row[];
+  /** The query whose next page holds older rows. */
+  query?: PagedQuery<unknown>;
+  /** Shown above the oldest row. */
+  header?: ReactNode;
+  ref?: Ref<ChatListRef>;
+}
+
+/**
+ * A list that stays at the bottom as rows arrive and as the keyboard opens, unless the user has
+ * scrolled up. FlashList's own autoscroll compares distances after the content has grown, so it stops
+ * following after one tall row.
+ */
+export function ChatList<Row extends { id: string }>({
+  rows,
+  query,
+  header,
+  ref,
+  ...listProps
+}: ChatListProps<Row>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const previousOffset = useRef(0);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+
+  function scrollToBottom() {
+    setIsScrolledUp(false);
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+  useImperativeHandle(ref, () => ({ scrollToBottom }));
+
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const bottomDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    if (bottomDistance <= BOTTOM_THRESHOLD) setIsScrolledUp(false);
+    else if (contentOffset.y < previousOffset.current) setIsScrolledUp(true);
+    previousOffset.current = contentOffset.y;
+  }
+
+  function handleResize() {
+    if (!isScrolledUp) scrollToBottom();
+  }
+
+  function loadOlderRows() {
+    if (query?.hasNextPage && !query.isFetching && !isOffline) query.fetchNextPage();
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        testID="chat-list"
+        // tabIndex lets a hardware keyboard scroll rows that have no controls.
+        tabIndex={0}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={START_AT_BOTTOM}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onLayout={handleResize}
+        onContentSizeChange={handleResize}
+        onStartReached={loadOlderRows}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <>
+            {header}
+            {query?.hasNextPage && (
+              <Button
+                label={t('messaging.showEarlier')}
+                variant="text"
+                size="pill"
+                isLoading={query.isFetchingNextPage}
+                isDisabled={isOffline}
+                onPress={loadOlderRows}
+              />
+            )}
+          </>
+        }
+      />
+      {isScrolledUp && (
+        <View style={styles.jumpButton}>
+          <IconButton
+            icon="chevron-double-down"
+            label={t('messaging.jumpToLatest')}
+            onPress={scrollToBottom}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flex: 1 },
+  jumpButton: {
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));
