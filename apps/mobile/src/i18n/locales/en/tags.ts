@@ -1,1 +1,4 @@
-export const tags = {};
+export const tags = {
+  placeholder: 'Add a tag',
+  add: 'Add tag {{tag}}',
+};
