@@ -1,3 +1,0 @@
-import type { DatePicker } from '../../src/services/datePicker';
-
-export const browserDatePicker: DatePicker = {}; // TODO

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../theme/theme';
+import { controlText, radius, sizes, spacing } from '../theme/tokens';
+import { Field, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SelectFieldProps extends Omit<FieldProps, 'children' | 'counter'> {
+  icon: IconName;
+  text: string;
+  isPlaceholder?: boolean;
+  /** Shows the value with a lock, and no control. */
+  isReadOnly?: boolean;
+  onPress: () => void;
+  /** A control that replaces the chevron. */
+  trailing?: ReactNode;
+  /** Shown below the frame. */
+  children?: ReactNode;
+}
+
+/** A field that shows its value and opens a picker. */
+export function SelectField({
+  icon,
+  text,
+  isPlaceholder,
+  isReadOnly,
+  onPress,
+  trailing,
+  children,
+  ...fieldProps
+}: SelectFieldProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Icon name={icon} color={isReadOnly ? 'textTertiary' : 'accent'} />
+      <Text color={isPlaceholder ? 'textTertiary' : 'textPrimary'} style={styles.text}>
+        {text}
+      </Text>
+    </>
+  );
+
+  if (isReadOnly) {
+    return (
+      <Field {...fieldProps}>
+        <View style={[styles.frame, styles.readOnly]}>
+          <View style={styles.control}>
+            {content}
+            <Icon name="lock-outline" size={18} color="textTertiary" />
+          </View>
+        </View>
+      </Field>
+    );
+  }
+  return (
+    <Field {...fieldProps}>
+      <View style={[styles.frame, fieldProps.error !== undefined && styles.invalid]}>
+        <Touchable
+          aria-label={`${fieldProps.label}: ${text}`}
+          onPress={() => onPress()}
+          style={styles.control}
+        >
+          {content}
+          {!trailing && <Icon name="chevron-down" />}
+        </Touchable>
+        {trailing}
+      </View>
+      {children}
+    </Field>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.danger },
+  readOnly: { borderColor: colors.divider },
+  control: {
+    flex: 1,
+    minHeight: sizes.button - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { ...controlText.input, flex: 1 },
+}));

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api } from '../../api/api';
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/ErrorState';
+import { Column } from '../../components/Layout';
+import { RadioRow } from '../../components/ListRow';
+import { usePagedItems } from '../../components/PagedList';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Sheet } from '../../components/Sheet';
+import { Skeleton, SkeletonLine } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { describeAudience } from './audienceText';
+import { AUDIENCE_ICONS, type AudienceValue, toAudienceValue } from './audienceValue';
+
+interface AudienceSheetProps {
+  value: AudienceValue;
+  onSelect: (value: AudienceValue) => void;
+  onClose: () => void;
+}
+
+export function AudienceSheet({ value, onSelect, onClose }: AudienceSheetProps) {
+  const { t } = useTranslation();
+  const query = api.useOwnCommunitiesInfiniteQuery({ state: 'active' });
+  const communities = usePagedItems(query);
+
+  function renderOption(option: AudienceValue) {
+    return (
+      <RadioRow
+        key={option.community?.id ?? option.audience}
+        {...describeAudience(t, option)}
+        icon={AUDIENCE_ICONS[option.audience]}
+        isSelected={
+          option.audience === value.audience && option.community?.id === value.community?.id
+        }
+        onSelect={() => onSelect(option)}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t('create.audience.sheetTitle')} onClose={onClose}>
+      <View role="radiogroup">
+        {renderOption({ audience: 'public' })}
+        {renderOption({ audience: 'followers' })}
+        <Column paddingVertical="md">
+          <SectionTitle>{t('create.audience.communities')}</SectionTitle>
+        </Column>
+        {communities.map((community) => renderOption(toAudienceValue(community)))}
+        {query.isLoading && (
+          <Skeleton>
+            <SkeletonLine />
+          </Skeleton>
+        )}
+        {query.isSuccess && communities.length === 0 && (
+          <Text color="textSecondary">{t('create.audience.noCommunities')}</Text>
+        )}
+      </View>
+      {query.isError && !query.currentData && (
+        <InlineError message={t('create.audience.loadFailed')} onRetry={query.refetch} />
+      )}
+      {query.hasNextPage && (
+        <Button
+          label={t('create.audience.showMore')}
+          variant="text"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,4 +1,0 @@
-// TODO
-export type DatePicker = object;
-
-export const deviceDatePicker: DatePicker = {};
