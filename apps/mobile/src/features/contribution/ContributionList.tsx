@@ -5,22 +5,30 @@ import type { Contribution } from '../../api/generated';
 import { Column, Divider } from '../../components/Layout';
 import { PagedList, type PagedListProps } from '../../components/PagedList';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
-import { ContributionRow } from './ContributionRow';
+import { ContributionRow, type ContributionRowProps } from './ContributionRow';
 
 type ContributionListProps = Pick<
   PagedListProps<Contribution>,
   'query' | 'empty' | 'header' | 'onRefresh' | 'onScroll'
-> & {
-  /** Omits the community's name from each row, for that community's own feed. */
-  isInCommunity?: boolean;
-};
+> &
+  Omit<ContributionRowProps, 'contribution'>;
 
 const getItemType = (contribution: Contribution) => contribution.type;
 
-export function ContributionList({ isInCommunity, ...listProps }: ContributionListProps) {
+export function ContributionList({
+  isInCommunity,
+  canModerate,
+  ...listProps
+}: ContributionListProps) {
   const renderItem = useCallback<ListRenderItem<Contribution>>(
-    ({ item }) => <ContributionRow contribution={item} isInCommunity={isInCommunity} />,
-    [isInCommunity],
+    ({ item }) => (
+      <ContributionRow
+        contribution={item}
+        isInCommunity={isInCommunity}
+        canModerate={canModerate}
+      />
+    ),
+    [isInCommunity, canModerate],
   );
   return (
     <PagedList

@@ -21,16 +21,19 @@ import { RowBadges } from './RowBadges';
 
 const EXCERPT_LINE_COUNT = { withTitle: 2, withoutTitle: 5 };
 
-interface ContributionRowProps {
+export interface ContributionRowProps {
   contribution: Contribution;
   /** Omits the community's name, for that community's own feed. */
   isInCommunity?: boolean;
+  /** Whether the viewer moderates the contribution's community, which list responses omit. */
+  canModerate?: boolean;
 }
 
 /** A contribution in any list, with the hairline below it. */
 export const ContributionRow = memo(function ContributionRow({
   contribution,
   isInCommunity = false,
+  canModerate = false,
 }: ContributionRowProps) {
   const styles = useStyles();
   const { openScreen } = useNavigator();
@@ -46,7 +49,7 @@ export const ContributionRow = memo(function ContributionRow({
           omittedPart={isInCommunity ? 'community' : undefined}
         >
           <View style={actionStyles.trailingIcon}>
-            <ContributionMenu key={id} contribution={contribution} />
+            <ContributionMenu key={id} contribution={{ ...contribution, canModerate }} />
           </View>
         </AuthorLine>
         {(title ?? excerpt) !== undefined && (

@@ -4,6 +4,7 @@ import type { Contribution } from '../../api/generated';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { AccessBadge } from '../access/AccessBadge';
 
 /** A row's state, its price, and the reason for which For you shows it. */
 export function RowBadges({ contribution }: { contribution: Contribution }) {
@@ -26,6 +27,7 @@ export function RowBadges({ contribution }: { contribution: Contribution }) {
       {isAnswered && (
         <Badge icon="check-circle" color="reputation" label={t('contribution.answered')} />
       )}
+      {isPaid && <AccessBadge contribution={contribution} />}
       {reason && (
         <Text variant="caption" color="textTertiary">
           {t(`contribution.reason.${reason.kind}`, {

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Contribution } from '../../api/generated';
-import { Card, Column } from '../../components/Layout';
+import { Card, Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { AccessBadge } from '../access/AccessBadge';
+import { UnlockCard } from '../access/UnlockCard';
 import { AuthorLine } from '../contribution/AuthorLine';
 import { ChallengeCard } from '../contribution/ChallengeCard';
 import { ContributionActions } from '../contribution/ContributionActions';
@@ -12,6 +14,7 @@ import { PollOptions } from '../contribution/PollOptions';
 import { FollowButton } from '../people/FollowButton';
 import { LinkedText } from '../richText/LinkedText';
 import { MarkdownText } from '../richText/MarkdownText';
+import { TagChips } from '../tags/TagChips';
 import { GuideSteps } from './GuideSteps';
 
 interface ContributionArticleProps {
@@ -22,7 +25,7 @@ interface ContributionArticleProps {
 
 /** The reading view of a contribution. Its parent supplies the horizontal padding. */
 export function ContributionArticle({ contribution, onPressReplies }: ContributionArticleProps) {
-  const { title, steps, poll, url, challenge } = contribution;
+  const { title, steps, poll, url, challenge, tags, isLocked } = contribution;
   const isRemoved = contribution.state === 'removed';
   return (
     <Column gap="sm">
@@ -35,12 +38,23 @@ export function ContributionArticle({ contribution, onPressReplies }: Contributi
           {title}
         </Text>
       )}
+      {contribution.access !== 'free' && !isLocked && (
+        <Row gap="sm" wrap>
+          <AccessBadge contribution={contribution} />
+        </Row>
+      )}
       <ArticleText contribution={contribution} />
+      {isLocked && (
+        <Column paddingVertical="sm">
+          <UnlockCard contribution={contribution} />
+        </Column>
+      )}
       {steps && <GuideSteps steps={steps} />}
       {poll && <PollOptions contribution={contribution} poll={poll} hasSummary />}
       {url !== undefined && <LinkCard url={url} />}
       {challenge && <ChallengeCard contribution={contribution} challenge={challenge} />}
       <Column>
+        <TagChips tags={tags} />
         <ContributionActions contribution={contribution} onPressReplies={onPressReplies} />
       </Column>
     </Column>
