@@ -2,13 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import type { UserSummary } from '../../api/generated';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Divider } from '../../components/Layout';
 import { PagedList, usePagedItems } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { UserLine } from '../../components/UserLine';
-import { UnblockButton } from './UnblockButton';
+import { useUnblockAction } from './useUnblockAction';
+
+function UnblockButton({ user }: { user: UserSummary }) {
+  const unblockAction = useUnblockAction(user);
+  return <Button size="pill" variant="outline" {...unblockAction} />;
+}
 
 function renderBlockedUser({ item: user }: { item: UserSummary }) {
   return (

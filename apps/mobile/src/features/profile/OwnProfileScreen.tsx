@@ -1,5 +1,6 @@
-import { Screen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { ProfileView } from './ProfileView';
 
 export function OwnProfileScreen() {
-  return <Screen title="OwnProfile">{null}</Screen>; // TODO
+  return <ProfileView userId={useAccount().id} isTabRoot />;
 }

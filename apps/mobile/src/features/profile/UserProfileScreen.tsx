@@ -1,6 +1,6 @@
-import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
+import { ProfileView } from './ProfileView';
 
-export function UserProfileScreen(_props: ScreenProps<'UserProfile'>) {
-  return <Screen title="UserProfile">{null}</Screen>; // TODO
+export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>) {
+  return <ProfileView userId={route.params.id} />;
 }

@@ -1,1 +1,60 @@
-export const profile = {};
+export const profile = {
+  share: 'Share profile',
+  settings: 'Settings',
+  edit: 'Edit profile',
+  wallet: 'Wallet',
+  studio: 'Studio',
+  review: 'Review',
+  reviewWithCount: 'Review · {{value, number}}',
+  message: 'Message',
+  joinMembership: 'Join membership',
+  followsYou: 'Follows you',
+  followerCount_one: '{{value}} follower',
+  followerCount_other: '{{value}} followers',
+  followingCount_one: '{{value}} following',
+  followingCount_other: '{{value}} following',
+  blocked: "You and @{{handle}} can't see each other's contributions or send each other messages.",
+  visitorEmpty: 'When {{name}} writes one, it will show here.',
+  tabs: {
+    contributions: {
+      label: 'Contributions',
+      emptyTitle: 'No contributions yet',
+      emptyDescription: 'Something you know could save someone a lot of trouble.',
+      emptyAction: 'Share something',
+    },
+    replies: {
+      label: 'Replies',
+      emptyTitle: 'No replies yet',
+      emptyDescription: 'Answering questions is the quickest way to build your reputation.',
+      emptyAction: 'Find questions to answer',
+    },
+    saved: {
+      label: 'Saved',
+      emptyTitle: 'Nothing saved yet',
+      emptyDescription: 'Tap the bookmark on anything worth keeping. Only you can see this list.',
+      emptyAction: 'Find something to read',
+    },
+  },
+  followers: {
+    title: 'Followers',
+    emptyTitle: 'No followers yet',
+    ownerEmpty: 'People find you through what you share and answer.',
+    visitorEmpty: 'Anyone who follows this person will show here.',
+    emptyAction: 'Share something',
+  },
+  following: {
+    title: 'Following',
+    emptyTitle: 'Not following anyone yet',
+    ownerEmpty: 'Follow people to see what they share in your feed.',
+    visitorEmpty: 'Anyone this person follows will show here.',
+    emptyAction: 'Find people',
+  },
+  removeFollower: {
+    action: 'Remove {{name}}',
+    title: 'Remove {{name}} as a follower?',
+    description:
+      "They'll stop seeing what you share with followers, unless they follow you again. We won't tell them.",
+    confirm: 'Remove follower',
+    success: '{{name}} no longer follows you',
+  },
+};

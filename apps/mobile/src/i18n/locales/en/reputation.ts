@@ -1,1 +1,56 @@
-export const reputation = {};
+export const reputation = {
+  title: 'Reputation',
+  explanation:
+    'Points come only from being useful. There are no likes, and followers and Coins never count.',
+  peopleHelped_zero: 'Just getting started',
+  peopleHelped_one: 'Helped {{count, number}} person',
+  peopleHelped_other: 'Helped {{count, number}} people',
+  byKind: 'How points are earned',
+  byTag: 'Points by tag',
+  history: 'History',
+  showAllTags: 'Show all {{value, number}} tags',
+  tagPoints_one: '{{tag}}, {{count, number}} point',
+  tagPoints_other: '{{tag}}, {{count, number}} points',
+  kind: {
+    accepted_answer: {
+      shortName: 'Answers',
+      name: 'Accepted answers',
+      rule: '+15 for each one',
+      event: 'Answer accepted',
+      reversal: 'Answer no longer accepted',
+    },
+    helpful_mark: {
+      shortName: 'Helpful',
+      name: 'Helpful marks',
+      rule: '+2 each, up to 20 points a day',
+      event: 'Marked helpful',
+      reversal: 'Helpful mark removed',
+    },
+    collab_completed: {
+      shortName: 'Collabs',
+      name: 'Completed collaborations',
+      rule: '+20 for both people',
+      event: 'Collaboration completed',
+      reversal: 'Collaboration removed',
+    },
+    participation_week: {
+      shortName: 'Active weeks',
+      name: 'Active weeks',
+      rule: '+3 for three posts or replies in a week',
+      event: 'Active week',
+      reversal: 'Active week no longer counts',
+    },
+    report_upheld: {
+      shortName: 'Reports',
+      name: 'Upheld reports',
+      rule: '−30 for breaking the guidelines',
+      event: 'Report upheld',
+      reversal: 'Report overturned',
+    },
+  },
+  empty: {
+    title: 'No points yet',
+    description: 'Every point will be listed here, with a link to what earned it.',
+    action: 'Find questions to answer',
+  },
+};

@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import type { UserSummary } from '../../api/generated';
-import { Button } from '../../components/Button';
 import { useRequest } from '../../hooks/useRequest';
 
-export function UnblockButton({ user }: { user: UserSummary }) {
+/** Returns the props of a button that unblocks the user after a confirmation. */
+export function useUnblockAction({ id, displayName: name }: UserSummary) {
   const { t } = useTranslation();
   const runRequest = useRequest();
   const [unblockUser, { isLoading }] = api.useUnblockUserMutation();
-  const name = user.displayName;
 
   function confirmUnblock() {
-    void runRequest(() => unblockUser({ id: user.id }).unwrap(), {
+    void runRequest(() => unblockUser({ id }).unwrap(), {
       confirmation: {
         title: t('people.unblock.title', { name }),
         description: t('people.unblock.description'),
@@ -22,14 +21,10 @@ export function UnblockButton({ user }: { user: UserSummary }) {
     });
   }
 
-  return (
-    <Button
-      size="pill"
-      variant="outline"
-      label={t('people.unblock.confirm')}
-      accessibilityLabel={t('people.unblock.action', { name })}
-      isLoading={isLoading}
-      onPress={confirmUnblock}
-    />
-  );
+  return {
+    label: t('people.unblock.confirm'),
+    accessibilityLabel: t('people.unblock.action', { name }),
+    isLoading,
+    onPress: confirmUnblock,
+  };
 }

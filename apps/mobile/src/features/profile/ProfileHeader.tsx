@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import type { Profile } from '../../api/generated';
+import { Column, Row } from '../../components/Layout';
+import { spacing } from '../../theme/tokens';
+import { ReputationCard } from '../reputation/ReputationCard';
+import { OwnerActions } from './OwnerActions';
+import { ProfileIdentity } from './ProfileIdentity';
+import { ProfileTags } from './ProfileTags';
+import { VisitorActions } from './VisitorActions';
+
+export function ProfileHeader({ profile, isOwn }: { profile: Profile; isOwn: boolean }) {
+  return (
+    <>
+      <Column gap="sm" paddingHorizontal="lg">
+        <ProfileIdentity profile={profile} />
+        <Row wrap justify="center" style={styles.actions}>
+          {isOwn ? <OwnerActions /> : <VisitorActions profile={profile} />}
+        </Row>
+        <ReputationCard profile={profile} />
+      </Column>
+      <ProfileTags profile={profile} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { columnGap: spacing.sm } });

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Profile } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { useNavigator } from '../../navigation/useNavigator';
+import { useOpenDirectThread } from '../messaging/useOpenDirectThread';
+import { FollowButton } from '../people/FollowButton';
+
+/** The buttons on another user's profile. */
+export function VisitorActions({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const { openScreen } = useNavigator();
+  const openDirectThread = useOpenDirectThread();
+  return (
+    <>
+      <FollowButton user={profile} isPrimary />
+      <Button
+        variant="outline"
+        size="pill"
+        label={t('profile.message')}
+        onPress={() => openDirectThread(profile)}
+      />
+      {profile.hasTiers && (
+        <Button
+          variant="outline"
+          size="pill"
+          label={t('profile.joinMembership')}
+          icon="medal-outline"
+          iconColor="coin"
+          onPress={() => openScreen('JoinMembership', { creatorId: profile.id })}
+        />
+      )}
+    </>
+  );
+}

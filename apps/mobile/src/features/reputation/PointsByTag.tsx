@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TagPoints } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useFormat } from '../../i18n/useFormat';
+import { useNavigator } from '../../navigation/useNavigator';
+import { createStyles } from '../../theme/theme';
+import { radius, sizes, spacing } from '../../theme/tokens';
+
+const COLLAPSED_TAG_COUNT = 4;
+
+/** A bar per tag, scaled to the highest. Renders nothing when `tagPoints` is empty. */
+export function PointsByTag({ tagPoints }: { tagPoints: TagPoints[] }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const { openScreen } = useNavigator();
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (tagPoints.length === 0) return null;
+
+  const maxPoints = Math.max(...tagPoints.map(({ points }) => points));
+  const visibleEntries = isExpanded ? tagPoints : tagPoints.slice(0, COLLAPSED_TAG_COUNT);
+  return (
+    <Column gap="xs">
+      <SectionTitle>{t('reputation.byTag')}</SectionTitle>
+      {visibleEntries.map(({ tag, points }) => (
+        <Touchable
+          key={tag}
+          aria-label={t('reputation.tagPoints', { tag, count: points })}
+          onPress={() => openScreen('Tag', { tag })}
+          style={styles.row}
+        >
+          <Row gap="md" justify="space-between">
+            <Text numberOfLines={1}>{tag}</Text>
+            <Text variant="label" color="reputation" style={styles.points}>
+              {formatNumber(points)}
+            </Text>
+          </Row>
+          <View style={styles.track}>
+            <View style={[styles.fill, { width: `${(100 * points) / maxPoints}%` }]} />
+          </View>
+        </Touchable>
+      ))}
+      {visibleEntries.length < tagPoints.length && (
+        <Button
+          variant="text"
+          size="pill"
+          label={t('reputation.showAllTags', { value: tagPoints.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { minHeight: sizes.touchTarget, justifyContent: 'center', gap: spacing.xs },
+  points: { flexShrink: 0 },
+  track: { borderRadius: radius.full, backgroundColor: colors.divider },
+  fill: { height: 4, borderRadius: radius.full, backgroundColor: colors.reputation },
+}));
