@@ -77,7 +77,14 @@ export const api = pagedApi.enhanceEndpoints({
     sessions: { providesTags: ['Session'] },
     passkeys: { providesTags: ['Passkey'] },
     followingFeed: { providesTags: ['Following'] },
-    forYouFeed: { providesTags: ['ForYou'] },
+    forYouFeed: {
+      // An empty feed refetches after a follow or a join; a filled one keeps its order.
+      providesTags: (result) =>
+        result?.pages[0]?.items.length ? ['ForYou'] : ['ForYou', 'Following', 'Communities'],
+    },
+    searchResults: { providesTags: ['Blocked'] },
+    tagPeople: { providesTags: ['Blocked'] },
+    followees: { providesTags: ['Blocked'] },
     suggestedPeople: { providesTags: ['Suggestions'] },
     userContributions: { providesTags: ['Published'] },
     communityFeed: { providesTags: ['Published'] },
@@ -137,7 +144,7 @@ export const api = pagedApi.enhanceEndpoints({
     leaveChallenge: { invalidatesTags: ['Participants'] },
     createReply: { invalidatesTags: ['UserReplies', 'Profile'] },
     deleteReply: { invalidatesTags: ['Profile'] },
-    acceptReply: { invalidatesTags: ['Reply', 'Profile'] },
+    acceptReply: { invalidatesTags: ['Reply', 'UserReplies', 'Profile'] },
     markActivityRead: { invalidatesTags: ['ActivityCount'] },
     createCommunity: { invalidatesTags: ['Communities'] },
     updateCommunity: { invalidatesTags: ['Community', 'Communities'] },

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type RefObject, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { isServerError } from '../api/errors';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -105,6 +105,7 @@ export function PagedRows<Row extends { id: string }>({
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       ListHeaderComponent={
         <>
           {header}
