@@ -61,6 +61,8 @@ const baseQuery: BaseQueryFn<string | FetchArgs, unknown, RequestError> = async 
 export const baseApi = createApi({
   baseQuery,
   refetchOnMountOrArgChange: true,
+  // The default delays every invalidation until no request at all is pending.
+  invalidationBehavior: 'immediately',
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });

@@ -48,16 +48,17 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
 
 /** The "…" button and the ActionSheet that it opens. */
 export function ActionMenu({
+  label,
   color = 'textSecondary',
   ...sheetProps
-}: Omit<ActionSheetProps, 'onClose'> & { color?: IconColor }) {
+}: Omit<ActionSheetProps, 'onClose'> & { label?: string; color?: IconColor }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="dots-horizontal"
-        label={t('common.moreOptions')}
+        label={label ?? t('common.moreOptions')}
         color={color}
         onPress={() => setIsOpen(true)}
       />

@@ -76,7 +76,14 @@ function ConfirmDialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.centered}
         >
-          <Column role="alertdialog" aria-label={title} gap="xl" padding="xl" style={styles.dialog}>
+          <Column
+            role="alertdialog"
+            testID="confirm-dialog"
+            aria-label={title}
+            gap="xl"
+            padding="xl"
+            style={styles.dialog}
+          >
             <Column gap="sm">
               <Text role="heading" variant="title">
                 {title}
