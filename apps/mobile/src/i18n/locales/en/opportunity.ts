@@ -1,1 +1,115 @@
-export const opportunity = {};
+export const opportunity = {
+  kind: { need: 'Needs help', offer: 'Offers help' },
+  state: {
+    open: 'Open',
+    in_progress: 'In progress',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
+  status: 'Status: {{state}}',
+  skills: 'Skills:',
+  deadline: 'Respond by {{date}}',
+  deadlinePassed: 'Responses closed {{date}}',
+  responseCount_one: '{{count, number}} response',
+  responseCount_other: '{{count, number}} responses',
+  responseState: { pending: 'Waiting', accepted: 'Accepted', declined: 'Declined' },
+  responsesFailed: "Couldn't load responses.",
+  ownResponse: 'Your response',
+  showMore: 'Show more responses',
+  firstCollaboration: 'First collaboration',
+  collaborationCount_one: '{{count, number}} completed collaboration',
+  collaborationCount_other: '{{count, number}} completed collaborations',
+  respond: {
+    action: 'Respond',
+    reward: 'Finish it together and you each earn {{points}} reputation.',
+    title: 'Respond to {{name}}',
+    label: 'Your message',
+    placeholder: {
+      need: "Say how you can help and when you're free",
+      offer: 'Say what you need and by when',
+    },
+    hint: 'Only {{name}} will see it.',
+    submit: 'Send response',
+  },
+  accept: {
+    action: 'Accept',
+    label: 'Accept {{name}}',
+    title: 'Work with {{name}}?',
+    description: 'This opens a conversation for the two of you and declines any other responses.',
+  },
+  decline: {
+    action: 'Decline',
+    label: 'Decline {{name}}',
+    title: 'Decline {{name}}?',
+    description: "We'll let them know. They won't be able to respond to this again.",
+  },
+  withdraw: {
+    action: 'Withdraw',
+    title: 'Withdraw your response?',
+    description: 'Your message is deleted. You can respond again while this is open.',
+  },
+  complete: {
+    action: 'Mark complete',
+    title: 'Is the work done?',
+    description: "You each earn {{points}} reputation. You can't undo this.",
+    dismiss: 'Not yet',
+  },
+  cancel: {
+    action: 'Cancel opportunity',
+    title: 'Cancel this opportunity?',
+    description: {
+      open: "Any waiting responses are declined. You can't reopen it.",
+      in_progress: "The collaboration ends and nobody earns reputation. You can't reopen it.",
+    },
+    dismiss: 'Keep it',
+    success: 'Opportunity cancelled',
+  },
+  collaboration: {
+    title: 'Your collaboration',
+    in_progress: {
+      title: "You're working with {{name}}",
+      description: "You each earn {{points}} reputation once it's marked complete.",
+    },
+    completed: {
+      title: 'Completed with {{name}}',
+      description: 'You each earned {{points}} reputation.',
+    },
+    openThread: 'Open conversation',
+    loadFailed: "Couldn't load the conversation.",
+  },
+  notice: {
+    noResponses: {
+      title: 'No responses yet',
+      description: "They'll show up here, and only you can read them.",
+    },
+    pastDeadline: {
+      title: 'The deadline has passed',
+      description: 'This no longer takes new responses.',
+    },
+    in_progress: {
+      title: 'Someone has been chosen',
+      description: 'This no longer takes new responses.',
+    },
+    completed: { title: 'This one is done', description: 'The collaboration was completed.' },
+    cancelled: {
+      title: 'This was cancelled',
+      description: 'It no longer takes responses and earns no reputation.',
+    },
+  },
+  own: {
+    title: 'Your opportunities',
+    responseTo: 'Your response to {{name}}',
+    poster: {
+      tab: 'Posted',
+      emptyTitle: 'Nothing posted yet',
+      emptyDescription: 'Ask for a hand or offer a skill, then follow the responses here.',
+      emptyAction: 'Post an opportunity',
+    },
+    responder: {
+      tab: 'Responded',
+      emptyTitle: "You haven't responded yet",
+      emptyDescription: 'Someone may need exactly what you know.',
+      emptyAction: 'Find opportunities',
+    },
+  },
+};

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Contribution } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { Card, Column } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { useAccount } from '../../hooks/useAccount';
+import { CollaborationCard } from './CollaborationCard';
+import { OpportunityProgress } from './OpportunityProgress';
+import { isPastDeadline, type OpportunityProps } from './opportunityRules';
+import { RespondButton } from './RespondButton';
+import { ResponseList } from './ResponseList';
+import { SkillsLine } from './SkillsLine';
+import { useOpportunityActions } from './useOpportunityActions';
+
+const NOTICE_ICONS = {
+  noResponses: 'inbox-outline',
+  pastDeadline: 'calendar-remove-outline',
+  in_progress: 'handshake-outline',
+  completed: 'check-circle-outline',
+  cancelled: 'cancel',
+} as const;
+
+/** An opportunity's progress, responses and actions. Renders nothing for other types. */
+export function OpportunitySection({ contribution }: { contribution: Contribution }) {
+  const isPoster = useAccount().id === contribution.author.id;
+  const { opportunity, tags } = contribution;
+  if (!opportunity || contribution.state === 'removed') return null;
+
+  const { state, skills, responseCount, viewerResponseState } = opportunity;
+  const hasVisibleResponses = isPoster ? responseCount > 0 : viewerResponseState !== undefined;
+  const isActive = state === 'open' || state === 'in_progress';
+  return (
+    <Column gap="lg" paddingVertical="sm">
+      {/* By default the skills are also the tags, which Detail already shows. */}
+      {skills.some((skill) => !tags.includes(skill)) && <SkillsLine skills={skills} />}
+      <OpportunityProgress state={state} />
+      <NextAction contribution={contribution} opportunity={opportunity} isPoster={isPoster} />
+      {hasVisibleResponses && (
+        <ResponseList contribution={contribution} opportunity={opportunity} />
+      )}
+      {isPoster && isActive && <CancelButton contribution={contribution} />}
+    </Column>
+  );
+}
+
+/** The viewer's main action, or the reason why there is none. */
+function NextAction({ isPoster, ...props }: OpportunityProps & { isPoster: boolean }) {
+  const { state, responseCount, viewerResponseState } = props.opportunity;
+  if (state === 'cancelled') return <Notice kind={state} />;
+  if (state !== 'open') {
+    const isParticipant = isPoster || viewerResponseState === 'accepted';
+    if (!isParticipant) return <Notice kind={state} />;
+    return <CollaborationCard {...props} isPoster={isPoster} />;
+  }
+  if (viewerResponseState) return null;
+  if (isPastDeadline(props.contribution)) return <Notice kind="pastDeadline" />;
+  if (isPoster) return responseCount === 0 ? <Notice kind="noResponses" /> : null;
+  return props.contribution.isLocked ? null : <RespondButton {...props} />;
+}
+
+function Notice({ kind }: { kind: keyof typeof NOTICE_ICONS }) {
+  const { t } = useTranslation();
+  return (
+    <Card paddingHorizontal="md" paddingVertical="xs">
+      <ListRow
+        icon={NOTICE_ICONS[kind]}
+        title={t(`opportunity.notice.${kind}.title`)}
+        subtitle={t(`opportunity.notice.${kind}.description`)}
+      />
+    </Card>
+  );
+}
+
+function CancelButton({ contribution }: { contribution: Contribution }) {
+  const { t } = useTranslation();
+  const { cancelOpportunity, isUpdating } = useOpportunityActions(contribution);
+  return (
+    <Button
+      variant="text"
+      size="pill"
+      label={t('opportunity.cancel.action')}
+      isLoading={isUpdating}
+      onPress={cancelOpportunity}
+    />
+  );
+}
