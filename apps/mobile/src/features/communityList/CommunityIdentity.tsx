@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Community } from '../../api/generated';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { radius } from '../../theme/tokens';
+import { CommunityBanner } from './CommunityBanner';
+import { describeCommunity } from './communityText';
+
+export const THUMBNAIL_SIZE = 48;
+
+/** A community's thumbnail, name, category, visibility and member count. */
+export function CommunityIdentity({ community }: { community: Community }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md">
+      <CommunityBanner community={community} size="thumbnail" style={styles.thumbnail} />
+      <Column flex={1}>
+        <Text isBold numberOfLines={2}>
+          {community.name}
+        </Text>
+        <Text variant="caption" color="textTertiary">
+          {describeCommunity(t, community)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.card },
+});
