@@ -9,6 +9,7 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { createStyles } from '../../theme/theme';
 import { GUTTER, sizes, spacing } from '../../theme/tokens';
 import { MediaCarousel } from '../media/MediaCarousel';
+import { OpportunityRowBody } from '../opportunity/OpportunityRowBody';
 import { actionStyles } from './actionStyles';
 import { AuthorLine } from './AuthorLine';
 import { ChallengeCard } from './ChallengeCard';
@@ -76,6 +77,7 @@ export const ContributionRow = memo(function ContributionRow({
         {poll && <PollOptions key={id} contribution={contribution} poll={poll} />}
         {url !== undefined && <LinkCard url={url} />}
         {challenge && <ChallengeCard contribution={contribution} challenge={challenge} />}
+        <OpportunityRowBody contribution={contribution} />
         <RowBadges contribution={contribution} />
       </Column>
       <ContributionActions contribution={contribution} onPressReplies={openDetail} />

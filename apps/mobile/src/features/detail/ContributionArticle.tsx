@@ -11,6 +11,8 @@ import { ChallengeCard } from '../contribution/ChallengeCard';
 import { ContributionActions } from '../contribution/ContributionActions';
 import { LinkCard } from '../contribution/LinkCard';
 import { PollOptions } from '../contribution/PollOptions';
+import { OpportunitySection } from '../opportunity/OpportunitySection';
+import { OpportunityStatus } from '../opportunity/OpportunityStatus';
 import { FollowButton } from '../people/FollowButton';
 import { LinkedText } from '../richText/LinkedText';
 import { MarkdownText } from '../richText/MarkdownText';
@@ -28,11 +30,12 @@ export function ContributionArticle({ contribution, onPressReplies }: Contributi
   const { title, steps, poll, url, challenge, tags, isLocked } = contribution;
   const isRemoved = contribution.state === 'removed';
   return (
-    <Column gap="sm">
+    <Column gap="md">
       {isRemoved && <RemovalNotice />}
       <AuthorLine contribution={contribution} omittedPart="type">
         <FollowButton user={contribution.author} />
       </AuthorLine>
+      <OpportunityStatus contribution={contribution} />
       {title !== undefined && (
         <Text role="heading" variant="display" selectable>
           {title}
@@ -44,17 +47,14 @@ export function ContributionArticle({ contribution, onPressReplies }: Contributi
         </Row>
       )}
       <ArticleText contribution={contribution} />
-      {isLocked && (
-        <Column paddingVertical="sm">
-          <UnlockCard contribution={contribution} />
-        </Column>
-      )}
+      {isLocked && <UnlockCard contribution={contribution} />}
       {steps && <GuideSteps steps={steps} />}
       {poll && <PollOptions contribution={contribution} poll={poll} hasSummary />}
       {url !== undefined && <LinkCard url={url} />}
       {challenge && <ChallengeCard contribution={contribution} challenge={challenge} />}
       <Column>
         <TagChips tags={tags} />
+        <OpportunitySection contribution={contribution} />
         <ContributionActions contribution={contribution} onPressReplies={onPressReplies} />
       </Column>
     </Column>

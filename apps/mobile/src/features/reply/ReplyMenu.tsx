@@ -42,6 +42,7 @@ export function ReplyMenu({ reply, contribution, onEdit }: ReplyProps) {
   return (
     <ActionMenu
       title={t('reply.menuTitle')}
+      label={t('reply.menuLabel')}
       actions={[
         isOwn && { label: t('common.edit'), icon: 'pencil-outline', onPress: () => onEdit(reply) },
         isOwn && {

@@ -15,6 +15,7 @@ export const reply = {
   entries: 'Entries',
   tagPoints: '{{points, number}} in {{tag}}',
   menuTitle: 'Reply',
+  menuLabel: 'Reply options',
   accepted: 'Accepted',
   composer: {
     answer: 'Write an answer',

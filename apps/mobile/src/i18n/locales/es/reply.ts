@@ -17,6 +17,7 @@ export const reply: typeof english = {
   entries: 'Entregas',
   tagPoints: '{{points, number}} en {{tag}}',
   menuTitle: 'Respuesta',
+  menuLabel: 'Opciones de la respuesta',
   accepted: 'Aceptada',
   composer: {
     answer: 'Escribe una respuesta',

@@ -1,0 +1,45 @@
+import {
+  completeMention,
+  findMentionPrefix,
+  splitTextSegments,
+  type TextSegment,
+} from './textSegments';
+
+function extractSegments(text: string, kind: TextSegment['kind']): string[] {
+  return splitTextSegments(text)
+    .filter((segment) => segment.kind === kind)
+    .map((segment) => segment.text);
+}
+
+it.each([
+  ['See https://example.com/a?b=1.', ['https://example.com/a?b=1']],
+  ['(www.example.com)', ['www.example.com']],
+  ['https://example.com/wiki/Pump_(heat), then', ['https://example.com/wiki/Pump_(heat)']],
+  ['javascript:alert(1) and ftp://example.com', []],
+])('finds the web links in %j', (text, expectedLinks) => {
+  expect(extractSegments(text, 'link')).toEqual(expectedLinks);
+});
+
+it.each([
+  ['Ask @tomas_k, or (@Joon).', ['@tomas_k', '@Joon']],
+  ['josé@example.com', []],
+  ['https://example.com/?by=@tomas_k', []],
+  [`@ab @${'a'.repeat(21)}`, []],
+])('finds the mentions in %j', (text, expectedMentions) => {
+  expect(extractSegments(text, 'mention')).toEqual(expectedMentions);
+});
+
+it('finds the mention prefix that ends at the cursor', () => {
+  expect(findMentionPrefix('Ask @tom today', 8)).toBe('tom');
+});
+
+it('finds no mention prefix after a space', () => {
+  expect(findMentionPrefix('Ask @tom today', 9)).toBeUndefined();
+});
+
+it('completes a mention in the middle of the text', () => {
+  expect(completeMention('Ask @tom today', 7, 'tomas_k')).toEqual({
+    text: 'Ask @tomas_k today',
+    cursorIndex: 13,
+  });
+});
