@@ -6,8 +6,11 @@ export const wallet = {
   youHave_other: 'You have {{count, number}} Coins',
   monthlyPrice_one: '{{count, number}} Coin a month',
   monthlyPrice_other: '{{count, number}} Coins a month',
-  missingCoins_one: "You need {{count, number}} more Coin. Get a pack and we'll take you back.",
-  missingCoins_other: "You need {{count, number}} more Coins. Get a pack and we'll take you back.",
+  shortfall: {
+    title_one: 'You need {{count, number}} more Coin',
+    title_other: 'You need {{count, number}} more Coins',
+    description: "Get a pack and we'll take you straight back.",
+  },
   insufficient: {
     description_one: "This costs {{count, number}} Coin. You haven't been charged.",
     description_other: "This costs {{count, number}} Coins. You haven't been charged.",
@@ -17,12 +20,21 @@ export const wallet = {
   packs: {
     title: 'Get Coins',
     buy: 'Buy {{coins, number}} Coins for {{price}}',
-    unavailable: 'Coin packs are unavailable right now. You can still spend the Coins you have.',
+    unavailable: {
+      title: 'Coin packs are unavailable',
+      description: 'You can still spend the Coins you have.',
+    },
     loadFailed: "Couldn't load Coin packs.",
-    offline: "You can buy Coins when you're back online.",
+    offline: {
+      title: 'Buying needs a connection',
+      description: "You can get Coins when you're back online.",
+    },
     success: '{{coins, number}} Coins added',
     cancelled: "Purchase cancelled. You haven't been charged.",
-    failed: "The store couldn't complete the purchase. Try again.",
+    storeFailure: {
+      purchase: "The store couldn't complete the purchase. Try again.",
+      restore: "The store couldn't check your purchases. Try again.",
+    },
     pendingTitle: 'Your Coins are on their way',
     pendingDescription: "Your payment went through. We'll add the Coins as soon as we can.",
     restore: 'Restore purchases',

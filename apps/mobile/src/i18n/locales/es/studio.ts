@@ -1,3 +1,173 @@
 import type { studio as english } from '../en/studio';
 
-export const studio: typeof english = {};
+export const studio: typeof english = {
+  title: 'Estudio',
+  createContribution: 'Crear una aportación',
+  summaryFailed: 'No se pudieron cargar tus totales.',
+  unlockCount_one: '{{count, number}} desbloqueo',
+  unlockCount_other: '{{count, number}} desbloqueos',
+  status: { pending: 'En revisión', eligible: 'Creador aprobado', suspended: 'En suspensión' },
+  eligibility: {
+    lowReputation: {
+      title_one: 'Te falta {{count, number}} punto',
+      title_other: 'Te faltan {{count, number}} puntos',
+      description: 'Los creadores ganan con desbloqueos, membresías y regalos en Directos.',
+    },
+    newAccount: {
+      title_one: 'Te falta {{count, number}} día',
+      title_other: 'Te faltan {{count, number}} días',
+      description:
+        'Ya tienes la reputación. La revisión empezará cuando tu cuenta tenga la antigüedad necesaria.',
+    },
+    recentReport: {
+      title: 'Todavía no',
+      description:
+        'Hace poco se confirmó una denuncia sobre ti. La revisión empezará cuando pase el plazo.',
+    },
+    qualified: {
+      title: 'Cumples los requisitos',
+      description: 'Tu revisión empezará en un momento. No tienes que hacer nada.',
+    },
+    pending: {
+      title: 'Cumples los requisitos',
+      description: 'Nuestro equipo está revisando tu cuenta. Verás la decisión en Actividad.',
+    },
+    declined: {
+      title: 'Esta vez no ha podido ser',
+      description:
+        'Volveremos a revisarlo a partir del {{date}} si sigues cumpliendo los requisitos. Nuestro equipo escribió:',
+    },
+    suspended: {
+      title: 'Ventas en pausa',
+      description:
+        'Se confirmó una denuncia sobre ti. Quienes compraron conservan el acceso y tus Ganancias siguen siendo tuyas. Volveremos a revisar tu cuenta cuando cumplas todos los requisitos.',
+    },
+    reputation: 'Reputación',
+    accountAge: 'Cuenta con al menos {{days}} días',
+    noReports: 'Sin denuncias confirmadas en {{days}} días',
+    met: 'Cumplido: {{label}}',
+    unmet: 'Sin cumplir: {{label}}',
+    findQuestions: 'Buscar preguntas que responder',
+    readGuidelines: 'Leer las normas',
+  },
+  disabledTools: {
+    title: 'Cuando seas creador',
+    lockedContent: 'Pon un precio en Monedas a una aportación',
+    tiers: 'Ofrece ventajas mensuales',
+    gifts: 'Recibe regalos de tu público',
+  },
+  tools: {
+    itemCount_one: '{{count, number}} aportación',
+    itemCount_other: '{{count, number}} aportaciones',
+    tierCount_one: '{{count, number}} nivel',
+    tierCount_other: '{{count, number}} niveles',
+    lives: 'Directos programados',
+    nextLive: 'Próximo: {{time}}',
+    noLives: 'Nada programado',
+    totalEarnings: '{{amount}} ganados hasta ahora',
+    latestPayout: {
+      requested: '{{amount}} solicitados el {{date}}',
+      paid: '{{amount}} pagados el {{date}}',
+      failed: 'El pago de {{amount}} falló el {{date}}',
+    },
+  },
+  chart: {
+    title: 'Ganancias por mes',
+    summary:
+      'Has ganado {{total}} en los últimos {{monthCount}} meses. Tu mejor mes fue {{month}}, con {{amount}}.',
+    empty: 'Tu gráfico mensual empezará con tu próximo desbloqueo, miembro o regalo.',
+  },
+  earnings: {
+    title: 'Ganancias',
+    available: 'Ganancias disponibles',
+    pendingAndPaid: '{{pending}} pendientes · {{paid}} pagados',
+    pendingUntil: 'Pendiente hasta el {{date}}',
+    explanation: 'Ganas el 70 % del valor de cada Moneda. Está disponible a los 14 días.',
+    state: {
+      pending: 'Pendiente',
+      available: 'Disponible',
+      paid: 'Pagado',
+      reversed: 'Reembolsado',
+    },
+    source: { unlock: 'Desbloqueos', tier: 'Membresías', gift: 'Regalos en Directos' },
+    emptyTitle: 'Aún no tienes Ganancias',
+    emptyDescription: 'Aquí aparece cada desbloqueo, cuota de membresía y regalo.',
+  },
+  payouts: {
+    title: 'Pagos',
+    request: 'Cobrar',
+    explanation: 'Cada pago incluye todas tus Ganancias disponibles. Lo gestionamos por correo.',
+    belowMinimum: 'Podrás cobrar cuando tengas {{amount}} disponibles.',
+    inProgress: 'Tu pago de {{amount}} está en curso.',
+    confirmTitle: '¿Solicitar {{amount}}?',
+    confirmDescription: 'Nuestro equipo escribirá a {{email}} para gestionar el pago.',
+    confirm: 'Solicitar el pago',
+    success: 'Pago solicitado',
+    state: { requested: 'En curso', paid: 'Pagado', failed: 'Fallido' },
+    detail: {
+      requested: 'Solicitado el {{date}}',
+      paid: '{{date}} · Referencia {{reference}}',
+      failed: '{{date}} · Devuelto a tus Ganancias · {{reference}}',
+    },
+    emptyTitle: 'Aún no hay pagos',
+    emptyDescription: 'Sigue aquí cada pago, desde que lo solicitas hasta que lo recibes.',
+  },
+  lockedContent: {
+    title: 'Contenido de pago',
+    helpfulCount: 'útil para {{value, number}}',
+    membersOnly: 'Solo miembros',
+    editTitle: 'Precio y acceso',
+    editLabel: 'Editar precio y acceso: {{title}}',
+    saved: 'Cambios guardados',
+    madeFree: 'Ahora se puede leer gratis',
+    emptyTitle: 'Aún no tienes contenido de pago',
+    emptyDescription: 'Elige un precio en Monedas o un nivel en Acceso al publicar o editar.',
+  },
+  reviewCreators: {
+    title: 'Creadores por revisar',
+    caption: 'Miembro desde hace {{days, number}} días · En espera desde el {{date}}',
+    concentration: 'Puntos de las tres cuentas principales',
+    percentage: '{{value}} %',
+    emptyTitle: 'No hay nadie esperando',
+    emptyDescription: 'Aquí aparecen los miembros que cumplen los requisitos de creador.',
+  },
+  reviewPayouts: {
+    title: 'Pagos por hacer',
+    copyEmail: 'Copiar {{email}}',
+    emailCopied: 'Dirección copiada',
+    emptyTitle: 'No queda nada por pagar',
+    emptyDescription: 'Aquí aparecen las solicitudes de pago, empezando por la más antigua.',
+  },
+  decision: {
+    approve: {
+      action: 'Aprobar',
+      title: '¿Aprobar a {{name}}?',
+      description: 'Podrá vender aportaciones, ofrecer membresías y recibir regalos.',
+      success: '{{name}} ya puede vender',
+    },
+    decline: {
+      action: 'Rechazar',
+      title: 'Rechazar la candidatura',
+      description: '{{name}} verá tu motivo y volverá a revisión dentro de 30 días.',
+      noteLabel: 'Motivo',
+      confirm: 'Confirmar el rechazo',
+      success: 'Candidatura rechazada',
+    },
+    paid: {
+      action: 'Marcar pagado',
+      title: 'Registrar el pago',
+      description: 'Envía antes {{amount}} a {{name}}. Verá la referencia y no se puede deshacer.',
+      noteLabel: 'Referencia del pago',
+      confirm: 'Registrar como pagado',
+      success: 'Pago registrado',
+    },
+    failed: {
+      action: 'Marcar fallido',
+      title: 'Registrar un pago fallido',
+      description: '{{name}} verá tu motivo y podrá volver a solicitar {{amount}}.',
+      noteLabel: 'Motivo',
+      confirm: 'Registrar como fallido',
+      success: 'Pago registrado como fallido',
+    },
+  },
+};

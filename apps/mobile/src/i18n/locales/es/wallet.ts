@@ -8,9 +8,11 @@ export const wallet: typeof english = {
   youHave_other: 'Tienes {{count, number}} Monedas',
   monthlyPrice_one: '{{count, number}} Moneda al mes',
   monthlyPrice_other: '{{count, number}} Monedas al mes',
-  missingCoins_one: 'Te falta {{count, number}} Moneda. Compra un paquete y te llevamos de vuelta.',
-  missingCoins_other:
-    'Te faltan {{count, number}} Monedas. Compra un paquete y te llevamos de vuelta.',
+  shortfall: {
+    title_one: 'Te falta {{count, number}} Moneda',
+    title_other: 'Te faltan {{count, number}} Monedas',
+    description: 'Compra un paquete y te llevamos de vuelta.',
+  },
   insufficient: {
     description_one: 'Esto cuesta {{count, number}} Moneda. No se te ha cobrado nada.',
     description_other: 'Esto cuesta {{count, number}} Monedas. No se te ha cobrado nada.',
@@ -20,13 +22,21 @@ export const wallet: typeof english = {
   packs: {
     title: 'Consigue Monedas',
     buy: 'Comprar {{coins, number}} Monedas por {{price}}',
-    unavailable:
-      'Los paquetes no están disponibles ahora. Puedes gastar las Monedas que ya tienes.',
+    unavailable: {
+      title: 'Los paquetes no están disponibles',
+      description: 'Puedes gastar las Monedas que ya tienes.',
+    },
     loadFailed: 'No se pudieron cargar los paquetes.',
-    offline: 'Podrás comprar Monedas cuando recuperes la conexión.',
+    offline: {
+      title: 'Para comprar necesitas conexión',
+      description: 'Podrás conseguir Monedas cuando la recuperes.',
+    },
     success: '{{coins, number}} Monedas añadidas',
     cancelled: 'Compra cancelada. No se te ha cobrado nada.',
-    failed: 'La tienda no pudo completar la compra. Inténtalo de nuevo.',
+    storeFailure: {
+      purchase: 'La tienda no pudo completar la compra. Inténtalo de nuevo.',
+      restore: 'La tienda no pudo comprobar tus compras. Inténtalo de nuevo.',
+    },
     pendingTitle: 'Tus Monedas están en camino',
     pendingDescription: 'El pago se completó. Añadiremos las Monedas en cuanto podamos.',
     restore: 'Restaurar compras',

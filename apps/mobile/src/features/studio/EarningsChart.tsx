@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { EarningsSummary, MonthEarnings } from '../../api/generated';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useFormat } from '../../i18n/useFormat';
+import { playToggleHaptic } from '../../services/haptics';
+import { tintColor } from '../../theme/colors';
+import { createStyles } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { sumAmounts } from './sumAmounts';
+
+const MAX_BAR_HEIGHT = 108;
+const MIN_BAR_HEIGHT = 3;
+const BAR_MARGIN = 6;
+/** Six labels share the card's width, so they cannot follow the system's largest text sizes. */
+const MAX_LABEL_SCALE = 1.3;
+
+/** Earnings by month. The selected bar, at first the highest, shows its amount. */
+export function EarningsChart({ earnings: { byMonth, currency } }: { earnings: EarningsSummary }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatMonth } = useFormat();
+  const styles = useStyles();
+  const [selectedMonth, setSelectedMonth] = useState<string>();
+  const amounts = byMonth.map(({ amountMinor }) => amountMinor);
+  const maxMinor = Math.max(0, ...amounts);
+  const highest = byMonth[amounts.lastIndexOf(maxMinor)];
+
+  if (!highest || maxMinor === 0)
+    return <Text color="textSecondary">{t('studio.chart.empty')}</Text>;
+
+  function selectMonth(month: string) {
+    playToggleHaptic();
+    setSelectedMonth(month);
+  }
+
+  const summary = t('studio.chart.summary', {
+    total: formatMoney(sumAmounts(byMonth), currency),
+    monthCount: byMonth.length,
+    month: formatMonth(highest.month, 'long'),
+    amount: formatMoney(maxMinor, currency),
+  });
+  return (
+    <View>
+      {/* A sibling of the bars, because an accessible parent would hide them from VoiceOver. */}
+      <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill} />
+      <Row
+        role="radiogroup"
+        aria-label={t('studio.chart.title')}
+        align="stretch"
+        style={styles.bars}
+      >
+        {byMonth.map((entry) => (
+          <MonthBar
+            key={entry.month}
+            entry={entry}
+            currency={currency}
+            fraction={entry.amountMinor / maxMinor}
+            isSelected={entry.month === (selectedMonth ?? highest.month)}
+            onSelect={selectMonth}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+interface MonthBarProps {
+  entry: MonthEarnings;
+  currency: string;
+  /** The amount as a share of the highest month's. */
+  fraction: number;
+  isSelected: boolean;
+  onSelect: (month: string) => void;
+}
+
+function MonthBar({ entry, currency, fraction, isSelected, onSelect }: MonthBarProps) {
+  const { formatMoney, formatMonth } = useFormat();
+  const styles = useStyles();
+  const amount = formatMoney(entry.amountMinor, currency);
+  const height = Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatMonth(entry.month, 'long')}: ${amount}`}
+      onPress={() => onSelect(entry.month)}
+      style={styles.month}
+    >
+      <View style={styles.plot}>
+        {isSelected && (
+          <View style={styles.amount}>
+            <Text
+              variant="label"
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
+              {amount}
+            </Text>
+          </View>
+        )}
+        <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
+      </View>
+      <Text
+        variant="caption"
+        color={isSelected ? 'textPrimary' : 'textTertiary'}
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {formatMonth(entry.month, 'short')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bars: { marginHorizontal: -BAR_MARGIN },
+  month: { flex: 1, gap: spacing.xs },
+  plot: { minHeight: MAX_BAR_HEIGHT + spacing.xxl, justifyContent: 'flex-end', gap: spacing.xs },
+  // The amount is wider than its bar.
+  amount: { marginHorizontal: -spacing.xl },
+  bar: {
+    marginHorizontal: BAR_MARGIN,
+    borderRadius: radius.small,
+    backgroundColor: tintColor(colors.accent, 0.4),
+  },
+  selectedBar: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,72 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import type { Payout, PayoutOutcome } from '../../api/generated';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/Toast';
+import { useFormat } from '../../i18n/useFormat';
+import { ReviewCard } from './ReviewCard';
+
+export interface PayoutDecision {
+  payoutId: string;
+  outcome: PayoutOutcome;
+  subject: { name: string; amount: string };
+}
+
+interface RequestedPayoutCardProps {
+  payout: Payout;
+  onDecide: (decision: PayoutDecision) => void;
+}
+
+/** A payout that staff make outside the app, with the creator's address for arranging it. */
+export function RequestedPayoutCard({ payout, onDecide }: RequestedPayoutCardProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const showToast = useToast();
+  const { creator, creatorEmail = '' } = payout;
+  // The contract shares Payout with the creator's own list; the staff list always has `creator`.
+  if (!creator) return null;
+
+  const amount = formatMoney(payout.amountMinor, payout.currency);
+  const createAction = (outcome: PayoutOutcome) => ({
+    label: t(`studio.decision.${outcome}.action`),
+    onPress: () =>
+      onDecide({ payoutId: payout.id, outcome, subject: { name: creator.displayName, amount } }),
+  });
+
+  function copyEmail() {
+    setStringAsync(creatorEmail).then(
+      () => showToast(t('studio.reviewPayouts.emailCopied')),
+      () => showToast(t('errors.unknown'), 'error'),
+    );
+  }
+
+  return (
+    <ReviewCard
+      user={creator}
+      caption={t('studio.payouts.detail.requested', { date: formatDate(payout.createdAt) })}
+      actions={[
+        { ...createAction('failed'), variant: 'outline' },
+        { ...createAction('paid'), variant: 'primary' },
+      ]}
+    >
+      <Column>
+        <Text variant="numericDisplay" numberOfLines={1} adjustsFontSizeToFit>
+          {amount}
+        </Text>
+        <Row>
+          <Text color="textSecondary">{creatorEmail}</Text>
+          <IconButton
+            icon="content-copy"
+            size={18}
+            color="textSecondary"
+            label={t('studio.reviewPayouts.copyEmail', { email: creatorEmail })}
+            onPress={copyEmail}
+          />
+        </Row>
+      </Column>
+    </ReviewCard>
+  );
+}
