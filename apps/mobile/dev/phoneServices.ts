@@ -5,12 +5,15 @@ import type { Services } from '../src/services/services';
 import { API_PORT } from './apiPort';
 import { fakeBilling } from './fakeBilling';
 import { fakePush } from './fakePush';
+import { phonePasskeys } from './phonePasskeys';
 
 /** Returns the device's own services, with the API on the computer that serves the bundle. */
 export function createPhoneServices(): Services {
-  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  // Only Expo Go receives hostUri; a debug build uses the configuration embedded in it.
+  const host =
+    process.env.EXPO_PUBLIC_API_HOST ?? Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   return {
-    ...createDeviceServices(`http://${host}:${API_PORT}`),
+    ...createDeviceServices(`http://${host}:${API_PORT}`, phonePasskeys),
     billing: fakeBilling,
     push: fakePush,
   };

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+const MS_PER_SECOND = 1000;
+
+/** Counts toward a deadline, so that it stays correct while the user is in the mail app. */
+export function useCountdown(initialSeconds: number) {
+  const [deadline, setDeadline] = useState(() => Date.now() + initialSeconds * MS_PER_SECOND);
+  const [remainingSeconds, setRemainingSeconds] = useState(initialSeconds);
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) return;
+    const interval = setInterval(
+      () => setRemainingSeconds(Math.max(0, Math.round((deadline - Date.now()) / MS_PER_SECOND))),
+      MS_PER_SECOND,
+    );
+    return () => clearInterval(interval);
+  }, [deadline, isRunning]);
+
+  function startCountdown(seconds: number) {
+    setDeadline(Date.now() + seconds * MS_PER_SECOND);
+    setRemainingSeconds(seconds);
+  }
+
+  return { remainingSeconds, isRunning, startCountdown };
+}
