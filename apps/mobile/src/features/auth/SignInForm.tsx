@@ -18,7 +18,7 @@ export function SignInForm() {
   const expiredSessionEmail = useAppSelector((state) => state.session.account?.email);
   const [requestSignInCode] = api.useRequestSignInCodeMutation();
 
-  const { control, isSubmitting, submitEmail } = useEmailForm({
+  const { form, submitEmail } = useEmailForm({
     initialEmail: expiredSessionEmail,
     async requestCode(codeRequest) {
       await requestSignInCode({ codeRequest }).unwrap();
@@ -28,8 +28,16 @@ export function SignInForm() {
 
   return (
     <Column gap="md">
-      <EmailField control={control} label={t('auth.email.label')} onSubmitEditing={submitEmail} />
-      <Button label={t('auth.email.submit')} isLoading={isSubmitting} onPress={submitEmail} />
+      <EmailField
+        control={form.control}
+        label={t('auth.email.label')}
+        onSubmitEditing={submitEmail}
+      />
+      <Button
+        label={t('auth.email.submit')}
+        isLoading={form.formState.isSubmitting}
+        onPress={submitEmail}
+      />
       {passkeys.isSupported() && (
         <>
           <Text variant="caption" color="textTertiary" isCentered>

@@ -45,5 +45,5 @@ export function useEmailForm({ initialEmail = '', currentEmail, requestCode }: E
     }
   });
 
-  return { control: form.control, isSubmitting: form.formState.isSubmitting, submitEmail };
+  return { form, submitEmail };
 }

@@ -7,18 +7,17 @@ import { Text } from '../../components/Text';
 
 interface LegalDocumentProps {
   title: string;
-  headline: string;
   summary: string;
   sections: { icon: IconName; title: string; body: string }[];
 }
 
-export function LegalDocument({ title, headline, summary, sections }: LegalDocumentProps) {
+export function LegalDocument({ title, summary, sections }: LegalDocumentProps) {
   return (
-    <Screen title={title}>
+    <Screen>
       <ScrollContent>
         <Column gap="sm">
           <Text role="heading" variant="display">
-            {headline}
+            {title}
           </Text>
           <Text variant="content">{summary}</Text>
         </Column>

@@ -1,7 +1,6 @@
 export const legal = {
   guidelines: {
     title: 'Community guidelines',
-    headline: 'Leave people better off',
     summary:
       'People come to Goodturn with a problem in front of them. These guidelines apply to everything you share here, including messages and Live rooms.',
     sections: {
@@ -37,7 +36,6 @@ export const legal = {
   },
   privacy: {
     title: 'Privacy',
-    headline: 'Your data, in plain words',
     summary:
       'Goodturn keeps what it needs to work. The app has no advertising and no third-party trackers, and it never asks for your contacts or your location.',
     sections: {

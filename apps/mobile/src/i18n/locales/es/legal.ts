@@ -3,7 +3,6 @@ import type { legal as english } from '../en/legal';
 export const legal: typeof english = {
   guidelines: {
     title: 'Normas de la comunidad',
-    headline: 'Que a los demás les vaya mejor',
     summary:
       'La gente llega a Goodturn con un problema entre manos. Estas normas se aplican a todo lo que compartes aquí, incluidos los mensajes y los Directos.',
     sections: {
@@ -39,7 +38,6 @@ export const legal: typeof english = {
   },
   privacy: {
     title: 'Privacidad',
-    headline: 'Tus datos, sin rodeos',
     summary:
       'Goodturn guarda lo que necesita para funcionar. La app no tiene publicidad ni rastreadores de terceros, y nunca te pide tus contactos ni tu ubicación.',
     sections: {
