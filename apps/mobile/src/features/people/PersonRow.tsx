@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { UserLine } from '../../components/UserLine';
+import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme/tokens';
 import { FollowButton } from './FollowButton';
 
@@ -19,13 +20,13 @@ interface PersonRowProps {
   children?: ReactNode;
 }
 
-/** Returns why `person` is worth following: their points in a tag, or else the shared tags. */
-function getRelevance(t: TFunction, { tagPoints, sharedTags }: Person) {
+/** Returns why a person is worth following: their points in a tag, or else the shared tags. */
+function getRelevance(t: TFunction, { tagPoints, sharedTags }: Person, isViewer: boolean) {
   if (tagPoints !== undefined) {
     const label = t('people.tagPoints', { count: tagPoints });
     return { icon: 'leaf', color: 'reputation', label } as const;
   }
-  if (sharedTags.length === 0) return null;
+  if (isViewer || sharedTags.length === 0) return null;
   const label = t('people.sharedTags', { tags: sharedTags.join(', ') });
   return { icon: 'tag-outline', color: 'textTertiary', label } as const;
 }
@@ -33,7 +34,8 @@ function getRelevance(t: TFunction, { tagPoints, sharedTags }: Person) {
 /** A list row with its own padding and hairline. */
 export const PersonRow = memo(function PersonRow({ person, children }: PersonRowProps) {
   const { t } = useTranslation();
-  const relevance = getRelevance(t, person);
+  const isViewer = useAccount().id === person.id;
+  const relevance = getRelevance(t, person, isViewer);
   return (
     <>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { api } from '../../api/api';
 import type { ReportTargetType, UserSummary } from '../../api/generated';
 import type { MenuAction } from '../../components/ActionMenu';
 import { useAccount } from '../../hooks/useAccount';
-import { useRequest } from '../../hooks/useRequest';
 import { useNavigator } from '../../navigation/useNavigator';
+import { useBlockAction } from './useBlockAction';
 
 interface ReportTarget {
   targetType: ReportTargetType;
@@ -23,30 +22,13 @@ export function useSafetyActions(
   const { t } = useTranslation();
   const account = useAccount();
   const { openScreen } = useNavigator();
-  const runRequest = useRequest();
-  const [blockUser] = api.useBlockUserMutation();
+  const blockAction = useBlockAction(user);
   if (user.id === account.id) return [];
 
-  const name = user.displayName;
   const reportAction: MenuAction = {
     label: t('common.report'),
     icon: 'flag-outline',
     onPress: () => openScreen('Report', { ...target, author: user.isBlocked ? undefined : user }),
-  };
-  const blockAction: MenuAction = {
-    label: t('people.block.action', { name }),
-    icon: 'account-cancel-outline',
-    isDestructive: true,
-    onPress: () =>
-      void runRequest(() => blockUser({ id: user.id }).unwrap(), {
-        confirmation: {
-          title: t('people.block.title', { name }),
-          description: t('people.block.description'),
-          confirmLabel: t('people.block.confirm'),
-          isDestructive: true,
-        },
-        successMessage: t('people.block.success', { name }),
-      }),
   };
   return user.isBlocked ? [reportAction] : [reportAction, blockAction];
 }
