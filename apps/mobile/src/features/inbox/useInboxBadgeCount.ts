@@ -1,3 +1,6 @@
+import { useUnreadCounts } from './useUnreadCounts';
+
 export function useInboxBadgeCount(): number {
-  return 0; // TODO
+  const { messages, activity, requests } = useUnreadCounts();
+  return messages + activity + requests;
 }

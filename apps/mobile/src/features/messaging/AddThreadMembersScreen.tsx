@@ -1,5 +1,53 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function AddThreadMembersScreen() {
-  return <Screen title="AddThreadMembers">{null}</Screen>; // TODO
+import { api } from '../../api/api';
+import type { UserSummary } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useRequest } from '../../hooks/useRequest';
+import type { ScreenProps } from '../../navigation/routes';
+import { useNavigator } from '../../navigation/useNavigator';
+import { MemberPicker } from './MemberPicker';
+
+export function AddThreadMembersScreen({ route }: ScreenProps<'AddThreadMembers'>) {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const { goBack } = useNavigator();
+  const runRequest = useRequest();
+  const query = api.useGetThreadQuery({ id });
+  const [addThreadMembers, { isLoading }] = api.useAddThreadMembersMutation();
+  const [users, setUsers] = useState<UserSummary[]>([]);
+
+  function addUsers() {
+    void runRequest(async () => {
+      const memberIds = users.map((user) => user.id);
+      await addThreadMembers({ id, threadMembersInput: { memberIds } }).unwrap();
+      goBack();
+    });
+  }
+
+  return (
+    <Screen
+      title={t('messaging.group.addPeople')}
+      footer={
+        query.currentData && (
+          <Column paddingHorizontal="lg" paddingVertical="md">
+            <Button
+              label={t('messaging.group.addToGroup')}
+              isDisabled={users.length === 0}
+              isLoading={isLoading}
+              onPress={addUsers}
+            />
+          </Column>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {({ members }) => <MemberPicker value={users} onChange={setUsers} members={members} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -39,8 +39,8 @@ export const messageQueueSlice = createSlice({
         state.messages.push(action.payload);
       },
     },
-    dequeueMessage(state, action: PayloadAction<QueuedMessage>) {
-      state.messages = state.messages.filter(({ id }) => id !== action.payload.id);
+    dequeueMessage(state, action: PayloadAction<string>) {
+      state.messages = state.messages.filter(({ id }) => id !== action.payload);
     },
     setMessageError(state, action: PayloadAction<Pick<QueuedMessage, 'id' | 'error'>>) {
       const message = state.messages.find(({ id }) => id === action.payload.id);
@@ -49,6 +49,10 @@ export const messageQueueSlice = createSlice({
     saveMessageDraft(state, { payload: draft }: PayloadAction<MessageDraft>) {
       state.drafts = state.drafts.filter(({ threadId }) => threadId !== draft.threadId);
       if (draft.body !== '' || draft.attachments.length > 0) state.drafts.push(draft);
+    },
+    discardUnsentMessages(state, { payload: threadId }: PayloadAction<string>) {
+      state.messages = state.messages.filter((message) => message.threadId !== threadId);
+      state.drafts = state.drafts.filter((draft) => draft.threadId !== threadId);
     },
   },
   extraReducers: (builder) => builder.addCase(clearUserData, () => initialState),
@@ -60,7 +64,12 @@ export const messageQueueSlice = createSlice({
   },
 });
 
-export const { enqueueMessage, dequeueMessage, setMessageError, saveMessageDraft } =
-  messageQueueSlice.actions;
+export const {
+  enqueueMessage,
+  dequeueMessage,
+  setMessageError,
+  saveMessageDraft,
+  discardUnsentMessages,
+} = messageQueueSlice.actions;
 export const { selectQueuedMessages, selectMessageDraft, selectHasUnsentMessages } =
   messageQueueSlice.selectors;
