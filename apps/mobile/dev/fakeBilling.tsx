@@ -1,7 +1,108 @@
-import type { Billing } from '../src/services/billing';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { Modal, Platform } from 'react-native';
 
-export const fakeBilling: Billing = {}; // TODO
+import { Button } from '../src/components/Button';
+import { Card, Column } from '../src/components/Layout';
+import { Text } from '../src/components/Text';
+import type { Billing, BillingProduct } from '../src/services/billing';
+import { fixedColors } from '../src/theme/colors';
+import { createStyles } from '../src/theme/theme';
+import { radius } from '../src/theme/tokens';
 
-export function FakeBillingPrompt() {
-  return null;
+const PRODUCTS: BillingProduct[] = [
+  { productId: 'coins_20', displayPrice: '$2.99' },
+  { productId: 'coins_100', displayPrice: '$13.99' },
+  { productId: 'coins_500', displayPrice: '$64.99' },
+];
+
+type PurchaseOutcome = 'success' | 'cancel' | 'failure';
+
+interface PurchasePrompt {
+  product: BillingProduct;
+  resolveOutcome: (outcome: PurchaseOutcome) => void;
 }
+
+/** Set while FakeBillingPrompt is mounted. */
+let showPrompt: ((prompt: PurchasePrompt) => void) | undefined;
+
+function requestOutcome(product: BillingProduct) {
+  return new Promise<PurchaseOutcome>((resolveOutcome) => {
+    if (!showPrompt) throw new Error('fakeBilling.purchase requires a mounted FakeBillingPrompt');
+    showPrompt({ product, resolveOutcome });
+  });
+}
+
+/** Issues the unsigned receipts that the development server accepts. */
+export const fakeBilling: Billing = {
+  listProducts: () => Promise.resolve(PRODUCTS),
+  async purchase(productId) {
+    const product = PRODUCTS.find((candidate) => candidate.productId === productId);
+    if (!product) throw new Error(`Unknown productId ${productId}`);
+    const outcome = await requestOutcome(product);
+    if (outcome === 'failure') throw new Error(`Simulated store failure for ${productId}`);
+    if (outcome === 'cancel') return null;
+    return {
+      store: Platform.OS === 'android' ? 'play_store' : 'app_store',
+      receipt: `${productId}:${randomUUID()}`,
+    };
+  },
+  // purchase delivers every receipt, so no transaction is left unfinished.
+  restore: () => Promise.resolve([]),
+};
+
+/** Replaces the store's payment sheet with a choice of its three outcomes. */
+export function FakeBillingPrompt() {
+  const styles = useStyles();
+  const [prompt, setPrompt] = useState<PurchasePrompt | null>(null);
+
+  useEffect(() => {
+    showPrompt = setPrompt;
+    return () => {
+      showPrompt = undefined;
+    };
+  }, []);
+
+  function selectOutcome(outcome: PurchaseOutcome) {
+    prompt?.resolveOutcome(outcome);
+    setPrompt(null);
+  }
+
+  if (!prompt) return null;
+  return (
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label="Test store"
+      onRequestClose={() => selectOutcome('cancel')}
+    >
+      <Column flex={1} align="center" justify="center" padding="xxl" style={styles.backdrop}>
+        <Card padding="xl" style={styles.prompt}>
+          <Text role="heading" variant="title">
+            Test store
+          </Text>
+          <Text color="textSecondary">
+            {`${prompt.product.productId} for ${prompt.product.displayPrice}. No money is charged.`}
+          </Text>
+          <Button label="Complete purchase" onPress={() => selectOutcome('success')} />
+          <Button
+            label="Fail purchase"
+            variant="outline"
+            onPress={() => selectOutcome('failure')}
+          />
+          <Button label="Cancel" variant="text" onPress={() => selectOutcome('cancel')} />
+        </Card>
+      </Column>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { backgroundColor: fixedColors.backdrop },
+  prompt: {
+    width: '100%',
+    maxWidth: 380,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

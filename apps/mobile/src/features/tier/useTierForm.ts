@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { api } from '../../api/api';
+import type { Tier } from '../../api/generated';
+import { limits } from '../../api/limits.generated';
+import { useToast } from '../../components/Toast';
+import { createIntegerTextSchema, createTextSchema } from '../../forms/schemas';
+import { useFormSubmit } from '../../forms/useFormSubmit';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useNavigator } from '../../navigation/useNavigator';
+
+const tierSchema = z.object({
+  name: createTextSchema(limits.TierName),
+  monthlyCoins: createIntegerTextSchema(limits.CoinPrice),
+  perks: createTextSchema(limits.TierPerks),
+});
+
+/** The form that edits `tier`, or creates one if it is undefined. A save closes the screen. */
+export function useTierForm(tier: Tier | undefined) {
+  const { t } = useTranslation();
+  const { goBack } = useNavigator();
+  const showToast = useToast();
+  const [createTier] = api.useCreateTierMutation();
+  const [updateTier] = api.useUpdateTierMutation();
+  const [newTierId] = useState(randomUUID);
+  const form = useForm({
+    resolver: zodResolver(tierSchema),
+    defaultValues: {
+      name: tier?.name ?? '',
+      monthlyCoins: tier?.monthlyCoins.toString() ?? '',
+      perks: tier?.perks ?? '',
+    },
+  });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = useFormSubmit(form, async (values) => {
+    const fields = { ...values, monthlyCoins: Number(values.monthlyCoins) };
+    if (tier) await updateTier({ id: tier.id, tierUpdate: fields }).unwrap();
+    else await createTier({ tierInput: { id: newTierId, ...fields } }).unwrap();
+    showToast(t(tier ? 'tier.form.updated' : 'tier.form.created'));
+    releaseGuard();
+    goBack();
+  });
+
+  return { control: form.control, isSubmitting: form.formState.isSubmitting, submitForm };
+}
