@@ -20,7 +20,12 @@ export function buildWebServers({
       command: `go run ./dev -scratch-database ${DATABASE_NAME} -seed=${String(isSeeded)}`,
       cwd: '../apps/server',
       // Passkeys are bound to the origin of the page that creates them.
-      env: { HTTP_ADDRESS: API_ADDRESS, PUBLIC_BASE_URL: APP_URL, REDIS_URL: '' },
+      env: {
+        HTTP_ADDRESS: API_ADDRESS,
+        PUBLIC_BASE_URL: APP_URL,
+        PASSKEY_ORIGINS: APP_URL,
+        REDIS_URL: '',
+      },
       url: `${API_URL}/readyz`,
       stderr: process.env.E2E_SERVER_LOG ? 'pipe' : 'ignore',
       timeout: 600_000,

@@ -6,6 +6,7 @@ import { api } from '../api/api';
 import { offlineCacheSlice } from '../api/offlineCacheSlice';
 import { realtimeSlice } from '../api/realtimeSlice';
 import { draftsSlice } from '../features/create/draftsSlice';
+import { remindersSlice } from '../features/live/remindersSlice';
 import { messageQueueSlice } from '../features/messaging/messageQueueSlice';
 import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
 import { pendingPurchasesSlice } from '../features/wallet/pendingPurchasesSlice';
@@ -46,6 +47,7 @@ export function createRootReducer() {
     drafts: persistSlice(draftsSlice),
     messageQueue: persistSlice(messageQueueSlice),
     pendingPurchases: persistSlice(pendingPurchasesSlice),
+    reminders: persistSlice(remindersSlice),
     recentSearches: persistSlice(recentSearchesSlice),
   });
 }

@@ -1,5 +1,63 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function LiveRoomScreen() {
-  return <Screen title="LiveRoom">{null}</Screen>; // TODO
+import { hasErrorCode } from '../../api/errors';
+import type { LiveRoom } from '../../api/generated';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useLayout } from '../../hooks/useLayout';
+import type { ScreenProps } from '../../navigation/routes';
+import { useNavigator } from '../../navigation/useNavigator';
+import { GiftAnimation } from './GiftAnimation';
+import { HostPresence } from './HostPresence';
+import { RoomComposer } from './RoomComposer';
+import { RoomHeader } from './RoomHeader';
+import { RoomStreams } from './RoomStreams';
+import { ScheduledRoom } from './ScheduledRoom';
+import { useLiveRoom } from './useLiveRoom';
+
+export function LiveRoomScreen({ route: { params } }: ScreenProps<'LiveRoom'>) {
+  const { hasTwoPanes } = useLayout();
+  const query = useLiveRoom(params.id);
+  const room = query.currentData;
+  const isLive = room?.session.state === 'live';
+  const hasStreams = isLive || room?.session.state === 'ended';
+
+  return (
+    <Screen
+      header={<RoomHeader room={room} />}
+      footer={isLive && <RoomComposer room={room} />}
+      maxWidth={hasStreams && hasTwoPanes ? '100%' : undefined}
+    >
+      {hasErrorCode(query.error, 'removed_from_room') ? (
+        <ClosedRoom reason="removed" />
+      ) : (
+        <QueryView query={query}>{renderRoom}</QueryView>
+      )}
+      {isLive && <GiftAnimation sessionId={params.id} />}
+      {isLive && room.role === 'host' && <HostPresence />}
+    </Screen>
+  );
+}
+
+function renderRoom(room: LiveRoom) {
+  if (room.session.state === 'scheduled') return <ScheduledRoom room={room} />;
+  if (room.session.state === 'cancelled') return <ClosedRoom reason="cancelled" />;
+  return <RoomStreams room={room} />;
+}
+
+function ClosedRoom({ reason }: { reason: 'cancelled' | 'removed' }) {
+  const { t } = useTranslation();
+  const { openTab } = useNavigator();
+  return (
+    <EmptyState
+      icon={reason === 'cancelled' ? 'calendar-remove-outline' : 'account-remove-outline'}
+      title={t(`live.${reason}.title`)}
+      description={t(`live.${reason}.description`)}
+      action={{
+        label: t('live.findOthers'),
+        onPress: () => openTab('Discover', { segment: 'live' }),
+      }}
+    />
+  );
 }

@@ -1,3 +1,163 @@
 import type { live as english } from '../en/live';
 
-export const live: typeof english = {};
+export const live: typeof english = {
+  host: 'Organizar un Directo',
+  start: 'Empezar ahora',
+  explanation:
+    'Un Directo es una sala de texto: quien organiza escribe en el escenario y todos pueden chatear.',
+  viewersHere: '{{value, number}} aquí',
+  viewerCount_one: '{{count, number}} espectador',
+  viewerCount_other: '{{count, number}} espectadores',
+  viewHost: 'Ver el perfil de quien organiza',
+  reschedule: 'Editar o cambiar la hora',
+  leaveStage: 'Bajar del escenario',
+  findOthers: 'Buscar otros Directos',
+  becameSpeaker: '{{name}} subió al escenario',
+  hostReconnecting: 'Quien organiza se está reconectando. La sala sigue abierta 2 minutos.',
+  state: {
+    live: 'DIRECTO',
+    scheduled: 'Programado',
+    ended: 'Finalizado · Transcripción',
+    cancelled: 'Cancelado',
+  },
+  rowDetail: {
+    scheduled: '{{time}}',
+    ended: '{{time}} · Finalizado',
+    cancelled: '{{time}} · Cancelado',
+  },
+  role: {
+    host: 'Organiza',
+    speaker: 'Ponente',
+  },
+  empty: {
+    title: 'Todavía no hay Directos',
+    description: 'Aquí aparecen las salas abiertas y programadas. Cualquiera puede organizar una.',
+  },
+  hosted: {
+    title: 'Tus Directos',
+    emptyTitle: 'Aún no tienes Directos',
+    emptyDescription: 'Responde en tiempo real sobre algo que conoces bien.',
+  },
+  stage: {
+    title: 'Escenario',
+    empty: 'Aquí aparece lo que escriben quien organiza y los ponentes.',
+    placeholder: 'Escribe en el escenario',
+  },
+  chat: {
+    title: 'Chat',
+    empty: 'Aún no hay mensajes. Saluda.',
+    placeholder: 'Di algo',
+  },
+  ended: {
+    empty: 'Aquí no se publicó nada.',
+  },
+  summary: {
+    peakViewerCount: 'Audiencia máx.',
+    messageCount: 'Mensajes',
+    giftCount: 'Regalos',
+    giftCoins: 'Monedas',
+  },
+  scheduled: {
+    startsIn: 'Empieza en',
+    waiting: 'Esperando a quien organiza',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    hostHint:
+      'Avisamos a tus seguidores 10 minutos antes. Si pasan 30 minutos de la hora sin que empieces, se cancela.',
+    followHint: 'Síguele para recibir un recordatorio',
+  },
+  cancelled: {
+    title: 'Este Directo se canceló',
+    description: 'Quien lo organizaba lo canceló o no lo empezó a tiempo.',
+  },
+  removed: {
+    title: 'Te sacaron de esta sala',
+    description: 'No puedes volver a entrar, pero sí a otras salas.',
+  },
+  end: {
+    action: 'Terminar el Directo',
+    title: '¿Terminar este Directo?',
+    description: 'La sala se cierra para todos y conserva su transcripción.',
+    keep: 'Continuar',
+  },
+  cancel: {
+    action: 'Cancelar el Directo',
+    title: '¿Cancelar este Directo?',
+    description: 'Se retiran los recordatorios de tus seguidores.',
+    keep: 'Mantenerlo',
+  },
+  leave: {
+    action: 'Salir de la sala',
+    title: '¿Salir de tu Directo?',
+    description: 'Terminará en 2 minutos si no vuelves.',
+    keep: 'Quedarme',
+  },
+  hand: {
+    raise: 'Levantar la mano',
+    lower: 'Bajar la mano',
+    raised: 'Quien organiza ve tu mano levantada.',
+    list: 'Manos levantadas',
+    listWithCount: 'Manos levantadas: {{value, number}}',
+    approve: 'Aprobar',
+    approveName: 'Aprobar a {{name}}',
+    declineName: 'Rechazar a {{name}}',
+    emptyTitle: 'Nadie ha levantado la mano',
+    emptyDescription: 'Aquí aparece quien pide la palabra.',
+  },
+  gift: {
+    tray: 'Regalos',
+    sent: '{{name}} envió {{gift}}',
+    withArticle: {
+      thanks: 'un Gracias',
+      coffee: 'un Café',
+      bouquet: 'un Ramo',
+      trophy: 'un Trofeo',
+    },
+  },
+  participant: {
+    viewProfile: 'Ver perfil',
+    demote: 'Pasar al público',
+    deleteMessage: 'Eliminar mensaje',
+    deleteTitle: '¿Eliminar este mensaje?',
+    deleteDescription: 'Desaparece para todas las personas de la sala.',
+    remove: 'Sacar de la sala',
+    removeTitle: '¿Sacar a {{name}}?',
+    removeDescription: 'No podrá volver a entrar en este Directo.',
+    removed: 'Sacaste a {{name}}.',
+  },
+  form: {
+    editTitle: 'Editar Directo',
+    title: 'Título',
+    titlePlaceholder: '¿Sobre qué te pueden preguntar?',
+    now: 'Empezar ahora',
+    nowHint: 'La sala se abre de inmediato',
+    later: 'Programar para después',
+    laterHint: 'Tus seguidores reciben un recordatorio',
+    startTime: 'Hora de inicio',
+    startTimeHint: 'Cada persona la ve en su zona horaria.',
+    schedule: 'Programar',
+    gifts: 'Permitir regalos',
+    giftsHint: 'Los regalos se suman a tus Ganancias',
+    giftsLocked: 'Para creadores aptos',
+  },
+  reminder: {
+    channel: 'Recordatorios de Directos',
+    title: '{{name}} empieza su Directo: {{time}}',
+  },
+  permission: {
+    allow: 'Avisarme',
+    openSettings: 'Abrir ajustes',
+    undetermined: {
+      title: 'No te pierdas el inicio',
+      description: 'Recibe una notificación 10 minutos antes.',
+    },
+    granted: {
+      title: 'Recordatorio activado',
+      description: 'Recibes una notificación 10 minutos antes.',
+    },
+    denied: {
+      title: 'Las notificaciones están desactivadas',
+      description: 'Tu recordatorio solo aparece en Actividad.',
+    },
+  },
+};

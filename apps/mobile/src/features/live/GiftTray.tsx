@@ -1,0 +1,68 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api } from '../../api/api';
+import type { Gift, LiveRoom } from '../../api/generated';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createStyles } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { useSpendCoins } from '../wallet/useSpendCoins';
+import { GIFT_ICONS } from './giftIcons';
+import { useDeviceRegion } from './useLiveRoom';
+
+/** Stays mounted while closed, which keeps the ids of unanswered requests. */
+export function GiftTray({ room, isOpen }: { room: LiveRoom; isOpen: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const region = useDeviceRegion();
+  const spendCoins = useSpendCoins();
+  const [sendGift, { isLoading }] = api.useSendGiftMutation();
+  // A gift keeps its request id until the server confirms it, so that a retry charges once.
+  const requestIds = useRef(new Map<string, string>());
+
+  async function giveGift(gift: Gift) {
+    const id = requestIds.current.get(gift.id) ?? randomUUID();
+    requestIds.current.set(gift.id, id);
+    const giftInput = { id, giftId: gift.id, expectedPrice: gift.coinCost, region };
+    const isSent = await spendCoins(gift.coinCost, () =>
+      sendGift({ id: room.session.id, giftInput }).unwrap(),
+    );
+    if (isSent) requestIds.current.delete(gift.id);
+  }
+
+  if (!isOpen) return null;
+  return (
+    <Row gap="sm" align="stretch" paddingHorizontal="lg" paddingVertical="sm" wrap>
+      {room.gifts.map((gift) => (
+        <Touchable
+          key={gift.id}
+          disabled={isLoading}
+          onPress={() => void giveGift(gift)}
+          style={styles.gift}
+        >
+          <Icon name={GIFT_ICONS[gift.name]} size={26} color="coin" />
+          <Text variant="label">{t(`common.giftName.${gift.name}`)}</Text>
+          <Text variant="caption" color="textTertiary">
+            {t('common.coins', { count: gift.coinCost })}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  gift: {
+    flexGrow: 1,
+    minWidth: 64,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { api } from '../../api/api';
+import type { LiveParticipantRole, LiveRoom } from '../../api/generated';
+import { CountBadge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Sheet } from '../../components/Sheet';
+import { UserLine } from '../../components/UserLine';
+import { useRequest } from '../../hooks/useRequest';
+
+/** A viewer's control that asks to speak, or withdraws the request. */
+export function RaiseHandButton({ room: { session, isHandRaised } }: { room: LiveRoom }) {
+  const { t } = useTranslation();
+  const runRequest = useRequest();
+  const [raiseHand] = api.useRaiseHandMutation();
+  const [lowerHand] = api.useLowerHandMutation();
+
+  if (isHandRaised) {
+    return (
+      <IconButton
+        icon="hand-back-right"
+        color="accent"
+        label={t('live.hand.lower')}
+        onPress={() => void runRequest(() => lowerHand({ id: session.id }).unwrap())}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon="hand-back-right-outline"
+      color="textSecondary"
+      label={t('live.hand.raise')}
+      onPress={() =>
+        void runRequest(() => raiseHand({ id: session.id }).unwrap(), {
+          successMessage: t('live.hand.raised'),
+        })
+      }
+    />
+  );
+}
+
+/** The host's control that lists the requests to speak. */
+export function RaisedHandsButton({ room: { session, raisedHands } }: { room: LiveRoom }) {
+  const { t } = useTranslation();
+  const runRequest = useRequest();
+  const [updateParticipant] = api.useUpdateLiveParticipantMutation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function setRole(userId: string, role: LiveParticipantRole) {
+    const isUpdated = await runRequest(() =>
+      updateParticipant({ id: session.id, userId, liveParticipantUpdate: { role } }).unwrap(),
+    );
+    if (isUpdated && raisedHands.length === 1) setIsOpen(false);
+  }
+
+  return (
+    <View>
+      <IconButton
+        icon="hand-back-right-outline"
+        color="textSecondary"
+        label={t('live.hand.listWithCount', { value: raisedHands.length })}
+        onPress={() => setIsOpen(true)}
+      />
+      <View style={styles.badge}>
+        <CountBadge count={raisedHands.length} />
+      </View>
+      {isOpen && (
+        <Sheet title={t('live.hand.list')} onClose={() => setIsOpen(false)}>
+          {raisedHands.length === 0 && (
+            <EmptyState
+              icon="hand-back-right-outline"
+              title={t('live.hand.emptyTitle')}
+              description={t('live.hand.emptyDescription')}
+            />
+          )}
+          {raisedHands.map((user) => (
+            <UserLine key={user.id} user={user}>
+              <Button
+                size="pill"
+                label={t('live.hand.approve')}
+                accessibilityLabel={t('live.hand.approveName', { name: user.displayName })}
+                onPress={() => void setRole(user.id, 'speaker')}
+              />
+              <IconButton
+                icon="close"
+                color="textSecondary"
+                label={t('live.hand.declineName', { name: user.displayName })}
+                onPress={() => void setRole(user.id, 'viewer')}
+              />
+            </UserLine>
+          ))}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,239 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import type { LiveMessage, LiveRoom } from '../../api/generated';
+import { pressDialogButton } from '../../testing/dialog';
+import { buildLiveMessage, buildLiveRoom, buildLiveSession } from '../../testing/factories/live';
+import { buildUser, viewer } from '../../testing/factories/user';
+import { acceptSocket, emitServerEvent } from '../../testing/FakeSocket';
+import {
+  mockError,
+  mockNetworkError,
+  mockPending,
+  mockRoute,
+  mockSuccess,
+} from '../../testing/mockApi';
+import { renderScreen } from '../../testing/renderScreen';
+import { MAX_MESSAGE_COUNT } from './useLiveMessages';
+
+const session = buildLiveSession();
+const sessionId = session.id;
+const coffee = { id: crypto.randomUUID(), name: 'coffee', coinCost: 5 } as const;
+
+async function renderRoom(overrides: Partial<LiveRoom> = {}, chatHistory: LiveMessage[] = []) {
+  mockSuccess('get', '/live/:id', buildLiveRoom({ session, ...overrides }));
+  mockRoute('get', '/live/:id/messages', ({ url }) =>
+    HttpResponse.json({ items: url.searchParams.get('stream') === 'chat' ? chatHistory : [] }),
+  );
+  const app = await renderScreen(['LiveRoom', { id: sessionId }]);
+  await screen.findByRole('button', { name: 'More options' });
+  await waitFor(() => expect(screen.queryAllByRole('progressbar')).toHaveLength(0));
+  return app;
+}
+
+function emitChatMessages(count: number) {
+  for (let index = 0; index < count; index++)
+    emitServerEvent({
+      type: 'live.chat',
+      message: buildLiveMessage(sessionId, { body: 'New message' }),
+    });
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('room states', () => {
+  it('shows a skeleton while loading', async () => {
+    mockPending('get', '/live/:id');
+
+    await renderScreen(['LiveRoom', { id: sessionId }]);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('counts down to a scheduled start', async () => {
+    await renderRoom({
+      session: {
+        ...session,
+        state: 'scheduled',
+        scheduledAt: new Date(Date.now() + 3 * 86_400_000).toISOString(),
+      },
+    });
+
+    expect(screen.getByText('3 days')).toBeOnTheScreen();
+  });
+
+  it('explains a cancellation', async () => {
+    await renderRoom({ session: { ...session, state: 'cancelled' } });
+
+    expect(screen.getByText('This Live was cancelled')).toBeOnTheScreen();
+  });
+
+  it('shows the host a summary after the end', async () => {
+    const statistics = { peakViewerCount: 31, messageCount: 7, giftCount: 2, giftCoins: 25 };
+
+    await renderRoom({ session: { ...session, state: 'ended' }, role: 'host', statistics });
+
+    expect(screen.getByText('31')).toBeOnTheScreen();
+  });
+
+  it('says when the host is reconnecting', async () => {
+    await renderRoom();
+
+    emitServerEvent({ type: 'live.viewers', sessionId, viewerCount: 3, isHostConnected: false });
+
+    expect(await screen.findByText(/host is reconnecting/)).toBeOnTheScreen();
+  });
+
+  it('closes the room for a removed viewer', async () => {
+    await renderRoom();
+    mockError('get', '/live/:id', 403, 'removed_from_room');
+
+    emitServerEvent({ type: 'live.end', sessionId, reason: 'access_revoked' });
+
+    expect(await screen.findByText('You were removed from this room')).toBeOnTheScreen();
+  });
+
+  it('keeps a message that is sent while offline', async () => {
+    const { setOffline } = await renderRoom();
+    fireEvent.changeText(screen.getByLabelText('Say something'), 'Hello');
+    setOffline(true);
+
+    await pressButton('Send');
+
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Say something')).toHaveDisplayValue('Hello');
+  });
+});
+
+describe('chat', () => {
+  it('joins the room when the socket is ready', async () => {
+    await renderRoom();
+
+    const socket = acceptSocket();
+
+    await waitFor(() =>
+      expect(socket.sentCommands).toContainEqual({ type: 'live.join', sessionId }),
+    );
+  });
+
+  it('shows recent history to a late joiner', async () => {
+    await renderRoom({}, [buildLiveMessage(sessionId, { body: 'Earlier message' })]);
+
+    expect(screen.getByText('Earlier message')).toBeOnTheScreen();
+  });
+
+  it('drops the oldest message beyond the limit', async () => {
+    await renderRoom({}, [buildLiveMessage(sessionId, { body: 'Earlier message' })]);
+
+    emitChatMessages(MAX_MESSAGE_COUNT + 50);
+
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByProps({ testID: 'chat-list' }).props.data).toHaveLength(
+        MAX_MESSAGE_COUNT,
+      ),
+    );
+  });
+
+  it('keeps its rows while the user has scrolled up', async () => {
+    await renderRoom({}, [buildLiveMessage(sessionId, { body: 'Earlier message' })]);
+    for (const y of [600, 0]) {
+      fireEvent.scroll(screen.getByTestId('chat-list'), {
+        nativeEvent: {
+          contentOffset: { x: 0, y },
+          contentSize: { height: 1000 },
+          layoutMeasurement: { height: 400 },
+        },
+      });
+    }
+
+    emitChatMessages(MAX_MESSAGE_COUNT);
+    emitServerEvent({
+      type: 'live.stage',
+      message: buildLiveMessage(sessionId, { kind: 'stage', body: 'Stage message' }),
+    });
+
+    await screen.findByText('Stage message');
+    expect(screen.getByText('Earlier message')).toBeOnTheScreen();
+  });
+
+  it('removes a message that the host deleted', async () => {
+    const message = buildLiveMessage(sessionId);
+    await renderRoom({}, [message]);
+
+    emitServerEvent({ type: 'live.delete', sessionId, messageId: message.id });
+
+    await waitFor(() => expect(screen.queryAllByText(message.body).length).toBe(0));
+  });
+});
+
+describe('stage', () => {
+  it('lets an approved viewer post to the stage', async () => {
+    await renderRoom({ isHandRaised: true });
+
+    emitServerEvent({
+      type: 'live.hand',
+      sessionId,
+      user: viewer,
+      role: 'speaker',
+      isHandRaised: false,
+    });
+
+    expect(await screen.findByLabelText('Post to the stage')).toBeOnTheScreen();
+  });
+
+  it('lets the host approve a raised hand', async () => {
+    const requests = mockSuccess('put', '/live/:id/participants/:userId');
+    await renderRoom({ role: 'host', raisedHands: [buildUser()] });
+
+    await pressButton('Raised hands: 1');
+    await pressButton('Approve Tomas Keller');
+
+    await waitFor(() => expect(requests).toMatchObject([{ body: { role: 'speaker' } }]));
+  });
+
+  it('lets the host remove the sender of a message', async () => {
+    const requests = mockSuccess('put', '/live/:id/participants/:userId');
+    await renderRoom({ role: 'host' }, [buildLiveMessage(sessionId)]);
+
+    await pressButton(/battery/);
+    await pressButton('Remove from room');
+    await pressDialogButton('Remove');
+
+    await waitFor(() => expect(requests).toMatchObject([{ body: { role: 'removed' } }]));
+  });
+});
+
+describe('gifts', () => {
+  it('hides the tray when the viewer cannot send gifts', async () => {
+    await renderRoom({ gifts: [] });
+
+    expect(screen.queryByRole('checkbox', { name: 'Gifts' })).not.toBeOnTheScreen();
+  });
+
+  it('offers Wallet when the balance is short', async () => {
+    mockError('post', '/live/:id/gift', 409, 'insufficient_coins');
+    await renderRoom({ gifts: [coffee] });
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Gifts' }));
+
+    await pressButton(/Coffee/);
+
+    expect(await screen.findByText('Not enough Coins')).toBeOnTheScreen();
+  });
+
+  it('retries an unanswered gift with the same id', async () => {
+    const requests = mockNetworkError('post', '/live/:id/gift');
+    const { setOffline } = await renderRoom({ gifts: [coffee] });
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Gifts' }));
+    await pressButton(/Coffee/);
+    await screen.findByText(/You're offline/);
+    setOffline(true);
+    setOffline(false);
+
+    await pressButton(/Coffee/);
+
+    await waitFor(() => expect(requests).toHaveLength(2));
+    expect(requests[1]?.body).toEqual(requests[0]?.body);
+  });
+});

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LiveMessage, LiveRoom, LiveStream } from '../../api/generated';
+import { ChatList } from '../../components/ChatList';
+import { InlineError } from '../../components/ErrorState';
+import { Column } from '../../components/Layout';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Skeleton, SkeletonLine } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useServerEvents } from '../../hooks/useServerEvents';
+import { LiveMessageRow } from './LiveMessageRow';
+import { ParticipantSheet } from './ParticipantSheet';
+import { useLiveMessages } from './useLiveMessages';
+
+/** The stage or the chat of a room. */
+export function MessageStream({ room, stream }: { room: LiveRoom; stream: LiveStream }) {
+  const { t } = useTranslation();
+  const { query, messages } = useLiveMessages(room.session, stream);
+  const [selectedMessage, setSelectedMessage] = useState<LiveMessage | null>(null);
+  // While the user reads earlier messages, new ones would push those out of the bounded list.
+  const [frozenMessages, setFrozenMessages] = useState<LiveMessage[]>();
+  const isLive = room.session.state === 'live';
+
+  useServerEvents((event) => {
+    if (event.type === 'live.delete')
+      setFrozenMessages((frozen) => frozen?.filter(({ id }) => id !== event.messageId));
+  });
+
+  function renderPlaceholder() {
+    if (query.currentData)
+      return (
+        <Text color="textTertiary">{t(isLive ? `live.${stream}.empty` : 'live.ended.empty')}</Text>
+      );
+    if (query.error)
+      return <InlineError message={t('common.loadFailed')} onRetry={query.refetch} />;
+    return (
+      <Skeleton>
+        <SkeletonLine />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <Column flex={1} testID={`live-${stream}`}>
+      <Column paddingHorizontal="lg" paddingVertical="sm">
+        <SectionTitle>{t(`live.${stream}.title`)}</SectionTitle>
+      </Column>
+      {messages.length === 0 ? (
+        <Column paddingHorizontal="lg">{renderPlaceholder()}</Column>
+      ) : (
+        <ChatList
+          rows={isLive ? (frozenMessages ?? messages) : messages}
+          query={isLive ? undefined : query}
+          getItemType={({ kind }) => kind}
+          onScrolledUpChange={(isScrolledUp) =>
+            setFrozenMessages((frozen) => (isScrolledUp ? (frozen ?? messages) : undefined))
+          }
+          renderItem={({ item }) => (
+            <LiveMessageRow
+              message={item}
+              isFromHost={item.user.id === room.session.host.id}
+              onSelect={setSelectedMessage}
+            />
+          )}
+        />
+      )}
+      {selectedMessage && (
+        <ParticipantSheet
+          room={room}
+          user={selectedMessage.user}
+          message={selectedMessage}
+          onClose={() => setSelectedMessage(null)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { api } from '../../api/api';
+import { removeCachedEntity } from '../../api/cachedEntities';
+import type { LiveMessage, LiveSession, LiveStream, ServerEvent } from '../../api/generated';
+import { usePagedItems } from '../../components/PagedList';
+import { useServerEvents } from '../../hooks/useServerEvents';
+import { useAppDispatch } from '../../store/hooks';
+
+export const MAX_MESSAGE_COUNT = 200;
+const HISTORY_PAGE_SIZE = 50;
+/** A busy room renders once per interval, however many messages arrive. */
+const FLUSH_INTERVAL_MS = 120;
+
+interface ReceivedMessage {
+  message: LiveMessage;
+  receivedAt: number;
+}
+
+function getStreamMessage(event: ServerEvent, stream: LiveStream): LiveMessage | undefined {
+  if (stream === 'stage') return event.type === 'live.stage' ? event.message : undefined;
+  return event.type === 'live.chat' || event.type === 'live.gift' ? event.message : undefined;
+}
+
+/** Returns one stream's history and the messages received since, oldest first. */
+export function useLiveMessages(session: LiveSession, stream: LiveStream) {
+  const dispatch = useAppDispatch();
+  const query = api.useLiveMessagesInfiniteQuery({
+    id: session.id,
+    stream,
+    limit: HISTORY_PAGE_SIZE,
+  });
+  const history = usePagedItems(query);
+  const buffer = useRef<ReceivedMessage[]>([]);
+  const [received, setReceived] = useState<ReceivedMessage[]>([]);
+
+  useServerEvents((event) => {
+    const message = getStreamMessage(event, stream);
+    if (message?.sessionId === session.id) {
+      buffer.current = [...buffer.current, { message, receivedAt: Date.now() }].slice(
+        -MAX_MESSAGE_COUNT,
+      );
+    } else if (event.type === 'live.delete') {
+      buffer.current = buffer.current.filter((entry) => entry.message.id !== event.messageId);
+      dispatch(removeCachedEntity(event.messageId));
+    }
+  });
+
+  useEffect(() => {
+    const interval = setInterval(() => setReceived(buffer.current), FLUSH_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, []);
+
+  // The history supersedes what arrived before its request, such as a newly blocked user's messages.
+  const historyRequestedAt = query.isSuccess && !query.isFetching ? query.startedTimeStamp : 0;
+  const isLive = session.state === 'live';
+  const messages = useMemo(() => {
+    const newMessages = received
+      .filter(({ receivedAt }) => receivedAt >= (historyRequestedAt ?? 0))
+      .map(({ message }) => message);
+    const messagesById = new Map(
+      [...history]
+        .reverse()
+        .concat(newMessages)
+        .map((message) => [message.id, message]),
+    );
+    return [...messagesById.values()].slice(isLive ? -MAX_MESSAGE_COUNT : 0);
+  }, [history, received, historyRequestedAt, isLive]);
+
+  return { query, messages };
+}

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
+import type { LiveRoom } from '../../apps/mobile/src/api/generated';
+import { captureScreen } from '../support/capture';
+import { createLiveSession } from '../support/live';
+import { createMember, signInMember } from '../support/member';
+import { test } from '../support/test';
+
+async function createBusyRoom() {
+  const maya = await signInMember('maya@example.com');
+  const tomas = await signInMember('tomas@example.com');
+  const ana = await signInMember('ana@example.com');
+  const priya = await signInMember('priya@example.com');
+  const path = await createLiveSession(maya);
+  await tomas.sendRequest('PUT', `${path}/hand`);
+  await maya.sendRequest('PUT', `${path}/participants/${tomas.account.id}`, { role: 'speaker' });
+  const messages = [
+    [maya, 'stage', 'Compare price per watt, never the total. Then ask who holds the warranty.'],
+    [tomas, 'stage', 'And get the scaffolding in writing.'],
+    [ana, 'chat', 'Does a battery pay back yet?'],
+    [priya, 'chat', 'Ours took four years'],
+  ] as const;
+  for (const [member, kind, body] of messages)
+    await member.sendRequest('POST', `${path}/messages`, { id: randomUUID(), kind, body });
+  const { gifts } = await priya.sendRequest<LiveRoom>('GET', `${path}?region=US`);
+  await priya.sendRequest('POST', `${path}/gift`, {
+    id: randomUUID(),
+    giftId: gifts[1]?.id,
+    expectedPrice: 5,
+    region: 'US',
+  });
+  await priya.sendRequest('PUT', `${path}/hand`);
+  return { path, host: maya, viewer: ana };
+}
+
+test('room as a viewer', async ({ openApp }) => {
+  const { path, host, viewer } = await createBusyRoom();
+  const hostPage = await openApp(host, path);
+  const page = await openApp(viewer, path);
+  await page.getByRole('checkbox', { name: 'Gifts' }).click();
+  await expect(page.getByText('Priya sent a Coffee')).toBeVisible();
+  await captureScreen(page, 'live-room-viewer');
+
+  await page.getByRole('checkbox', { name: 'Gifts' }).click();
+  await hostPage.close();
+  await expect(page.getByText('The host is reconnecting')).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'live-room-host-reconnecting');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'live-room-offline');
+
+  await host.sendRequest('PUT', `${path}/participants/${viewer.account.id}`, { role: 'removed' });
+  await page.context().setOffline(false);
+  await expect(page.getByText('You were removed from this room')).toBeVisible();
+  await captureScreen(page, 'live-room-removed');
+});
+
+test('room as the host', async ({ openApp }) => {
+  const { path, host } = await createBusyRoom();
+  const page = await openApp(host, path);
+  await expect(page.getByText('Priya sent a Coffee')).toBeVisible();
+  await captureScreen(page, 'live-room-host');
+
+  await page.getByRole('button', { name: 'Raised hands: 1' }).click();
+  await captureScreen(page, 'live-room-raised-hands');
+  await page.getByRole('button', { name: 'Decline Priya Nair' }).click();
+
+  await host.sendRequest('POST', `${path}/end`);
+  await expect(page.getByText('Peak viewers')).toBeVisible();
+  await captureScreen(page, 'live-room-ended');
+});
+
+test('scheduled room', async ({ openApp }) => {
+  const host = await createMember({
+    displayName: 'Maximiliana Wolkenstein-Papadopoulos de la Fuente',
+  });
+  const follower = await createMember();
+  await follower.followMember(host);
+  const path = await createLiveSession(host, 95, {
+    title: 'Rebinding a family cookbook without losing the notes in its margins',
+  });
+  const page = await openApp(follower, path);
+  await expect(page.getByRole('button', { name: 'Remind me' })).toBeVisible();
+  await captureScreen(page, 'live-room-scheduled');
+
+  await host.sendRequest('POST', `${path}/cancel`);
+  await expect(page.getByText('This Live was cancelled')).toBeVisible();
+  await captureScreen(page, 'live-room-cancelled');
+});
+
+test('hosted Lives and the form', async ({ openApp }) => {
+  const page = await openApp(await signInMember('tomas@example.com'), '/studio/lives');
+  await expect(page.getByText('Your boiler questions, answered')).toBeVisible();
+  await captureScreen(page, 'live-hosted');
+
+  await page.getByRole('button', { name: 'Host a Live' }).click();
+  await page.getByRole('radio', { name: 'Schedule for later' }).click();
+  await page.getByRole('button', { name: 'Schedule', exact: true }).click();
+  await captureScreen(page, 'live-form-invalid');
+});
