@@ -8,13 +8,14 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'outline' | 'text' | 'coin' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'text' | 'coin' | 'danger';
 
 const VARIANTS: Record<
   ButtonVariant,
   { content: ColorName; fill?: ColorName; border?: ColorName }
 > = {
   primary: { content: 'onAccent', fill: 'accent' },
+  secondary: { content: 'textPrimary', fill: 'surface', border: 'border' },
   outline: { content: 'textPrimary', border: 'border' },
   text: { content: 'accent' },
   coin: { content: 'onAccent', fill: 'coin' },

@@ -26,6 +26,7 @@ interface ChatListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'g
   query?: PagedQuery<unknown>;
   /** Shown above the oldest row. */
   header?: ReactNode;
+  onScrolledUpChange?: (isScrolledUp: boolean) => void;
   ref?: Ref<ChatListRef>;
 }
 
@@ -38,6 +39,7 @@ export function ChatList<Row extends { id: string }>({
   rows,
   query,
   header,
+  onScrolledUpChange,
   ref,
   ...listProps
 }: ChatListProps<Row>) {
@@ -48,16 +50,21 @@ export function ChatList<Row extends { id: string }>({
   const previousOffset = useRef(0);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
 
+  function updateScrolledUp(value: boolean) {
+    setIsScrolledUp(value);
+    onScrolledUpChange?.(value);
+  }
+
   function scrollToBottom() {
-    setIsScrolledUp(false);
+    updateScrolledUp(false);
     listRef.current?.scrollToEnd({ animated: false });
   }
   useImperativeHandle(ref, () => ({ scrollToBottom }));
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const bottomDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (bottomDistance <= BOTTOM_THRESHOLD) setIsScrolledUp(false);
-    else if (contentOffset.y < previousOffset.current) setIsScrolledUp(true);
+    if (bottomDistance <= BOTTOM_THRESHOLD) updateScrolledUp(false);
+    else if (contentOffset.y < previousOffset.current) updateScrolledUp(true);
     previousOffset.current = contentOffset.y;
   }
 

@@ -1,6 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { CommunitySummary, Media, ReportTargetType, UserSummary } from '../api/generated';
+import type {
+  CommunitySummary,
+  ContributionType,
+  Media,
+  ReportTargetType,
+  UserSummary,
+} from '../api/generated';
 
 export type DiscoverSegment =
   'forYou' | 'following' | 'people' | 'communities' | 'opportunities' | 'live';
@@ -27,7 +33,14 @@ export type MemberRoutes = {
   Contribution: { id: string };
   ChallengeParticipants: { id: string };
   Create: { community?: CommunitySummary } | undefined;
-  Compose: { draftId: string };
+  Compose: {
+    type: ContributionType;
+    /** Omit to start a new draft. */
+    draftId?: string;
+    community?: CommunitySummary;
+    title?: string;
+    tags?: string[];
+  };
   EditContribution: { id: string };
   MediaViewer: { media: Media[]; index: number };
   OwnOpportunities: undefined;

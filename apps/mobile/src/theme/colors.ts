@@ -49,10 +49,26 @@ export const fixedColors = {
 
 const AVATAR_COLORS = ['#A9BEDC', '#9CCBD0', '#C3B2DE', '#DDB9A2', '#AFCDA8', '#DEB0BE'] as const;
 
-/** Returns the same color for an id on every device. */
+const BANNER_GRADIENTS = [
+  ['#3F6591', '#16263B'],
+  ['#2F7A7E', '#10292D'],
+  ['#6B549B', '#231A38'],
+  ['#A0623E', '#352015'],
+  ['#4B7D4F', '#162A1B'],
+  ['#9A4F68', '#331823'],
+] as const;
+
+/** Returns the same option for an id on every device. */
+function pickById<Option>(id: string, options: readonly [Option, ...Option[]]): Option {
+  return options[Number.parseInt(id.slice(-6), 16) % options.length] ?? options[0];
+}
+
 export function getAvatarColor(id: string): string {
-  const index = Number.parseInt(id.slice(-6), 16) % AVATAR_COLORS.length;
-  return AVATAR_COLORS[index] ?? AVATAR_COLORS[0];
+  return pickById(id, AVATAR_COLORS);
+}
+
+export function getBannerGradient(id: string) {
+  return pickById<readonly [string, string]>(id, BANNER_GRADIENTS);
 }
 
 /** Returns a #RRGGBB color with the given opacity. The default is the tint behind badges. */
