@@ -1,1 +1,71 @@
-export const discover = {};
+export const discover = {
+  segments: {
+    forYou: 'For you',
+    following: 'Following',
+    people: 'People',
+    communities: 'Communities',
+    opportunities: 'Opportunities',
+    live: 'Live',
+  },
+  suggestions: {
+    title: 'Follow a few people or join a community',
+    description: 'Pick as many as you like. The closest matches to your tags come first.',
+    people: 'People to follow',
+    communities: 'Communities to join',
+    morePeople: 'Show more people',
+    moreCommunities: 'Show more communities',
+    showFeed: 'Show my feed',
+  },
+  emptyFeed: {
+    title: 'Nothing to read yet',
+    forYou: "Your people and communities haven't shared anything so far.",
+    following: 'What you and the people you follow share shows here, newest first.',
+    action: 'Find people to follow',
+  },
+  people: {
+    emptyTitle: 'No one new to suggest',
+    emptyDescription: 'People will show here as they join Goodturn.',
+    emptyAction: 'Find communities',
+  },
+  opportunities: {
+    own: { title: 'Your opportunities', subtitle: 'What you posted and responded to' },
+    kind: { need: 'Needs help', offer: 'Offers help' },
+    skill: { label: 'Skill', title: 'Filter by skill', submit: 'Show opportunities' },
+    empty: {
+      title: 'No open opportunities',
+      description: 'Ask for a hand, or offer a skill that someone may need.',
+      action: 'Post an opportunity',
+    },
+    noMatches: {
+      title: 'No matches right now',
+      description: 'No open opportunity fits these filters.',
+      action: 'Clear filters',
+    },
+  },
+  tag: {
+    add: { label: 'Add', description: 'Add to your tags' },
+    added: { label: 'Added', description: 'Added to your tags' },
+    addSuccess: "Added to your tags. You'll see more of it in For you.",
+    removeSuccess: 'Removed from your tags',
+    tooFew: 'This is your only tag. Add another before you remove it.',
+    tooMany: 'You already have {{value, number}} tags. Remove one to add this.',
+    latest: {
+      label: 'Latest',
+      emptyTitle: 'Nothing here yet',
+      emptyDescription: 'Be the first to share something about {{tag}}.',
+      emptyAction: 'Share something',
+    },
+    unanswered: {
+      label: 'Unanswered',
+      emptyTitle: 'No open questions',
+      emptyDescription: 'Nobody is waiting for an answer about {{tag}}.',
+      emptyAction: 'Ask a question',
+    },
+    people: {
+      label: 'Most helpful',
+      emptyTitle: 'No points earned here yet',
+      emptyDescription: 'Help someone with {{tag}} to be the first on this list.',
+      emptyAction: 'See open questions',
+    },
+  },
+};
