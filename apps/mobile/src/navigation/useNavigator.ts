@@ -41,6 +41,17 @@ export function useNavigator() {
       replaceScreen: (...[name, params]: RouteArguments<RootRoutes>) => {
         navigation.dispatch(StackActions.replace(name, params));
       },
+      /** Replaces a form and the Create picker beneath it, so that Back skips both. */
+      replaceCreateFlow: (...[name, params]: RouteArguments<RootRoutes>) => {
+        navigation.dispatch((state) => {
+          const keptRoutes = state.routes.slice(0, -1).filter((route) => route.name !== 'Create');
+          return CommonActions.reset({
+            ...state,
+            routes: [...keptRoutes, { name, params }],
+            index: keptRoutes.length,
+          });
+        });
+      },
       /** Closes the screens above the tabs and shows the first screen of one tab. */
       openTab: (...[screen, params]: RouteArguments<TabRootRoutes>) => {
         const tab = { screen: `${screen}Tab`, params: { screen, params, pop: true } };

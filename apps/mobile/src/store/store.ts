@@ -6,7 +6,6 @@ import { api } from '../api/api';
 import { registerOfflineCacheListeners } from '../api/offlineCache';
 import { registerRealtimeListeners } from '../api/realtime';
 import { registerActivityListeners } from '../features/activity/listeners';
-import { registerDraftListeners } from '../features/create/listeners';
 import { registerLiveListeners } from '../features/live/listeners';
 import { registerMediaListeners } from '../features/media/listeners';
 import { registerMessagingListeners } from '../features/messaging/listeners';
@@ -25,7 +24,6 @@ const listenerRegistrations = [
   registerAccessListeners,
   registerRealtimeListeners,
   registerActivityListeners,
-  registerDraftListeners,
   registerLiveListeners,
   registerMediaListeners,
   registerMessagingListeners,

@@ -32,7 +32,7 @@ export function useLiveForm(
   session: LiveSession | undefined,
   community: CommunitySummary | undefined,
 ) {
-  const { goBack, replaceScreen } = useNavigator();
+  const { goBack, replaceCreateFlow } = useNavigator();
   const [createSession] = api.useCreateLiveSessionMutation();
   const [updateSession] = api.useUpdateLiveSessionMutation();
   const [id] = useState(() => session?.id ?? randomUUID());
@@ -73,7 +73,7 @@ export function useLiveForm(
     playSuccessHaptic();
     releaseGuard();
     if (session) goBack();
-    else replaceScreen('LiveRoom', { id });
+    else replaceCreateFlow('LiveRoom', { id });
   });
 
   return { form, submitForm };

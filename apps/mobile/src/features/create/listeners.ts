@@ -1,5 +1,0 @@
-import type { StartListening } from '../../store/types';
-
-export function registerDraftListeners(_startListening: StartListening) {
-  // TODO
-}
