@@ -1,5 +1,36 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function ComposeScreen() {
-  return <Screen title="Compose">{null}</Screen>; // TODO
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/routes';
+import { ContributionForm } from './ContributionForm';
+import { useDraftForm } from './useDraftForm';
+
+export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
+  const { t } = useTranslation();
+  const { form, isSaved, submitForm } = useDraftForm(route.params);
+  const { type } = route.params;
+  return (
+    <ContributionForm
+      form={form}
+      type={type}
+      title={t(`common.contributionType.${type}`)}
+      trailing={isSaved && <SavedIndicator />}
+      submitLabel={t('create.publish')}
+      onSubmit={submitForm}
+    />
+  );
+}
+
+function SavedIndicator() {
+  const { t } = useTranslation();
+  return (
+    <Row flex={1} gap="xs" justify="flex-end" paddingHorizontal="md">
+      <Icon name="check" size={16} color="textTertiary" />
+      <Text variant="caption" color="textTertiary" numberOfLines={1}>
+        {t('create.draft.saved')}
+      </Text>
+    </Row>
+  );
 }

@@ -19,7 +19,7 @@ export function OwnOpportunitiesScreen() {
   const { t } = useTranslation();
   const { openScreen, openTab } = useNavigator();
   const [selectedRole, setSelectedRole] = useState<OpportunityRole>('poster');
-  const openForm = () => openScreen('Create');
+  const openForm = () => openScreen('Compose', { type: 'opportunity' });
   const openDiscover = () => openTab('Discover', { segment: 'opportunities' });
 
   return (
