@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
 import { useFormat } from '../../i18n/useFormat';
 import { spacing } from '../../theme/tokens';
+import { SendToThreadRow } from '../messaging/SendToThreadRow';
 import { ShareSheet } from '../share/ShareSheet';
 import { ACTION_ICON_SIZE, actionStyles } from './actionStyles';
 import { getHeadline } from './contributionText';
@@ -106,7 +107,9 @@ function ShareButton({ contribution }: { contribution: Contribution }) {
           title={getHeadline(t, contribution)}
           path={`/c/${contribution.id}`}
           onClose={closeSheet}
-        ></ShareSheet>
+        >
+          <SendToThreadRow contributionId={contribution.id} onSent={closeSheet} />
+        </ShareSheet>
       )}
     </>
   );

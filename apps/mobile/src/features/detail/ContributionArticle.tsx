@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { GuideSteps } from './GuideSteps';
 import type { Contribution } from '../../api/generated';
 import { Card, Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -17,7 +18,6 @@ import { FollowButton } from '../people/FollowButton';
 import { LinkedText } from '../richText/LinkedText';
 import { MarkdownText } from '../richText/MarkdownText';
 import { TagChips } from '../tags/TagChips';
-import { GuideSteps } from './GuideSteps';
 
 interface ContributionArticleProps {
   contribution: Contribution;

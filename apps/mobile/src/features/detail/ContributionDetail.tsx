@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ContributionArticle } from './ContributionArticle';
 import type { Contribution } from '../../api/generated';
 import { HeroHeader, useHeroScroll } from '../../components/HeroHeader';
 import type { IconColor } from '../../components/Icon';
@@ -16,7 +17,6 @@ import { describeType } from '../contribution/contributionText';
 import { MediaCarousel } from '../media/MediaCarousel';
 import { Conversation } from '../reply/Conversation';
 import type { ReplyComposerHandle } from '../reply/ReplyComposer';
-import { ContributionArticle } from './ContributionArticle';
 
 interface ContributionDetailProps {
   contribution: Contribution;

@@ -1,9 +1,11 @@
 import { api } from '../../api/api';
+import { isServerError } from '../../api/errors';
 import { ErrorState } from '../../components/ErrorState';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
+import { CommunityGate } from '../communityList/CommunityGate';
 import { ContributionDetail } from './ContributionDetail';
 
 export function ContributionScreen({ route }: ScreenProps<'Contribution'>) {
@@ -13,6 +15,7 @@ export function ContributionScreen({ route }: ScreenProps<'Contribution'>) {
 
   function renderPlaceholder() {
     if (!error) return <ContributionSkeleton />;
+    if (isServerError(error) && error.community) return <CommunityGate gate={error.community} />;
     return <ErrorState error={error} onRetry={query.refetch} isRetrying={query.isFetching} />;
   }
   return <Screen>{renderPlaceholder()}</Screen>;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { removeCachedReply } from './cachedReplies';
 import { api } from '../../api/api';
 import type { Contribution, Reply } from '../../api/generated';
 import { ActionMenu } from '../../components/ActionMenu';
@@ -8,7 +9,6 @@ import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../store/hooks';
 import { useRemovalAction } from '../contribution/useRemovalAction';
 import { useSafetyActions } from '../people/useSafetyActions';
-import { removeCachedReply } from './cachedReplies';
 
 export interface ReplyProps {
   reply: Reply;
