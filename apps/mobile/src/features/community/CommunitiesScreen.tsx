@@ -1,5 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CommunityCategory } from '../../api/generated';
+import { Chip } from '../../components/Chip';
+import { ChipStrip } from '../../components/ChipStrip';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useNavigator } from '../../navigation/useNavigator';
+import { CategoryChips } from './CategoryChips';
+import { CategoryList } from './CategoryList';
+import { CommunityOverview } from './CommunityOverview';
 
 export function CommunitiesScreen() {
-  return <Screen title="Communities">{null}</Screen>; // TODO
+  const { t } = useTranslation();
+  const { openScreen } = useNavigator();
+  const [category, setCategory] = useState<CommunityCategory>();
+  return (
+    <Screen
+      title={t('common.tabs.Communities')}
+      leading={null}
+      trailing={
+        <IconButton
+          icon="plus"
+          label={t('community.create')}
+          onPress={() => openScreen('CreateCommunity')}
+        />
+      }
+    >
+      <ChipStrip>
+        <Chip
+          label={t('community.overview.label')}
+          isSelected={category === undefined}
+          onPress={() => setCategory(undefined)}
+        />
+        <CategoryChips value={category} onChange={setCategory} />
+      </ChipStrip>
+      {category ? <CategoryList key={category} category={category} /> : <CommunityOverview />}
+    </Screen>
+  );
 }

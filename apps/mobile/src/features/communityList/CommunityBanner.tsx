@@ -1,40 +1,46 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Community } from '../../api/generated';
 import { Icon } from '../../components/Icon';
-import { fixedColors, getAvatarColor, tintColor } from '../../theme/colors';
+import { getBannerGradient } from '../../theme/colors';
+import { spacing } from '../../theme/tokens';
 import { MediaImage } from '../media/MediaImage';
 import { CATEGORY_ICONS } from './categories';
 
-const GRADIENT_COLORS = [
-  tintColor(fixedColors.black, 0.35),
-  tintColor(fixedColors.black, 0.75),
-] as const;
-const ICON_SIZES = { thumbnail: 24, medium: 56 };
+const VARIANTS = {
+  thumbnail: { imageSize: 'thumbnail', iconSize: 24 },
+  hero: { imageSize: 'medium', iconSize: 150 },
+} as const;
 
 interface CommunityBannerProps {
   community: Community;
-  size: keyof typeof ICON_SIZES;
+  variant: keyof typeof VARIANTS;
   /** Must give the banner its size. */
   style: StyleProp<ViewStyle>;
 }
 
 /** A community's banner, or a gradient with its category's icon if it has none. */
-export function CommunityBanner({ community, size, style }: CommunityBannerProps) {
-  if (community.banner) return <MediaImage media={community.banner} size={size} style={style} />;
+export function CommunityBanner({ community, variant, style }: CommunityBannerProps) {
+  const { id, banner, category } = community;
+  const { imageSize, iconSize } = VARIANTS[variant];
+  if (banner) return <MediaImage media={banner} size={imageSize} style={style} />;
   return (
     <LinearGradient
-      colors={GRADIENT_COLORS}
+      colors={getBannerGradient(id)}
       start={[0, 0]}
       end={[1, 1]}
-      style={[styles.gradient, { backgroundColor: getAvatarColor(community.id) }, style]}
+      style={[styles.gradient, style]}
     >
-      <Icon name={CATEGORY_ICONS[community.category]} size={ICON_SIZES[size]} color="onImage" />
+      <View style={variant === 'hero' && styles.heroIcon}>
+        <Icon name={CATEGORY_ICONS[category]} size={iconSize} color="onImage" />
+      </View>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   gradient: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // The low opacity keeps a long name readable where it overlaps the icon.
+  heroIcon: { alignSelf: 'flex-end', marginRight: spacing.xxxl * 2, opacity: 0.2 },
 });

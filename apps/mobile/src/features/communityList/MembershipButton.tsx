@@ -30,7 +30,7 @@ export function MembershipButton({ community }: { community: Community }) {
   return (
     <Button
       size="pill"
-      variant={actionName === 'join' || actionName === 'request' ? 'primary' : 'outline'}
+      variant={actionName === 'join' || actionName === 'request' ? 'primary' : 'secondary'}
       label={t(`community.membership.${actionName}.label`)}
       accessibilityLabel={t(`community.membership.${actionName}.labelWithName`, { name })}
       isLoading={isUpdating}

@@ -7,6 +7,7 @@ import { useToast } from '../../components/Toast';
 import { useRequest } from '../../hooks/useRequest';
 import { playToggleHaptic } from '../../services/haptics';
 import { useAppDispatch } from '../../store/hooks';
+import { isActiveMember } from './membership';
 
 /**
  * Returns the viewer's actions on their own membership of the community with `id`. They wait for
@@ -30,7 +31,8 @@ export function useMembershipActions(id: string) {
     const community = await sendJoin({ id }).unwrap();
     patchMembership(community);
     playToggleHaptic();
-    if (community.membership?.state === 'requested') showToast(t('community.membership.sent'));
+    const outcome = isActiveMember(community) ? 'joined' : 'requested';
+    showToast(t(`community.membership.${outcome}`, { name: community.name }));
   }
 
   async function deleteMembership() {

@@ -1,5 +1,38 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function ModerationQueueScreen() {
-  return <Screen title="ModerationQueue">{null}</Screen>; // TODO
+import { api } from '../../api/api';
+import { EmptyState } from '../../components/EmptyState';
+import { Column, Divider } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { QueueActions } from './QueueActions';
+import { ReportContent } from './ReportContent';
+
+export function ModerationQueueScreen({ route }: ScreenProps<'ModerationQueue'>) {
+  const { t } = useTranslation();
+  const { communityId } = route.params;
+  const query = api.useCommunityReportsInfiniteQuery({ id: communityId });
+  return (
+    <Screen title={t('moderation.queue.title')}>
+      <PagedList
+        query={query}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: report }) => (
+          // The key resets the row's state when the list recycles it.
+          <Column key={report.id} gap="md" padding="lg">
+            <ReportContent report={report} />
+            <QueueActions communityId={communityId} report={report} />
+          </Column>
+        )}
+        empty={
+          <EmptyState
+            icon="shield-check-outline"
+            title={t('moderation.queue.emptyTitle')}
+            description={t('moderation.queue.emptyDescription')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,157 @@
 import type { moderation as english } from '../en/moderation';
 
-export const moderation: typeof english = {};
+export const moderation: typeof english = {
+  nonePending: 'Nada pendiente',
+  pendingCount_one: '{{count, number}} pendiente',
+  pendingCount_other: '{{count, number}} pendientes',
+  targetType: {
+    contribution: 'Aportación',
+    reply: 'Respuesta',
+    user: 'Perfil',
+    community: 'Comunidad',
+    message: 'Mensaje',
+    live_message: 'Mensaje de un Directo',
+  },
+  reason: {
+    spam: { label: 'Spam', summary: 'Publicidad no deseada o repetitiva' },
+    scam: { label: 'Estafa o fraude', summary: 'Engaña para conseguir dinero o datos' },
+    harassment: { label: 'Acoso', summary: 'Intimida, insulta o persigue a alguien' },
+    hate: { label: 'Odio', summary: 'Ataca a personas por ser quienes son' },
+    violence: { label: 'Violencia', summary: 'Amenaza o anima a hacer daño' },
+    sexual_content: {
+      label: 'Contenido sexual',
+      summary: 'Material sexual explícito o no deseado',
+    },
+    misinformation: { label: 'Desinformación', summary: 'Falsedades que pueden hacer daño' },
+    other: { label: 'Otro motivo', summary: 'Cuéntanos más abajo' },
+  },
+  report: {
+    question: {
+      contribution: '¿Qué pasa con esta aportación?',
+      reply: '¿Qué pasa con esta respuesta?',
+      user: '¿Qué pasa con este perfil?',
+      community: '¿Qué pasa con esta comunidad?',
+      message: '¿Qué pasa con este mensaje?',
+      live_message: '¿Qué pasa con este mensaje?',
+    },
+    privacy: 'Nunca mostramos quién envió una denuncia.',
+    reasonRequired: 'Elige un motivo.',
+    details: 'Detalles',
+    detailsPlaceholder: 'Lo que nos ayude a entenderlo',
+    submit: 'Enviar denuncia',
+    successTitle: 'Gracias por avisarnos',
+    successDescription:
+      'Revisaremos tu denuncia y actuaremos si se incumplen las normas de Goodturn.',
+    unblockHint: 'Puedes deshacerlo en Ajustes, en Personas bloqueadas.',
+  },
+  content: {
+    openTarget: 'Abrir el original',
+    snapshotHint: 'Tal como estaba al denunciarse',
+    mediaHint: 'El texto, como estaba al denunciarse; las fotos y el vídeo, como están ahora',
+    details: 'De quien denuncia',
+  },
+  queue: {
+    title: 'Cola de moderación',
+    emptyTitle: 'Nada que revisar',
+    emptyDescription: 'Aquí aparecen las publicaciones y respuestas denunciadas en esta comunidad.',
+    keep: 'Mantener',
+    kept: 'Se mantiene en la comunidad',
+    removeTitle: '¿Quitar este contenido?',
+    removeDescription:
+      'Avisaremos a quien lo escribió, sin nombrarte. Conserva su reputación y el equipo de Goodturn sigue viendo la denuncia.',
+    note: 'Nota para quien lo escribió',
+    notePlaceholder: '¿Qué regla incumple?',
+    removeConfirm: 'Quitar de la comunidad',
+    removed: 'Se quitó de la comunidad',
+  },
+  review: {
+    title: 'Revisión',
+    total: 'Pendientes de decisión',
+    ownCaseHint: 'Los casos que te afectan los decide otra persona del equipo.',
+    report: 'Denuncia',
+    reports: 'Denuncias',
+    creators: 'Creadores',
+    payouts: 'Pagos',
+    guidelines: 'Normas',
+    guidelinesSummary: 'El criterio para decidir las denuncias',
+    emptyDescription: {
+      open: 'Aquí aparecen las denuncias nuevas, empezando por la más antigua.',
+      decided: 'Las denuncias pasan aquí tras una decisión.',
+    },
+  },
+  state: {
+    open: { tab: 'Abiertas', emptyTitle: 'No hay denuncias abiertas' },
+    upheld: { tab: 'Confirmadas', label: 'Confirmada', emptyTitle: 'No hay denuncias confirmadas' },
+    dismissed: {
+      tab: 'Desestimadas',
+      label: 'Desestimada',
+      emptyTitle: 'No hay denuncias desestimadas',
+    },
+    overturned: { tab: 'Revocadas', label: 'Revocada', emptyTitle: 'No hay denuncias revocadas' },
+  },
+  decision: {
+    title: 'Decisión',
+    note: 'Tu nota',
+    uphold: {
+      label: 'Confirmar',
+      hint: 'Hace falta para confirmar. La persona denunciada solo la lee en ese caso.',
+      noteRequired: 'Explica el motivo antes de confirmar.',
+      title: '¿Confirmar esta denuncia?',
+      description:
+        'El contenido se retira. Quien lo publicó pierde 30 puntos, lee tu nota y, si vende contenido, deja de poder hacerlo.',
+      profileDescription:
+        'Se retiran la biografía y la foto. Su titular pierde 30 puntos, lee tu nota y, si vende contenido, deja de poder hacerlo.',
+      success: 'Denuncia confirmada',
+    },
+    dismiss: {
+      label: 'Desestimar',
+      title: '¿Desestimar esta denuncia?',
+      description:
+        'Nada cambia para la persona denunciada y no le avisaremos. No podrás reabrirla.',
+      success: 'Denuncia desestimada',
+    },
+    overturn: {
+      label: 'Revocar',
+      hint: 'Opcional. La persona denunciada la lee si revocas la decisión.',
+      title: '¿Revocar esta decisión?',
+      description:
+        'Se anulan la retirada, la pérdida de 30 puntos y la suspensión que causara, y avisaremos a la persona. Los reembolsos se mantienen.',
+      success: 'Decisión revocada',
+    },
+  },
+  log: {
+    community: {
+      title: 'Registro de acciones',
+      summary: 'Lo que han hecho los moderadores',
+      emptyDescription: 'Aquí se registra cada aprobación, retirada y cambio de rol.',
+    },
+    staff: {
+      title: 'Registro del equipo',
+      summary: 'Cada decisión y quién la tomó',
+      emptyDescription: 'Aquí se registra cada decisión sobre denuncias, creadores y pagos.',
+    },
+    emptyTitle: 'Aún no hay acciones',
+    deletedActor: 'Un antiguo miembro',
+    deletedTarget: 'un antiguo miembro',
+    note: '«{{note}}»',
+    action: {
+      request_approved: '{{actor}} aprobó la solicitud de {{target}}',
+      request_declined: '{{actor}} rechazó la solicitud de {{target}}',
+      member_removed: '{{actor}} expulsó a {{target}}',
+      moderator_added: '{{actor}} añadió a {{target}} a moderación',
+      moderator_removed: '{{actor}} quitó a {{target}} de moderación',
+      ownership_transferred: '{{actor}} cedió la comunidad a {{target}}',
+      settings_updated: '{{actor}} cambió los ajustes',
+      post_removed: '{{actor}} quitó una publicación de {{target}}',
+      reply_removed: '{{actor}} quitó una respuesta de {{target}}',
+      report_dismissed: '{{actor}} desestimó una denuncia sobre {{target}}',
+      report_upheld: '{{actor}} confirmó una denuncia sobre {{target}}',
+      report_overturned: '{{actor}} revocó una decisión sobre {{target}}',
+      creator_approved: '{{actor}} aprobó la cuenta de creador de {{target}}',
+      creator_declined: '{{actor}} rechazó la cuenta de creador de {{target}}',
+      payout_paid: '{{actor}} marcó como realizado un pago a {{target}}',
+      payout_failed: '{{actor}} marcó como fallido un pago a {{target}}',
+      staff_granted: 'Se incorporó a {{target}} al equipo',
+    },
+  },
+};

@@ -1,0 +1,60 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import type { Community } from '../../api/generated';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useScreenInsets } from '../../hooks/useLayout';
+import { fixedColors, palettes, tintColor } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/tokens';
+import { CommunityBanner } from '../communityList/CommunityBanner';
+import { describeCommunity } from '../communityList/communityText';
+import { MembershipButton } from '../communityList/MembershipButton';
+
+export const HERO_MIN_HEIGHT = 264;
+
+/** The button wraps to its own line when it would leave the title less than this. */
+const MIN_TITLE_WIDTH = 200;
+/** A longer name uses the smaller title style. */
+const MAX_DISPLAY_NAME_LENGTH = 30;
+
+const SCRIM_COLOR = palettes.dark.background;
+const SCRIM_COLORS = [tintColor(SCRIM_COLOR, 0), tintColor(SCRIM_COLOR, 0.6), SCRIM_COLOR] as const;
+const SCRIM_LOCATIONS = [0, 0.4, 1] as const;
+
+interface CommunityHeroProps extends Pick<ViewProps, 'onLayout'> {
+  community: Community;
+}
+
+/** The full-bleed banner, with the name and the membership action on a scrim. */
+export function CommunityHero({ community, onLayout }: CommunityHeroProps) {
+  const { t } = useTranslation();
+  const insets = useScreenInsets();
+  const nameVariant = community.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display';
+  return (
+    <View onLayout={onLayout} style={[styles.hero, { paddingTop: insets.top + sizes.header }]}>
+      <CommunityBanner community={community} variant="hero" style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim}>
+        <Row gap="md" padding="lg" wrap>
+          <Column gap="xs" style={styles.title}>
+            <Text role="heading" variant={nameVariant} style={styles.text}>
+              {community.name}
+            </Text>
+            <Text variant="caption" style={styles.text}>
+              {describeCommunity(t, community)}
+            </Text>
+          </Column>
+          <MembershipButton community={community} />
+        </Row>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { minHeight: HERO_MIN_HEIGHT, justifyContent: 'flex-end' },
+  scrim: { paddingTop: spacing.xxxl },
+  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+  text: { color: fixedColors.onImage },
+});

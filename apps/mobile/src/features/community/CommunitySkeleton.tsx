@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { Column, Divider } from '../../components/Layout';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { createStyles } from '../../theme/theme';
+import { ContributionListSkeleton } from '../contribution/ContributionList';
+import { HERO_MIN_HEIGHT } from './CommunityHero';
+
+export function CommunitySkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.hero} />
+      <Column gap="md" padding="lg">
+        <SkeletonBlock />
+        <SkeletonBlock width="55%" />
+        <SkeletonBlock width="75%" height={24} />
+      </Column>
+      <Divider />
+      <ContributionListSkeleton />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flex: 1, overflow: 'hidden' },
+  hero: { height: HERO_MIN_HEIGHT, backgroundColor: colors.divider },
+}));

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { api } from '../../api/api';
+import type { CommunityMember } from '../../api/generated';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card, Row } from '../../components/Layout';
+import { UserLine } from '../../components/UserLine';
+import { useRequest } from '../../hooks/useRequest';
+import { useFormat } from '../../i18n/useFormat';
+import { GUTTER, spacing } from '../../theme/tokens';
+
+const DECISIONS = [
+  { key: 'approve', state: 'active', variant: 'primary' },
+  { key: 'decline', state: 'removed', variant: 'outline' },
+] as const;
+
+interface JoinRequestCardProps {
+  communityId: string;
+  request: CommunityMember;
+}
+
+export function JoinRequestCard({ communityId, request }: JoinRequestCardProps) {
+  const { t } = useTranslation();
+  const { formatAge } = useFormat();
+  const runRequest = useRequest();
+  const [updateMembership, { isLoading, originalArgs }] = api.useUpdateMembershipMutation();
+  const { user, wasRemoved, createdAt } = request;
+  const name = user.displayName;
+  const submittedState = isLoading ? originalArgs?.membershipUpdate.state : undefined;
+
+  function decideRequest({ key, state }: (typeof DECISIONS)[number]) {
+    void runRequest(
+      () =>
+        updateMembership({
+          id: communityId,
+          userId: user.id,
+          membershipUpdate: { state },
+        }).unwrap(),
+      { successMessage: t(`community.requests.${key}.success`, { name }) },
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <UserLine user={user} caption={`@${user.handle} · ${formatAge(createdAt)}`} />
+      {wasRemoved && (
+        <Row>
+          <Badge color="danger" icon="history" label={t('community.requests.wasRemoved')} />
+        </Row>
+      )}
+      <Row gap="sm" wrap>
+        {DECISIONS.map((decision) => (
+          <Button
+            key={decision.key}
+            size="pill"
+            variant={decision.variant}
+            label={t(`community.requests.${decision.key}.label`)}
+            accessibilityLabel={t(`community.requests.${decision.key}.labelWithName`, { name })}
+            isLoading={submittedState === decision.state}
+            isDisabled={isLoading && submittedState !== decision.state}
+            onPress={() => decideRequest(decision)}
+            style={styles.button}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: GUTTER, marginTop: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
+});
