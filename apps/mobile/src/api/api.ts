@@ -54,7 +54,14 @@ const BLOCK_TAGS: TagType[] = [
   'Thread',
   'ThreadList',
 ];
-const OPPORTUNITY_TAGS: TagType[] = ['Contribution', 'Profile', 'Response', 'Thread', 'ThreadList'];
+const OPPORTUNITY_TAGS: TagType[] = [
+  'Contribution',
+  'Profile',
+  'Published',
+  'Response',
+  'Thread',
+  'ThreadList',
+];
 
 function provideTagById(type: TagType) {
   return {

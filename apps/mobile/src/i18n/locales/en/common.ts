@@ -16,6 +16,8 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   send: 'Send',
+  showLess: 'Show less',
+  showMore: 'Show more',
   reputationPoints: 'Reputation {{value, number}}',
   withUnread: '{{label}}, {{value, number}} unread',
   offline: {

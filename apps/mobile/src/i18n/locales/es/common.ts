@@ -18,6 +18,8 @@ export const common: typeof english = {
   retry: 'Reintentar',
   save: 'Guardar',
   send: 'Enviar',
+  showLess: 'Ver menos',
+  showMore: 'Ver más',
   reputationPoints: 'Reputación {{value, number}}',
   withUnread: '{{label}}, {{value, number}} sin leer',
   offline: {
