@@ -2,6 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { use } from 'react';
 
+import { memberScreens } from './memberScreens';
+import { RootStack } from './navigators';
+import { TabNavigator } from './TabNavigator';
+import { useDeepLinks } from './useDeepLinks';
 import { api } from '../api/api';
 import { CodeScreen } from '../features/auth/CodeScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
@@ -14,10 +18,6 @@ import { useAppSelector } from '../store/hooks';
 import { selectAccount } from '../store/sessionSlice';
 import type { RootState } from '../store/types';
 import { ColorSchemeContext, useColors } from '../theme/theme';
-import { memberScreens } from './memberScreens';
-import { RootStack } from './navigators';
-import { TabNavigator } from './TabNavigator';
-import { useDeepLinks } from './useDeepLinks';
 
 const SCREENS_BY_STAGE = {
   signedOut: (
@@ -48,7 +48,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const colorScheme = use(ColorSchemeContext);
   const account = useAppSelector(selectAccount);
   const stage = useAppSelector(selectStage);
-  const { navigationRef, linking } = useDeepLinks(stage === 'member');
+  const deepLinkProps = useDeepLinks(stage === 'member');
   // Keeps the stored account current; a session listener copies each response.
   api.endpoints.getAccount.useQuerySubscription(undefined, { skip: !account });
 
@@ -61,9 +61,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   return (
     <AccountContext value={account}>
       <NavigationContainer
-        ref={navigationRef}
+        {...deepLinkProps}
         theme={theme}
-        linking={linking}
+
         initialState={initialState}
       >
         <BottomSheetModalProvider>

@@ -26,8 +26,8 @@ function pushRoute(navigation: Navigation, route: LinkedRoute | undefined) {
 }
 
 /**
- * Opens shared links above the tabs. A link is kept until a member leaves its screen, so it survives
- * sign-in, onboarding and a session that turns out to have expired.
+ * Returns the NavigationContainer props that open shared links above the tabs. A link is kept until
+ * a member leaves its screen, so it survives sign-in, onboarding and an expired session.
  *
  * React Navigation's `lastUnhandled` option is not used, because it restores a link that arrived
  * while signed out as the only route, with no screen for Back.
@@ -47,12 +47,14 @@ export function useDeepLinks(isMember: boolean) {
   }, [isMember, navigationRef]);
 
   useEffect(() => {
-    if (!isMember) return;
-    pushRoute(navigationRef, linkedRoute.current);
-    return navigationRef.addListener('state', () => {
-      if (!isCurrentRoute(navigationRef, linkedRoute.current)) linkedRoute.current = undefined;
-    });
+    if (isMember) pushRoute(navigationRef, linkedRoute.current);
   }, [isMember, navigationRef]);
+
+  function clearClosedLink() {
+    if (isMember && !isCurrentRoute(navigationRef, linkedRoute.current)) {
+      linkedRoute.current = undefined;
+    }
+  }
 
   const recordingLinking = useMemo<typeof linking>(
     () => ({
@@ -66,5 +68,5 @@ export function useDeepLinks(isMember: boolean) {
     [],
   );
 
-  return { navigationRef, linking: recordingLinking };
+  return { ref: navigationRef, linking: recordingLinking, onStateChange: clearClosedLink };
 }
