@@ -24,4 +24,6 @@ export const browserSharing: Sharing = {
   shareTextFile: (fileName, mimeType, text) =>
     downloadFile(fileName, URL.createObjectURL(new Blob([text], { type: mimeType }))),
   sharePngImage: (fileName, base64) => downloadFile(fileName, `data:image/png;base64,${base64}`),
+  // Downloads belong to the user.
+  deleteSharedFiles: () => undefined,
 };

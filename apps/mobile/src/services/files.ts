@@ -40,6 +40,10 @@ export interface Files {
 const getDirectory = () => new Directory(Paths.document, DIRECTORY_NAME);
 const getFile = (fileName: string) => new File(getDirectory(), fileName);
 
+function deleteIfPresent(entry: File | Directory) {
+  if (entry.exists) entry.delete();
+}
+
 /** Takes a file out of the cache directory, which the system may clear at any time. */
 async function moveToDocuments(cacheUri: string, fileName: string) {
   getDirectory().create({ idempotent: true });
@@ -61,6 +65,8 @@ export const deviceFiles: Files = {
   async storeImage(sourceUri, fileName) {
     const { uri, width, height } = await encodeJpeg(sourceUri);
     await moveToDocuments(uri, fileName);
+    // The source is the picker's copy in the cache directory, with its location metadata.
+    deleteIfPresent(new File(sourceUri));
     return { width, height };
   },
 
@@ -102,13 +108,7 @@ export const deviceFiles: Files = {
       })
       .uploadAsync(),
 
-  deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
-  },
+  deleteFile: (fileName) => deleteIfPresent(getFile(fileName)),
 
-  deleteAllFiles() {
-    const directory = getDirectory();
-    if (directory.exists) directory.delete();
-  },
+  deleteAllFiles: () => deleteIfPresent(getDirectory()),
 };

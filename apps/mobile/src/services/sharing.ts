@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
@@ -7,6 +7,16 @@ export interface Sharing {
   shareLink: (title: string, url: string) => Promise<void>;
   shareTextFile: (fileName: string, mimeType: string, text: string) => Promise<void>;
   sharePngImage: (fileName: string, base64: string) => Promise<void>;
+  /** Shared files are kept until sign-out, because the receiving app may read them later. */
+  deleteSharedFiles: () => void;
+}
+
+const getDirectory = () => new Directory(Paths.cache, 'shared');
+
+function createSharedFile(fileName: string): File {
+  const file = new File(getDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
 }
 
 export const deviceSharing: Sharing = {
@@ -16,14 +26,19 @@ export const deviceSharing: Sharing = {
   },
 
   async shareTextFile(fileName, mimeType, text) {
-    const file = new File(Paths.cache, fileName);
+    const file = createSharedFile(fileName);
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
 
   async sharePngImage(fileName, base64) {
-    const file = new File(Paths.cache, fileName);
+    const file = createSharedFile(fileName);
     file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'image/png' });
+  },
+
+  deleteSharedFiles() {
+    const directory = getDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 
+import { deleteAttachmentFiles, uploadAttachment } from './uploadAttachment';
 import { setNetworkConnected } from '../../store/connectivitySlice';
 import { endSession } from '../../store/session';
 import { setSession } from '../../store/sessionSlice';
@@ -9,7 +10,6 @@ import { buildAccount } from '../../testing/factories/user';
 import { API_URL } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { buildUploadError } from '../../testing/services/files';
-import { deleteAttachmentFiles, uploadAttachment } from './uploadAttachment';
 
 jest.mock('../../api/backoff', () => ({ getBackoffDelayMs: () => 0 }));
 
@@ -20,7 +20,7 @@ function createSignedInStore() {
   const { store, startListeners } = createAppStore(services);
   store.dispatch(setSession({ token: 'test-token', account: buildAccount() }));
   stopListeners = startListeners();
-  return { store, files: services.files };
+  return { store, ...services };
 }
 
 function buildVideoAttachment() {
@@ -160,6 +160,14 @@ describe('sign-out', () => {
     await store.dispatch(endSession());
 
     expect(files.deleteAllFiles).toHaveBeenCalled();
+  });
+
+  it('deletes the files that were shared', async () => {
+    const { store, sharing } = createSignedInStore();
+
+    await store.dispatch(endSession());
+
+    expect(sharing.deleteSharedFiles).toHaveBeenCalled();
   });
 
   it.each(['clearMemoryCache', 'clearDiskCache'] as const)('calls Image.%s', async (method) => {

@@ -1,7 +1,7 @@
-import type { Media } from '../../api/generated';
-import type { AppDispatch, AppThunk } from '../../store/types';
 import type { Attachment } from './attachment';
 import { uploadMediaFile } from './uploadMediaFile';
+import type { Media } from '../../api/generated';
+import type { AppDispatch, AppThunk } from '../../store/types';
 
 type ProgressListener = (fraction: number) => void;
 

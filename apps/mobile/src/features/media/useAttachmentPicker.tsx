@@ -1,10 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/ActionMenu';
-import { useToast } from '../../components/Toast';
-import { useServices } from '../../services/services';
-import { useAppDispatch } from '../../store/hooks';
 import type { Attachment } from './attachment';
 import { createAttachments } from './createAttachments';
 import {
@@ -16,6 +12,10 @@ import {
 } from './launchPicker';
 import { PermissionSheet } from './PermissionSheet';
 import { deleteAttachmentFiles } from './uploadAttachment';
+import { ActionSheet } from '../../components/ActionMenu';
+import { useToast } from '../../components/Toast';
+import { useServices } from '../../services/services';
+import { useAppDispatch } from '../../store/hooks';
 
 interface AttachmentPickerOptions extends PickerOptions {
   /** Receives at least one attachment, stored on the device and not yet uploaded. */

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { isServerError, NETWORK_ERROR, type RequestError } from '../../api/errors';
-import { useAppDispatch } from '../../store/hooks';
 import { type Attachment, isUploaded } from './attachment';
 import { uploadAttachment } from './uploadAttachment';
+import { isServerError, NETWORK_ERROR, type RequestError } from '../../api/errors';
+import { useAppDispatch } from '../../store/hooks';
 
 export type UploadOutcome = Pick<Attachment, 'media' | 'uploadedAt' | 'failure'>;
 

@@ -8,7 +8,6 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { durations } from '../../theme/tokens';
 import {
   clampZoom,
   getMaxOffset,
@@ -17,6 +16,7 @@ import {
   type Size,
   type Zoom,
 } from './zoom';
+import { durations } from '../../theme/tokens';
 
 const TOGGLE_SCALE = 2.5;
 const TIMING = { duration: durations.medium };

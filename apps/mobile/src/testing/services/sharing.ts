@@ -5,6 +5,7 @@ export function createMockSharing() {
     shareLink: jest.fn(() => Promise.resolve()),
     shareTextFile: jest.fn(() => Promise.resolve()),
     sharePngImage: jest.fn(() => Promise.resolve()),
+    deleteSharedFiles: jest.fn(),
   };
   return jest.mocked(sharing);
 }
