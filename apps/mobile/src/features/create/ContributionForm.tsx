@@ -1,0 +1,90 @@
+import { type ReactNode, useState } from 'react';
+import { type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Contribution, ContributionType } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Column, Row } from '../../components/Layout';
+import type { ContributionValues } from './contributionValues';
+import { ContentField } from './fields/ContentField';
+import { PublicationFields } from './fields/PublicationFields';
+import { FORM_LAYOUTS } from './formLayouts';
+import { GuidePreview } from './GuidePreview';
+import { InputAccessoryProvider, InputAccessoryScope, InputAccessorySlot } from './InputAccessory';
+import { UploadStatus } from './UploadStatus';
+
+interface FormActionsProps {
+  form: UseFormReturn<ContributionValues>;
+  type: ContributionType;
+  submitLabel: string;
+  onSubmit: () => void;
+}
+
+interface ContributionFormProps extends FormActionsProps {
+  title: string;
+  trailing?: ReactNode;
+  /** The contribution that the form edits. It is absent for a draft. */
+  published?: Contribution;
+}
+
+/** The form of one type, for a draft or an edit. */
+export function ContributionForm({ title, trailing, published, ...props }: ContributionFormProps) {
+  const { form, type } = props;
+  const fieldProps = { control: form.control, type, published };
+  return (
+    <InputAccessoryProvider>
+      <FormScreen title={title} trailing={trailing} footer={<FormActions {...props} />}>
+        <InputAccessoryScope>
+          <Column gap="xl" style={form.formState.isSubmitting && styles.submitting}>
+            {FORM_LAYOUTS[type].fields.map((name) => (
+              <ContentField key={name} name={name} {...fieldProps} />
+            ))}
+            <PublicationFields {...fieldProps} />
+          </Column>
+        </InputAccessoryScope>
+      </FormScreen>
+    </InputAccessoryProvider>
+  );
+}
+
+function FormActions({ form, type, submitLabel, onSubmit }: FormActionsProps) {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  return (
+    <>
+      <InputAccessorySlot />
+      {/* An invalid field that takes no focus, such as a date, can be out of view. */}
+      {Object.keys(errors).length > 0 && <FieldError message={t('create.error.summary')} />}
+      {isSubmitting && <UploadStatus control={form.control} />}
+      <Row gap="sm" wrap>
+        {type === 'guide' && (
+          <Button
+            variant="outline"
+            label={t('create.guide.preview')}
+            onPress={() => setIsPreviewOpen(true)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          label={submitLabel}
+          isLoading={isSubmitting}
+          onPress={onSubmit}
+          style={styles.action}
+        />
+      </Row>
+      {isPreviewOpen && (
+        <GuidePreview values={form.getValues()} onClose={() => setIsPreviewOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The submitted values are already fixed, so a further change would be lost.
+  submitting: { pointerEvents: 'none' },
+  action: { flexGrow: 1 },
+});

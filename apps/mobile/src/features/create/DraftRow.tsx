@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { useConfirm } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { useNavigator } from '../../navigation/useNavigator';
+import { useAppDispatch } from '../../store/hooks';
+import { CONTRIBUTION_ICONS } from '../contribution/contributionTypes';
+import type { Draft } from './draftsSlice';
+import { deleteDraft } from './draftThunks';
+import { useDraftSummary } from './useDraftSummary';
+
+export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const { openScreen } = useNavigator();
+  const dispatch = useAppDispatch();
+  const confirmAction = useConfirm();
+  const { title, subtitle, hasFailedUpload } = useDraftSummary(draft);
+  const { type } = draft.values;
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: t('create.draft.deleteTitle'),
+      description: t('create.draft.deleteDescription', { title }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) dispatch(deleteDraft(draft.id));
+  }
+
+  return (
+    <Row>
+      <Column flex={1}>
+        <ListRow
+          icon={CONTRIBUTION_ICONS[type]}
+          title={title}
+          subtitle={subtitle}
+          trailing={
+            hasFailedUpload && (
+              <Badge icon="alert-circle" color="danger" label={t('media.upload.failed')} />
+            )
+          }
+          onPress={() => openScreen('Compose', { type, draftId: draft.id })}
+        />
+      </Column>
+      <IconButton
+        icon="trash-can-outline"
+        size={20}
+        color="textSecondary"
+        label={t('create.draft.delete', { title })}
+        onPress={() => void confirmDeletion()}
+      />
+    </Row>
+  );
+});

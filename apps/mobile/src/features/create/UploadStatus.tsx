@@ -1,0 +1,22 @@
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '../../components/Text';
+import { isUploaded } from '../media/attachment';
+import { type ContributionValues, listAttachments } from './contributionValues';
+
+function countPendingUploads(values: ContributionValues): number {
+  return listAttachments(values).filter((attachment) => !isUploaded(attachment)).length;
+}
+
+/** Explains why a submission is waiting. Renders nothing once every upload has finished. */
+export function UploadStatus({ control }: { control: Control<ContributionValues> }) {
+  const { t } = useTranslation();
+  const count = useWatch({ control, compute: countPendingUploads });
+  if (count === 0) return null;
+  return (
+    <Text role="status" aria-live="polite" variant="caption" color="textSecondary" isCentered>
+      {t('create.pendingUploads', { count })}
+    </Text>
+  );
+}

@@ -1,0 +1,32 @@
+import type { AppThunk } from '../../store/types';
+import { deleteAttachmentFiles } from '../media/uploadAttachment';
+import { createContribution, updateContribution } from './contributionRequests';
+import { type ContributionValues, listAttachments } from './contributionValues';
+import { markDraftSubmitted, removeDraft, selectDraft } from './draftsSlice';
+
+export function deleteLocalFiles(values: ContributionValues): AppThunk {
+  return (dispatch) => {
+    for (const attachment of listAttachments(values)) dispatch(deleteAttachmentFiles(attachment));
+  };
+}
+
+export function deleteDraft(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState(), id);
+    if (!draft) return;
+    dispatch(removeDraft(id));
+    dispatch(deleteLocalFiles(draft.values));
+  };
+}
+
+/** Publishes a draft's validated `values` and deletes the draft. A failure keeps it. */
+export function publishDraft(id: string, values: ContributionValues): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isSubmissionOutdated = selectDraft(getState(), id)?.submission === 'outdated';
+    dispatch(markDraftSubmitted(id));
+    const contribution = await dispatch(createContribution(id, values));
+    // A repeated id returns the first request's content, which would drop the edits made since.
+    if (isSubmissionOutdated) await dispatch(updateContribution(contribution, values));
+    dispatch(deleteDraft(id));
+  };
+}

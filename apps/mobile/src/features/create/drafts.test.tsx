@@ -1,0 +1,245 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+
+import { fillField, pressButton } from '../../testing/contributionForm';
+import { pressDialogButton } from '../../testing/dialog';
+import { buildContribution } from '../../testing/factories/contribution';
+import { buildDraft } from '../../testing/factories/draft';
+import { buildAttachment } from '../../testing/factories/media';
+import { mockNetworkError, mockSuccess } from '../../testing/mockApi';
+import { createMockServices } from '../../testing/mockServices';
+import { closeApp, renderScreen, waitForScreenClose } from '../../testing/renderScreen';
+import { buildUploadError, buildUploadResponse } from '../../testing/services/files';
+import { setServerReachable } from '../../store/connectivitySlice';
+import { type Draft, saveDraft, selectDraftCount } from './draftsSlice';
+
+function renderPicker(draft: Draft, services = createMockServices()) {
+  return renderScreen(['Create'], {
+    services,
+    prepareStore: (store) => store.dispatch(saveDraft(draft)),
+  });
+}
+
+async function openDraft(draft: Draft, services = createMockServices()) {
+  const app = await renderPicker(draft, services);
+  await pressButton(/^Which loft insulation/);
+  return app;
+}
+
+function mockPublication({ id }: Draft) {
+  const contribution = buildContribution({ id, title: 'Published title' });
+  mockSuccess('get', `/contributions/${id}`, contribution);
+  mockSuccess('get', `/contributions/${id}/replies`, { items: [] });
+  return {
+    createRequests: mockSuccess('post', '/contributions', contribution),
+    updateRequests: mockSuccess('patch', `/contributions/${id}`, contribution),
+  };
+}
+
+async function restartApp(expectedStoredText: string) {
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('persist:drafts')).toContain(expectedStoredText),
+  );
+  await closeApp();
+  await renderScreen(['Create']);
+}
+
+describe('picker', () => {
+  it('lists a draft with its type and last edit', async () => {
+    const updatedAt = dayjs().subtract(1, 'day').toISOString();
+    await renderPicker({ ...buildDraft({ type: 'guide' }), updatedAt });
+
+    expect(screen.getByText('Guide · edited yesterday')).toBeOnTheScreen();
+  });
+
+  it('deletes a draft and its files after confirmation', async () => {
+    const attachment = buildAttachment();
+    const { services } = await renderPicker(
+      buildDraft({ type: 'media', attachments: [attachment] }),
+    );
+
+    await pressButton('Delete draft: Which loft insulation?');
+    await pressDialogButton('Delete');
+
+    await waitFor(() => expect(screen.queryByText('Drafts')).not.toBeOnTheScreen());
+    expect(services.files.deleteFile).toHaveBeenCalledWith(attachment.fileName);
+  });
+
+  it('passes its community to the form as the audience', async () => {
+    const community = {
+      id: crypto.randomUUID(),
+      name: 'Home Energy',
+      visibility: 'public',
+    } as const;
+    await renderScreen(['Create', { community }]);
+
+    await pressButton(/^Question/);
+
+    expect(await screen.findByRole('button', { name: 'Audience: Home Energy' })).toBeOnTheScreen();
+  });
+});
+
+describe('autosave', () => {
+  it('keeps text that was typed just before leaving', async () => {
+    await renderScreen(['Create']);
+    await pressButton(/^Question/);
+
+    fillField('Question', 'Why is it cold?');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Why is it cold/ })).toBeOnTheScreen();
+  });
+
+  it('stores no draft for a form with choices but no content', async () => {
+    const { store } = await renderScreen(['Compose', { type: 'poll' }]);
+
+    await pressButton('In 3 days');
+    await pressButton('Back');
+    await waitForScreenClose();
+
+    expect(selectDraftCount(store.getState())).toBe(0);
+  });
+
+  it('stores no draft for a prefilled form that was not edited', async () => {
+    const { store } = await renderScreen(['Compose', { type: 'question', tags: ['solar'] }]);
+
+    await pressButton('Back');
+    await waitForScreenClose();
+
+    expect(selectDraftCount(store.getState())).toBe(0);
+  });
+
+  it('removes a draft whose content was erased', async () => {
+    const { store } = await openDraft(buildDraft());
+
+    fillField('Question', ' ');
+
+    await waitFor(() => expect(selectDraftCount(store.getState())).toBe(0));
+  });
+
+  it('restores typed text after a restart', async () => {
+    await renderScreen(['Compose', { type: 'question' }]);
+    fillField('Question', 'Why is it cold?');
+
+    await restartApp('Why is it cold?');
+    await pressButton(/^Why is it cold/);
+
+    expect(await screen.findByLabelText('Question')).toHaveDisplayValue('Why is it cold?');
+  });
+
+  it('keeps an attachment marked as failed after a restart', async () => {
+    const { services } = await renderScreen(['Compose', { type: 'media' }]);
+    services.files.uploadFile.mockResolvedValue(buildUploadError(422, 'corrupt_media'));
+    await pressButton('Add photos or a video');
+    await pressButton('Choose from library');
+
+    await restartApp('corrupt_media');
+    await pressButton(/Failed/);
+
+    expect(await screen.findByText('Photo failed to upload')).toBeOnTheScreen();
+  });
+});
+
+describe('publish', () => {
+  async function publishWithLostResponse(draft: Draft) {
+    const lostRequests = mockNetworkError('post', '/contributions');
+    const { store } = await openDraft(draft);
+    await pressButton('Publish');
+    await screen.findByText(/^You're offline/);
+    store.dispatch(setServerReachable(true));
+    await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
+    return lostRequests;
+  }
+
+  it('opens Detail, from which Back skips the form and the picker', async () => {
+    const draft = buildDraft();
+    mockPublication(draft);
+    await openDraft(draft);
+
+    await pressButton('Publish');
+    await screen.findByRole('heading', { name: 'Published title' });
+    await pressButton('Back');
+
+    expect(await waitForScreenClose()).toBeOnTheScreen();
+  });
+
+  it('deletes the draft, including a change that was not yet saved', async () => {
+    const draft = buildDraft();
+    mockPublication(draft);
+    const { store } = await openDraft(draft);
+
+    fillField('Details', 'The loft is boarded.');
+    await pressButton('Publish');
+    await screen.findByRole('heading', { name: 'Published title' });
+
+    expect(selectDraftCount(store.getState())).toBe(0);
+  });
+
+  it("repeats the draft's id in a retry", async () => {
+    const draft = buildDraft();
+    const lostRequests = await publishWithLostResponse(draft);
+    const { createRequests, updateRequests } = mockPublication(draft);
+
+    await pressButton('Publish');
+    await screen.findByText('Published');
+
+    const expectedRequest = { body: { id: draft.id } };
+    expect([...lostRequests, ...createRequests]).toMatchObject([expectedRequest, expectedRequest]);
+    expect(updateRequests).toEqual([]);
+  });
+
+  it('applies an edit made between a lost response and the retry', async () => {
+    const draft = buildDraft();
+    await publishWithLostResponse(draft);
+    const { updateRequests } = mockPublication(draft);
+
+    fillField('Details', 'The loft is boarded.');
+    await pressButton('Publish');
+    await screen.findByText('Published');
+
+    expect(updateRequests).toMatchObject([{ body: { body: 'The loft is boarded.' } }]);
+  });
+
+  it('waits for a running upload', async () => {
+    const attachment = buildAttachment({ altText: 'A loft' });
+    const draft = buildDraft({ type: 'media', attachments: [attachment] });
+    const { createRequests } = mockPublication(draft);
+    const services = createMockServices();
+    let finishUpload: (() => void) | undefined;
+    services.files.uploadFile.mockImplementation(
+      (upload) =>
+        new Promise((resolve) => (finishUpload = () => resolve(buildUploadResponse(upload)))),
+    );
+    await openDraft(draft, services);
+
+    await pressButton('Publish');
+    await screen.findByText('Waiting for 1 upload to finish');
+    expect(createRequests).toEqual([]);
+    finishUpload?.();
+
+    await screen.findByText('Published');
+    expect(createRequests).toMatchObject([
+      { body: { mediaIds: [attachment.id], mediaAltTexts: { [attachment.id]: 'A loft' } } },
+    ]);
+  });
+
+  it('refuses a draft with a failed upload', async () => {
+    const attachment = buildAttachment({ failure: { code: 'network_error' } });
+    await openDraft(buildDraft({ type: 'media', attachments: [attachment] }));
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText("Retry or remove what didn't upload.")).toBeOnTheScreen();
+  });
+
+  it('keeps the draft while offline', async () => {
+    const { store, setOffline } = await openDraft(buildDraft());
+    setOffline(true);
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText(/^You're offline/)).toBeOnTheScreen();
+    expect(selectDraftCount(store.getState())).toBe(1);
+  });
+});
