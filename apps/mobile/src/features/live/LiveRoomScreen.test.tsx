@@ -6,6 +6,7 @@ import { pressDialogButton } from '../../testing/dialog';
 import { buildLiveMessage, buildLiveRoom, buildLiveSession } from '../../testing/factories/live';
 import { buildUser, viewer } from '../../testing/factories/user';
 import { acceptSocket, emitServerEvent } from '../../testing/FakeSocket';
+import { pressButton } from '../../testing/interactions';
 import {
   mockError,
   mockNetworkError,
@@ -37,10 +38,6 @@ function emitChatMessages(count: number) {
       type: 'live.chat',
       message: buildLiveMessage(sessionId, { body: 'New message' }),
     });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('room states', () => {
