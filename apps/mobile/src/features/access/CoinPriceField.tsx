@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { limits } from '../../api/limits.generated';
 import { Icon } from '../../components/Icon';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { createIntegerTextSchema } from '../../forms/schemas';
 import { useFormat } from '../../i18n/useFormat';
+import { spacing } from '../../theme/tokens';
 import { COIN_ICON } from '../wallet/coinIcon';
 
 /** The creator's share of one Coin, as in docs/coins.md. The server computes the actual Earnings. */
@@ -33,6 +35,9 @@ export function CoinPriceField({ hint, ...props }: TextFieldProps) {
       inputMode="numeric"
       returnKeyType="done"
       autoComplete="off"
+      style={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { marginLeft: spacing.xs } });

@@ -38,8 +38,8 @@ export function UnlockCard({ contribution }: { contribution: Contribution }) {
   const { id, type, author, stepCount, tier, coinPrice } = contribution;
 
   return (
-    <Card style={styles.card}>
-      <Column align="center" gap="md">
+    <Card paddingVertical="md">
+      <Column align="center" gap="md" style={styles.heading}>
         <IconDisc icon="lock" color="coin" size={56} />
         <Text role="heading" variant="title" isCentered>
           {t(`wallet.unlock.title.${type}`, { count: stepCount })}
@@ -55,7 +55,7 @@ export function UnlockCard({ contribution }: { contribution: Contribution }) {
       <View>
         {tier && (
           <Button
-            label={t('wallet.unlock.join', { tier: tier.name })}
+            label={t('wallet.unlock.join')}
             icon={SOURCE_ICONS.tier}
             variant="coin"
             isDisabled={isOffline}
@@ -109,6 +109,6 @@ function UnlockButton({ contributionId, price, isDisabled }: UnlockButtonProps) 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  heading: { paddingTop: spacing.md },
   offlineNote: { paddingVertical: spacing.md },
 });

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { EarningsSummary, MonthEarnings } from '../../api/generated';
-import { Row } from '../../components/Layout';
+import { IconDisc } from '../../components/IconDisc';
+import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../i18n/useFormat';
@@ -29,8 +30,7 @@ export function EarningsChart({ earnings: { byMonth, currency } }: { earnings: E
   const maxMinor = Math.max(0, ...amounts);
   const highest = byMonth[amounts.lastIndexOf(maxMinor)];
 
-  if (!highest || maxMinor === 0)
-    return <Text color="textSecondary">{t('studio.chart.empty')}</Text>;
+  if (!highest || maxMinor === 0) return <EmptyChart />;
 
   function selectMonth(month: string) {
     playToggleHaptic();
@@ -65,6 +65,21 @@ export function EarningsChart({ earnings: { byMonth, currency } }: { earnings: E
         ))}
       </Row>
     </View>
+  );
+}
+
+function EmptyChart() {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xl" paddingVertical="sm">
+      <Divider />
+      <Column align="center" gap="sm" paddingHorizontal="lg">
+        <IconDisc icon="chart-bar" />
+        <Text color="textSecondary" isCentered>
+          {t('studio.chart.empty')}
+        </Text>
+      </Column>
+    </Column>
   );
 }
 

@@ -88,7 +88,7 @@ export const wallet = {
     tierTerms_other: 'Included with {{tier}}, for {{count, number}} Coins a month.',
     action_one: 'Unlock for {{count, number}} Coin',
     action_other: 'Unlock for {{count, number}} Coins',
-    join: 'Join {{tier}}',
+    join: 'Join membership',
     offline: "You can open this when you're back online.",
     success_one: 'Unlocked for {{count, number}} Coin',
     success_other: 'Unlocked for {{count, number}} Coins',

@@ -90,7 +90,7 @@ export const wallet: typeof english = {
     tierTerms_other: 'Incluida en {{tier}}, por {{count, number}} Monedas al mes.',
     action_one: 'Desbloquear por {{count, number}} Moneda',
     action_other: 'Desbloquear por {{count, number}} Monedas',
-    join: 'Unirme a {{tier}}',
+    join: 'Hacerme miembro',
     offline: 'Podrás abrirla cuando recuperes la conexión.',
     success_one: 'Desbloqueada por {{count, number}} Moneda',
     success_other: 'Desbloqueada por {{count, number}} Monedas',
