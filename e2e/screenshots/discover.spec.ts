@@ -1,0 +1,92 @@
+import { captureScreen } from '../support/capture';
+import { captureLoadedScreen } from '../support/loadedScreen';
+import { createMember, signInMember } from '../support/member';
+import { failRequests, holdRequests } from '../support/network';
+import { test } from '../support/test';
+
+test('Discover for a new member', async ({ openApp }) => {
+  const member = await createMember({ tags: ['retrofit', 'solar'] });
+  const page = await openApp(member);
+  await captureLoadedScreen(page, 'People to follow', 'discover-suggestions');
+
+  await page
+    .getByRole('button', { name: /^Follow / })
+    .first()
+    .click();
+  await page.getByRole('button', { name: /^Join/ }).first().click();
+  await captureLoadedScreen(page, 'Show my feed', 'discover-suggestions-picked');
+
+  await page.getByRole('button', { name: 'Show my feed' }).click();
+  await page.getByText('Helpful').first().waitFor();
+  // Otherwise this member would lead the suggestions in later captures.
+  await page.close();
+  await member.sendRequest('DELETE', '/me');
+});
+
+test('Discover segments', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'));
+  await captureLoadedScreen(page, 'Helpful', 'discover-for-you');
+
+  await page.getByRole('tab', { name: 'People' }).click();
+  await captureLoadedScreen(page, '@', 'discover-people');
+
+  await page.getByRole('tab', { name: 'Opportunities' }).click();
+  await captureLoadedScreen(page, 'Your opportunities', 'discover-opportunities');
+
+  await page.getByRole('button', { name: 'Skill', exact: true }).click();
+  await captureLoadedScreen(page, 'Filter by skill', 'discover-opportunities-skill');
+
+  await page.getByRole('textbox', { name: 'Skill' }).fill('thatching');
+  await page.getByRole('button', { name: 'Show opportunities' }).click();
+  await captureLoadedScreen(page, 'Clear filters', 'discover-opportunities-no-matches');
+});
+
+test('Discover while offline', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'), '/?segment=following');
+  await page.getByText('Helpful').first().waitFor();
+  await page.context().setOffline(true);
+  await captureLoadedScreen(page, 'Offline', 'discover-following-offline');
+});
+
+test('Discover while loading and after a failure', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'), '/', (newPage) =>
+    holdRequests(newPage, '/feed/for-you'),
+  );
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'discover-loading');
+
+  await failRequests(page, '/feed/following');
+  await page.getByRole('tab', { name: 'Following' }).click();
+  await captureLoadedScreen(page, "This didn't load", 'discover-error');
+});
+
+test('tag', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'), '/tags/retrofit');
+  await captureLoadedScreen(page, '#retrofit', 'discover-tag');
+
+  await page.getByRole('tab', { name: 'Most helpful' }).click();
+  await captureLoadedScreen(page, 'points in this tag', 'discover-tag-people');
+});
+
+test('search', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'), '/search');
+  const searchField = page.getByRole('searchbox');
+  await captureLoadedScreen(page, 'More to explore', 'search-start');
+
+  await searchField.fill('energy');
+  await searchField.press('Enter');
+  await captureLoadedScreen(page, 'See all', 'search-results');
+
+  await searchField.fill('heat');
+  await searchField.press('Enter');
+  await page.getByRole('tab', { name: 'Contributions' }).click();
+  await page.getByRole('checkbox', { name: 'Guide' }).click();
+  await captureLoadedScreen(page, 'Size a heat pump', 'search-type-filter');
+
+  await page.getByRole('tab', { name: 'All' }).click();
+  await searchField.fill('thatched roof repair');
+  await captureLoadedScreen(page, 'No results', 'search-no-results');
+
+  await searchField.clear();
+  await captureLoadedScreen(page, 'Recent searches', 'search-recent');
+});
