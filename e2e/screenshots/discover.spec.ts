@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture';
+import { createLiveSession } from '../support/live';
 import { captureLoadedScreen } from '../support/loadedScreen';
 import { createMember, signInMember } from '../support/member';
 import { failRequests, holdRequests } from '../support/network';
@@ -24,8 +25,11 @@ test('Discover for a new member', async ({ openApp }) => {
 });
 
 test('Discover segments', async ({ openApp }) => {
+  const host = await signInMember('maya@example.com');
+  const roomPath = await createLiveSession(host);
   const page = await openApp(await signInMember('ana@example.com'));
-  await captureLoadedScreen(page, 'Helpful', 'discover-for-you');
+  await captureLoadedScreen(page, 'Ask me about solar quotes', 'discover-for-you');
+  await host.sendRequest('POST', `${roomPath}/end`);
 
   await page.getByRole('tab', { name: 'People' }).click();
   await captureLoadedScreen(page, '@', 'discover-people');
@@ -73,7 +77,7 @@ test('search', async ({ openApp }) => {
   const searchField = page.getByRole('searchbox');
   await captureLoadedScreen(page, 'More to explore', 'search-start');
 
-  await searchField.fill('energy');
+  await searchField.fill('cafe');
   await searchField.press('Enter');
   await captureLoadedScreen(page, 'See all', 'search-results');
 

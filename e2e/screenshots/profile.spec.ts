@@ -40,6 +40,8 @@ test("another user's profile and reputation", async ({ openApp }) => {
 
 test('blocking', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/u/tomas_k');
+  await captureLoadedScreen(page, 'Join membership', 'profile-not-followed');
+
   await page.getByRole('button', { name: 'More options' }).first().click();
   await captureLoadedScreen(page, 'Block Tomas Keller', 'profile-menu');
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,16 +24,10 @@ const SEGMENTS: DiscoverSegment[] = [
   'live',
 ];
 
-export function DiscoverScreen({ route: { params } }: ScreenProps<'Discover'>) {
+export function DiscoverScreen({ route }: ScreenProps<'Discover'>) {
   const { t } = useTranslation();
-  const { openScreen } = useNavigator();
-  const [segment, setSegment] = useState(params?.segment ?? 'forYou');
-  // Each navigation passes a new params object, even when it names the same segment again.
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    if (params?.segment) setSegment(params.segment);
-  }
+  const { openScreen, openTab } = useNavigator();
+  const segment = route.params?.segment ?? 'forYou';
 
   const header = (
     <>
@@ -44,7 +37,7 @@ export function DiscoverScreen({ route: { params } }: ScreenProps<'Discover'>) {
       <UnderlineTabs
         tabs={SEGMENTS.map((key) => ({ key, label: t(`discover.segments.${key}`) }))}
         selectedKey={segment}
-        onSelect={setSegment}
+        onSelect={(key) => openTab('Discover', { segment: key })}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Person } from '../../api/generated';
 import { Icon } from '../../components/Icon';
@@ -13,6 +13,8 @@ import { spacing } from '../../theme/tokens';
 import { FollowButton } from './FollowButton';
 
 const AVATAR_SIZE = 40;
+/** Multiplied by the font scale. With less room for the name, the button wraps to its own line. */
+const MIN_USER_LINE_WIDTH = 170;
 
 interface PersonRowProps {
   person: Person;
@@ -34,14 +36,18 @@ function getRelevance(t: TFunction, { tagPoints, sharedTags }: Person, isViewer:
 /** A list row with its own padding and hairline. */
 export const PersonRow = memo(function PersonRow({ person, children }: PersonRowProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isViewer = useAccount().id === person.id;
   const relevance = getRelevance(t, person, isViewer);
   return (
     <>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
-        <UserLine user={person} avatarSize={AVATAR_SIZE}>
+        <Row wrap gap="sm" justify="flex-end">
+          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_USER_LINE_WIDTH * fontScale }}>
+            <UserLine user={person} avatarSize={AVATAR_SIZE} />
+          </View>
           {children ?? <FollowButton user={person} isPrimary />}
-        </UserLine>
+        </Row>
         {person.bio !== '' && (
           <Text color="textSecondary" numberOfLines={2} style={styles.indented}>
             {person.bio}

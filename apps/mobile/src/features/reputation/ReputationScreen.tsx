@@ -1,34 +1,38 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
-import type { ReputationEvent } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
+import { PagedRows, usePagedItems } from '../../components/PagedList';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigator } from '../../navigation/useNavigator';
+import { type EventGroup, groupEvents } from './eventGroups';
 import { ReputationEventRow } from './ReputationEventRow';
 import { REPUTATION_KINDS } from './reputationKinds';
 import { ReputationOverview } from './ReputationOverview';
 
-const renderEvent = ({ item }: { item: ReputationEvent }) => <ReputationEventRow event={item} />;
+const renderGroup = ({ item }: { item: EventGroup }) => <ReputationEventRow group={item} />;
 
 export function ReputationScreen({ route }: ScreenProps<'Reputation'>) {
   const { t } = useTranslation();
   const { userId } = route.params;
   const profileQuery = api.useGetProfileQuery({ id: userId });
   const eventsQuery = api.useReputationEventsInfiniteQuery({ id: userId });
+  const events = usePagedItems(eventsQuery);
+  const groups = useMemo(() => groupEvents(events), [events]);
   return (
     <Screen title={t('reputation.title')}>
       <QueryView query={profileQuery} skeleton={<ReputationSkeleton />}>
         {(profile) => (
-          <PagedList
+          <PagedRows
+            rows={groups}
             query={eventsQuery}
-            renderItem={renderEvent}
+            renderItem={renderGroup}
             onRefresh={profileQuery.refetch}
             header={<ReputationOverview profile={profile} />}
             empty={<EmptyHistory userId={userId} />}

@@ -68,6 +68,17 @@ it('lists an event without a link when the viewer cannot see its source', async 
   expect(screen.queryByRole('button', { name: /Answer accepted/ })).toBeNull();
 });
 
+it('sums consecutive marks on one source in one row', async () => {
+  const contribution = { id: crypto.randomUUID(), type: 'guide', excerpt: 'Radiators' } as const;
+  const buildMark = () => buildEvent({ kind: 'helpful_mark', points: 2, contribution });
+
+  await renderReputation({}, [buildMark(), buildMark(), buildEvent({ contribution })]);
+
+  expect(await screen.findByRole('button', { name: /Marked helpful 2 times/ })).toHaveTextContent(
+    /\+4$/,
+  );
+});
+
 it('describes a reversal', async () => {
   await renderReputation({}, [buildEvent({ kind: 'helpful_mark', points: -2, isReversal: true })]);
 

@@ -19,7 +19,7 @@ export const profile = {
     contributions: {
       label: 'Contributions',
       emptyTitle: 'No contributions yet',
-      emptyDescription: 'Something you know could save someone a lot of trouble.',
+      emptyDescription: 'What you know could help someone.',
       emptyAction: 'Share something',
     },
     replies: {

@@ -8,6 +8,7 @@ export const reputation = {
   byKind: 'How points are earned',
   byTag: 'Points by tag',
   history: 'History',
+  repeatedEvent: '{{eventName}} {{value, number}} times',
   showAllTags: 'Show all {{value, number}} tags',
   tagPoints_one: '{{tag}}, {{count, number}} point',
   tagPoints_other: '{{tag}}, {{count, number}} points',

@@ -21,7 +21,7 @@ export const profile: typeof english = {
     contributions: {
       label: 'Aportaciones',
       emptyTitle: 'Aún no hay aportaciones',
-      emptyDescription: 'Algo que tú sabes puede ahorrarle muchos problemas a alguien.',
+      emptyDescription: 'Lo que sabes puede ayudar a alguien.',
       emptyAction: 'Compartir algo',
     },
     replies: {

@@ -10,6 +10,7 @@ export const reputation: typeof english = {
   byKind: 'Cómo se ganan puntos',
   byTag: 'Puntos por etiqueta',
   history: 'Historial',
+  repeatedEvent: '{{eventName}} {{value, number}} veces',
   showAllTags: 'Ver las {{value, number}} etiquetas',
   tagPoints_one: '{{tag}}, {{count, number}} punto',
   tagPoints_other: '{{tag}}, {{count, number}} puntos',
