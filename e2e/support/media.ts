@@ -56,3 +56,21 @@ export async function uploadVideo(member: Member): Promise<Media> {
   const poster = await uploadImage(member);
   return uploadFile(member, await readFile(VIDEO_PATH), `?posterMediaId=${poster.id}`);
 }
+
+/** Publishes photos or a video for followers only, so that each download needs the bearer header. */
+export function publishMedia(member: Member, media: Media[], altText = '') {
+  return member.publishContribution({
+    type: 'media',
+    audience: 'followers',
+    title: 'Where the winter sun reaches our field',
+    body: 'I took these an hour apart before choosing a place for the panels.',
+    mediaIds: media.map(({ id }) => id),
+    mediaAltTexts: Object.fromEntries(media.map(({ id }) => [id, altText])),
+  });
+}
+
+/** Opens the media form from the Create screen, and then its picker's sheet. */
+export async function openMediaPicker(page: Page) {
+  await page.getByRole('button', { name: /^Photo or video/ }).click();
+  await page.getByRole('button', { name: 'Add photos or a video' }).click();
+}

@@ -44,6 +44,7 @@ export function MediaCarousel({ media, variant }: MediaCarouselProps) {
 
 function CarouselPager({ media }: { media: Media[] }) {
   const [pageIndex, setPageIndex] = useState(0);
+  const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
   return (
     <>
       <ScrollView
@@ -52,16 +53,18 @@ function CarouselPager({ media }: { media: Media[] }) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onScroll={(event) => setPageIndex(getPageIndex(event.nativeEvent, media.length))}
-        contentContainerStyle={{ width: `${media.length * 100}%` }}
+        onLayout={(event) => setPageSize(event.nativeEvent.layout)}
+        style={StyleSheet.absoluteFill}
       >
         {media.map((item, index) => (
-          <CarouselPage
-            key={item.id}
-            media={media}
-            item={item}
-            index={index}
-            hasImage={isNearPage(index, pageIndex)}
-          />
+          <View key={item.id} style={{ width, height }}>
+            <CarouselPage
+              media={media}
+              item={item}
+              index={index}
+              hasImage={isNearPage(index, pageIndex)}
+            />
+          </View>
         ))}
       </ScrollView>
       <ImageLabel side="right" icon="image-multiple" text={`${pageIndex + 1}/${media.length}`} />
