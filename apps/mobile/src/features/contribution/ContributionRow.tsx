@@ -39,7 +39,7 @@ export const ContributionRow = memo(function ContributionRow({
   const styles = useStyles();
   const { openScreen } = useNavigator();
   const { id, title, poll, challenge, url } = contribution;
-  const excerpt = getExcerpt(contribution);
+  const excerpt = title && contribution.isLocked ? undefined : getExcerpt(contribution);
   const openDetail = () => openScreen('Contribution', { id });
 
   return (

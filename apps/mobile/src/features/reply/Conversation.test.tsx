@@ -8,6 +8,7 @@ import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildReply } from '../../testing/factories/reply';
 import { buildUser, viewer } from '../../testing/factories/user';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -27,10 +28,6 @@ async function renderConversation(replies: Reply[], overrides: Partial<Contribut
 }
 
 const getInput = () => screen.getByPlaceholderText(/^(Write|Edit) /);
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function sendText(text: string) {
   fireEvent.changeText(getInput(), text);

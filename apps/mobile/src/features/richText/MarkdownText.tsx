@@ -50,6 +50,7 @@ const useStyles = createStyles((colors) => {
       paddingLeft: spacing.md,
       borderLeftWidth: 2,
       borderLeftColor: colors.accent,
+      opacity: 1,
     },
     codeText,
     codespan: { ...codeText, backgroundColor: colors.surface },
