@@ -10,22 +10,27 @@ import { storeOfflineEntries } from './offlineCacheSlice';
 const SNAPSHOT_INTERVAL_MS = 1000;
 const MAX_STORED_PAGES = 2;
 
-const OFFLINE_ENDPOINTS = [
+/** The lists from which other cached items are opened. They are evicted last. */
+const PINNED_ENDPOINTS = [
   api.endpoints.forYouFeed,
   api.endpoints.followingFeed,
+  api.endpoints.savedContributions,
+  api.endpoints.threads,
+];
+
+const OFFLINE_ENDPOINTS = [
+  ...PINNED_ENDPOINTS,
   api.endpoints.communityFeed,
   api.endpoints.opportunities,
   api.endpoints.suggestedPeople,
   api.endpoints.suggestedCommunities,
   api.endpoints.userContributions,
-  api.endpoints.savedContributions,
   api.endpoints.unlockedContributions,
   api.endpoints.getContribution,
   api.endpoints.replies,
   api.endpoints.getProfile,
   api.endpoints.ownCommunities,
   api.endpoints.getCommunity,
-  api.endpoints.threads,
   api.endpoints.getThread,
   api.endpoints.messages,
   api.endpoints.activity,
@@ -52,9 +57,10 @@ function storeSnapshot(): AppThunk {
     if (!getState().session.token) return;
     const entries = listCachedQueries(getState())
       .filter((query) => OFFLINE_ENDPOINTS.some(({ name }) => name === query.endpointName))
-      .map(({ cacheKey, originalArgs, data }) => ({
+      .map(({ cacheKey, endpointName, originalArgs, data }) => ({
         cacheKey,
         entityId: getEntityId(originalArgs),
+        isPinned: PINNED_ENDPOINTS.some(({ name }) => name === endpointName),
         data: limitPages(data),
       }))
       .map((entry) => ({ ...entry, characterCount: JSON.stringify(entry).length }));
@@ -83,6 +89,18 @@ export function registerOfflineCacheListeners(startListening: StartListening) {
       await listener.delay(SNAPSHOT_INTERVAL_MS);
       listener.subscribe();
       listener.dispatch(storeSnapshot());
+    },
+  });
+
+  // A saved item is readable offline even if neither it nor the Saved list has been opened.
+  startListening({
+    matcher: api.endpoints.saveContribution.matchFulfilled,
+    effect: async ({ meta }, { dispatch }) => {
+      const options = { subscribe: false, forceRefetch: false };
+      await Promise.all([
+        dispatch(api.endpoints.getContribution.initiate(meta.arg.originalArgs, options)),
+        dispatch(api.endpoints.savedContributions.initiate({}, options)),
+      ]);
     },
   });
 

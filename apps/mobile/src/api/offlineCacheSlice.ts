@@ -10,11 +10,13 @@ export interface OfflineEntry {
   cacheKey: string;
   /** The `id` argument of the query, if it has one. */
   entityId?: string;
+  /** Whether the entry is evicted only after all unpinned ones. */
+  isPinned: boolean;
   data: unknown;
   characterCount: number;
 }
 
-/** Entries are ordered from most to least recently used. */
+/** Pinned entries come first; otherwise the order is from most to least recently used. */
 const initialState: { entries: OfflineEntry[] } = { entries: [] };
 
 /**
@@ -28,9 +30,11 @@ export const offlineCacheSlice = createSlice({
     storeOfflineEntries(state, action: PayloadAction<OfflineEntry[]>) {
       const newKeys = new Set(action.payload.map((entry) => entry.cacheKey));
       const olderEntries = state.entries.filter((entry) => !newKeys.has(entry.cacheKey));
+      const entries = [...action.payload, ...olderEntries];
+      entries.sort((first, second) => Number(second.isPinned) - Number(first.isPinned));
       let remainingCharacters = MAX_CACHE_CHARACTERS;
       state.entries = [];
-      for (const entry of [...action.payload, ...olderEntries]) {
+      for (const entry of entries) {
         if (entry.characterCount > remainingCharacters) continue;
         remainingCharacters -= entry.characterCount;
         state.entries.push(entry);

@@ -6,7 +6,7 @@ import { api } from '../api/api';
 import { selectIsOffline, setInForeground, setNetworkConnected } from './connectivitySlice';
 import type { AppStore, RootState, StartListening } from './types';
 
-const PROBE_INTERVAL_MS = 3000;
+export const PROBE_INTERVAL_MS = 3000;
 
 const healthApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -26,7 +26,10 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
   const openSheet = () => setIsSheetOpen(true);
 
   return (
-    <Column gap="xs" style={[styles.row, isFirstInSeries && styles.firstInSeries]}>
+    <Column
+      gap="xs"
+      style={[styles.row, isFirstInSeries && styles.firstInSeries, message.isLast && styles.last]}
+    >
       {message.hasSeparator && (
         <Text variant="caption" color="textTertiary" isCentered style={styles.separator}>
           {formatDateTime(message.createdAt)}
@@ -71,6 +74,7 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
   firstInSeries: { paddingTop: spacing.sm },
+  last: { paddingBottom: spacing.md },
   separator: { paddingVertical: spacing.sm },
   avatar: { width: AVATAR_SIZE },
   content: { width: '80%' },

@@ -6,7 +6,7 @@ import type { Thread, UserSummary } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { useRequest } from '../../hooks/useRequest';
-import { useSafetyActions } from '../people/useSafetyActions';
+import { useBlockAction } from '../people/useBlockAction';
 
 interface RequestActionsProps {
   thread: Thread;
@@ -58,9 +58,7 @@ export function RequestActions({ thread: { id, inviter }, onDeclined }: RequestA
 
 function BlockButton({ user }: { user: UserSummary }) {
   const { t } = useTranslation();
-  const [, blockAction] = useSafetyActions(user, { targetType: 'user', targetId: user.id });
-  if (!blockAction) return null;
-  const { label, onPress } = blockAction;
+  const { label, onPress } = useBlockAction(user);
   return (
     <Button
       label={t('messaging.request.block')}

@@ -39,7 +39,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
   const { status, text } = usePreview(thread);
   const isUnread = thread.unreadCount > 0;
   const title = getThreadTitle(t, thread);
-  const label = `${title}, ${text}`;
+  const label = [title, thread.opportunity?.title, text].filter(Boolean).join(', ');
 
   return (
     <Touchable

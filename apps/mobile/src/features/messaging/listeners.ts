@@ -3,7 +3,7 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { api } from '../../api/api';
 import { removeCachedEntity, replaceQueryData } from '../../api/cachedEntities';
-import { hasErrorCode } from '../../api/errors';
+import { hasErrorCode, isAccessError } from '../../api/errors';
 import type { Message } from '../../api/generated';
 import { receiveServerEvent } from '../../api/realtimeSlice';
 import { selectAccount } from '../../store/sessionSlice';
@@ -68,6 +68,14 @@ function registerCacheListeners(startListening: StartListening) {
   startListening({
     matcher: api.endpoints.sendMessage.matchFulfilled,
     effect: (action, listener) => cacheMessage(listener, action.payload),
+  });
+
+  // The other member's block has no event, so a refusal is the first sign that canSend changed.
+  startListening({
+    matcher: api.endpoints.sendMessage.matchRejected,
+    effect: ({ payload }, { dispatch }) => {
+      if (isAccessError(payload)) dispatch(invalidateTags(['Thread']));
+    },
   });
 
   // A listed thread opens without a skeleton, and also offline if it has never been opened.

@@ -11,6 +11,7 @@ type StoredOrQueuedMessage = QueuedMessage & Partial<Message>;
 /** A message with everything that its row shows. */
 export interface MessageItem extends StoredOrQueuedMessage {
   isOwn: boolean;
+  isLast: boolean;
   hasSeparator: boolean;
   /** Whether the message starts a series from one sender. */
   isFirstInSeries: boolean;
@@ -64,6 +65,7 @@ export function buildMessageItems(
     return {
       ...message,
       isOwn,
+      isLast: index === messages.length - 1,
       hasSeparator,
       isFirstInSeries: hasSeparator || getSenderId(previous) !== getSenderId(message),
       groupSender: isGroup && !isOwn ? message.sender : undefined,

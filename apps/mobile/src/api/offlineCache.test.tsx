@@ -1,0 +1,282 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { enqueueMessage, saveMessageDraft } from '../features/messaging/messageQueueSlice';
+import { PROBE_INTERVAL_MS } from '../store/connectivity';
+import { setInForeground } from '../store/connectivitySlice';
+import { endSession, startSession } from '../store/session';
+import { expireSession } from '../store/sessionSlice';
+import type { AppStore } from '../store/types';
+import { buildContribution } from '../testing/factories/contribution';
+import { buildProfile } from '../testing/factories/profile';
+import {
+  buildMessage,
+  buildThread,
+  mockThread,
+  mockThreadLists,
+  THREAD_ID,
+  THREAD_PATH,
+} from '../testing/factories/thread';
+import { buildAccount, buildUser, viewer } from '../testing/factories/user';
+import { emitServerEvent } from '../testing/FakeSocket';
+import {
+  mockError,
+  mockNetworkError,
+  mockPending,
+  mockServer,
+  mockSuccess,
+} from '../testing/mockApi';
+import { closeApp, renderScreen, renderTab } from '../testing/renderScreen';
+import { readStorage, waitForStoredText } from '../testing/storage';
+import {
+  MAX_CACHE_CHARACTERS,
+  type OfflineEntry,
+  offlineCacheSlice,
+  storeOfflineEntries,
+} from './offlineCacheSlice';
+
+type App = Awaited<ReturnType<typeof renderTab>>;
+
+const TITLE = 'Bleed a radiator';
+const contribution = buildContribution({ title: TITLE });
+const message = buildMessage({ body: 'The door code is 4821' });
+
+/** Moves the app to the background and back, which stores the cache without waiting for its interval. */
+async function storeCache({ store }: App, expectedText: string) {
+  act(() => {
+    store.dispatch(setInForeground(false));
+    store.dispatch(setInForeground(true));
+  });
+  await waitForStoredText(expectedText);
+}
+
+/** Closes the app. Returns the options of a cold start in which the server never answers. */
+async function prepareColdStart(app: App, expectedText: string) {
+  await storeCache(app, expectedText);
+  await closeApp();
+  mockPending('all', '/*');
+  return { account: null, services: app.services };
+}
+
+async function renderFeed() {
+  mockSuccess('get', '/feed/for-you', { items: [contribution] });
+  mockSuccess('get', `/contributions/${contribution.id}`, { ...contribution, body: 'Full text' });
+  const app = await renderTab(['Discover']);
+  await screen.findByText(TITLE);
+  return app;
+}
+
+async function renderInbox() {
+  mockThreadLists([buildThread()]);
+  const app = await renderTab(['Inbox']);
+  await screen.findByText('Tomas Keller');
+  return app;
+}
+
+async function renderOpenThread() {
+  mockThread({}, [message]);
+  const app = await renderInbox();
+  await userEvent.press(screen.getByText('Tomas Keller'));
+  await screen.findByText(message.body);
+  return app;
+}
+
+describe('cold start before any response', () => {
+  it('shows the cached feed', async () => {
+    const options = await prepareColdStart(await renderFeed(), TITLE);
+
+    await renderTab(['Discover'], options);
+
+    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows an item that was opened', async () => {
+    const app = await renderFeed();
+    await userEvent.press(screen.getByText(TITLE));
+    await screen.findByText('Full text');
+    const options = await prepareColdStart(app, 'Full text');
+
+    await renderScreen(['Contribution', { id: contribution.id }], options);
+
+    expect(await screen.findByText('Full text')).toBeOnTheScreen();
+  });
+
+  it('shows an item that was saved without being opened', async () => {
+    const app = await renderFeed();
+    mockSuccess('put', `/contributions/${contribution.id}/save`);
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Save' }));
+    const options = await prepareColdStart(app, 'Full text');
+
+    await renderScreen(['Contribution', { id: contribution.id }], options);
+
+    expect(await screen.findByText('Full text')).toBeOnTheScreen();
+  });
+
+  it('shows the Saved list', async () => {
+    mockSuccess('get', `/users/${viewer.id}`, buildProfile(viewer));
+    mockSuccess('get', '/me/saved', { items: [contribution] });
+    const app = await renderTab(['OwnProfile']);
+    await userEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
+    await screen.findByText(TITLE);
+
+    await renderTab(['OwnProfile'], await prepareColdStart(app, TITLE));
+    await userEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
+
+    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows threads and their messages', async () => {
+    const options = await prepareColdStart(await renderOpenThread(), message.body);
+
+    await renderTab(['Inbox'], options);
+    await userEvent.press(await screen.findByText('Tomas Keller'));
+
+    expect(await screen.findByText(message.body)).toBeOnTheScreen();
+  });
+});
+
+describe('size limit', () => {
+  /** Stores the entries one after another, each half the size of the cache by default. */
+  function listRetainedKeys(entries: (Partial<OfflineEntry> & { cacheKey: string })[]) {
+    const defaults = { data: {}, isPinned: false, characterCount: MAX_CACHE_CHARACTERS / 2 };
+    return entries
+      .map((entry) => storeOfflineEntries([{ ...defaults, ...entry }]))
+      .reduce(offlineCacheSlice.reducer, offlineCacheSlice.getInitialState())
+      .entries.map(({ cacheKey }) => cacheKey);
+  }
+
+  it('evicts the least recently used entry', () => {
+    const entries = ['a', 'b', 'a', 'c'].map((cacheKey) => ({ cacheKey }));
+
+    expect(listRetainedKeys(entries)).toEqual(['c', 'a']);
+  });
+
+  it('keeps a pinned entry instead of a newer one', () => {
+    const entries = [{ cacheKey: 'a', isPinned: true }, { cacheKey: 'b' }, { cacheKey: 'c' }];
+
+    expect(listRetainedKeys(entries)).toEqual(['a', 'c']);
+  });
+
+  it('skips an entry that is larger than the cache', () => {
+    const entries = [
+      { cacheKey: 'a' },
+      { cacheKey: 'b', characterCount: MAX_CACHE_CHARACTERS + 1 },
+    ];
+
+    expect(listRetainedKeys(entries)).toEqual(['a']);
+  });
+});
+
+describe('refused access', () => {
+  it.each([
+    [404, 'not_found'],
+    [403, 'membership_required'],
+  ] as const)('drops every copy of an item after a %d', async (status, code) => {
+    const app = await renderFeed();
+    await storeCache(app, TITLE);
+    mockError('get', `/contributions/${contribution.id}`, status, code);
+
+    await userEvent.press(screen.getByText(TITLE));
+
+    await waitFor(async () => expect(await readStorage()).not.toContain(TITLE));
+    expect(JSON.stringify(app.store.getState())).not.toContain(TITLE);
+  });
+
+  it("drops an open thread's messages after a 404", async () => {
+    const app = await renderOpenThread();
+    await storeCache(app, message.body);
+    mockError('get', `${THREAD_PATH}*`, 404, 'not_found');
+
+    emitServerEvent({ type: 'thread', threadId: THREAD_ID });
+
+    await screen.findByText("This isn't available");
+    await waitFor(async () => expect(await readStorage()).not.toContain(message.body));
+  });
+
+  it('keeps cached content after a server error', async () => {
+    await renderInbox();
+    mockError('get', '/threads', 500, 'internal_error');
+
+    emitServerEvent({ type: 'thread', threadId: THREAD_ID });
+
+    await screen.findByText("Couldn't refresh.");
+    expect(screen.getByText('Tomas Keller')).toBeOnTheScreen();
+  });
+});
+
+describe('unreachable server', () => {
+  afterEach(() => jest.useRealTimers());
+
+  async function disconnectServer() {
+    mockNetworkError('all', '/*');
+    emitServerEvent({ type: 'thread', threadId: THREAD_ID });
+    await screen.findByText('Offline');
+  }
+
+  it('keeps cached content below the Offline strip', async () => {
+    await renderInbox();
+
+    await disconnectServer();
+
+    expect(screen.getByText('Tomas Keller')).toBeOnTheScreen();
+  });
+
+  it('offers the composer in a listed thread that was never opened', async () => {
+    await renderInbox();
+    await disconnectServer();
+
+    await userEvent.press(screen.getByText('Tomas Keller'));
+
+    await screen.findByText("Some messages didn't load.");
+    expect(screen.getByLabelText('Message')).toBeVisible();
+  });
+
+  it('refetches when the server answers again', async () => {
+    await renderInbox();
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
+    await disconnectServer();
+    mockServer.resetHandlers();
+    mockThreadLists([buildThread({ kind: 'group', name: 'Workshop crew' })]);
+
+    await act(() => jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS));
+
+    expect(await screen.findByText('Workshop crew')).toBeOnTheScreen();
+  });
+});
+
+describe('change of user', () => {
+  it.each([
+    ['a sign-out', (store: AppStore) => store.dispatch(endSession())],
+    ['an expired session', (store: AppStore) => store.dispatch(expireSession())],
+  ])('keeps nothing of the first user after %s', async (_name, closeSession) => {
+    const app = await renderOpenThread();
+    mockPending('all', '/*');
+    app.store.dispatch(enqueueMessage({ threadId: THREAD_ID, body: 'Queued text' }));
+    app.store.dispatch(
+      saveMessageDraft({ threadId: THREAD_ID, body: 'Draft text', attachments: [] }),
+    );
+    await storeCache(app, message.body);
+    const account = buildAccount({
+      ...buildUser({ handle: 'joon', displayName: 'Joon' }),
+      email: 'joon@example.com',
+    });
+
+    await act(async () => void (await closeSession(app.store)));
+    await act(() => app.store.dispatch(startSession({ token: 'second-token', account })));
+
+    await waitForStoredText(account.email);
+    const deviceData = JSON.stringify(app.store.getState()) + (await readStorage());
+    const firstUserData = [
+      viewer.id,
+      'ana@example.com',
+      'test-token',
+      THREAD_ID,
+      message.body,
+      'Queued text',
+      'Draft text',
+    ];
+    expect(firstUserData.filter((text) => deviceData.includes(text))).toEqual([]);
+  });
+});
