@@ -25,10 +25,21 @@ function expectUploadCount(page: Page, expectedCount: number) {
 
 test('photo field', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/create');
-  await openMediaPicker(page);
+  await getButton(page, /^Photo or video/).click();
+  await captureScreen(page, 'media-field-empty');
+
+  await getButton(page, 'Add photos or a video').click();
   await expect(getButton(page, 'Record a video')).toBeInViewport();
   await captureScreen(page, 'media-picker');
 
+  // Chromium denies every permission that the list leaves out.
+  await page.context().grantPermissions([]);
+  await getButton(page, 'Take a photo').click();
+  await expect(getButton(page, 'Open Settings')).toBeInViewport();
+  await captureScreen(page, 'media-permission-denied');
+  await getButton(page, 'Not now').click();
+
+  await getButton(page, 'Add photos or a video').click();
   await pickImages(page, 3);
   await getButton(page, 'Edit: Photo 2 of 3').click();
   await page.getByRole('textbox', { name: 'Alt text' }).fill(ALT_TEXT);
@@ -115,16 +126,25 @@ test('video player', async ({ openApp }) => {
   await captureScreen(page, 'media-player');
 });
 
-test('share sheet', async ({ openApp }) => {
+test('carousel row and share sheet', async ({ openApp }) => {
   const title = 'How we rebound a water-damaged parish register '.repeat(4).slice(0, 150);
-  const { id } = await (await createMember()).publishContribution({ type: 'question', title });
-  const page = await openApp(await signInMember('tomas@example.com'), '/profile');
-  await getButton(page, 'Share profile').click();
-  await expect(getButton(page, 'Copy link')).toBeInViewport();
-  await captureScreen(page, 'share-profile');
+  const author = await createMember();
+  const photos = [await uploadImage(author, 0), await uploadImage(author, 1)];
+  await author.publishContribution({ type: 'media', title, mediaIds: photos.map(({ id }) => id) });
+  const page = await openApp(
+    await signInMember('tomas@example.com'),
+    `/u/${author.account.handle}`,
+  );
+  await getButton(page, 'Photo 2 of 2').scrollIntoViewIfNeeded();
+  await expect(page.getByText('2/2')).toBeVisible();
+  await captureScreen(page, 'media-carousel-row');
 
-  await page.goto(`/c/${id}`);
   await getButton(page, 'Share').click();
   await expect(getButton(page, 'Copy link')).toBeInViewport();
   await captureScreen(page, 'share-contribution-extreme');
+
+  await page.goto('/profile');
+  await getButton(page, 'Share profile').click();
+  await expect(getButton(page, 'Copy link')).toBeInViewport();
+  await captureScreen(page, 'share-profile');
 });

@@ -36,7 +36,14 @@ export function ImageField({ label, value, ...options }: ImageFieldProps) {
     <Column gap="sm">
       <Column align="center">
         <View style={isAvatar ? styles.avatar : styles.banner}>
-          <View style={[styles.frame, isAvatar && styles.round, !hasImage && styles.empty]}>
+          <View
+            style={[
+              styles.frame,
+              isAvatar && styles.round,
+              !hasImage && styles.empty,
+              attachment?.failure && styles.failed,
+            ]}
+          >
             <Touchable
               aria-label={t(hasImage ? 'media.field.change' : 'media.field.add', { name: label })}
               onPress={picker.isPreparing ? undefined : picker.openPicker}
@@ -106,6 +113,7 @@ const useStyles = createStyles((colors) => ({
   },
   round: { borderRadius: radius.full },
   empty: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.border },
+  failed: { borderWidth: 2, borderColor: colors.danger },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   editMark: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -9,13 +9,14 @@ import { getPageIndex, isNearPage } from './paging';
 import type { Media } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../hooks/useLayout';
 import { useNavigator } from '../../navigation/useNavigator';
 import { fixedColors } from '../../theme/colors';
 import { createStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 
 /** Bounds of width ÷ height. A row crops more, so that the feed stays dense. */
-const ASPECT_RATIOS = { row: { min: 3 / 2, max: 2 }, hero: { min: 1, max: 16 / 9 } };
+const ASPECT_RATIOS = { row: { min: 3 / 2, max: 2 }, hero: { min: 1, max: 4 / 3 } };
 
 interface MediaCarouselProps {
   media: Media[];
@@ -26,9 +27,11 @@ interface MediaCarouselProps {
 /** Swipeable photos, or a video's poster. A press opens the full-screen viewer. */
 export function MediaCarousel({ media, variant }: MediaCarouselProps) {
   const styles = useStyles();
+  const { hasRail } = useLayout();
   const [firstItem] = media;
   if (!firstItem) return null;
-  const { min, max } = ASPECT_RATIOS[variant];
+  // On a tablet, a square hero would push the text off the screen.
+  const { min, max } = ASPECT_RATIOS[hasRail ? 'row' : variant];
   const aspectRatio = Math.min(max, Math.max(min, firstItem.width / firstItem.height));
   return (
     <View style={[styles.frame, variant === 'row' && styles.rounded, { aspectRatio }]}>
@@ -45,15 +48,24 @@ export function MediaCarousel({ media, variant }: MediaCarouselProps) {
 function CarouselPager({ media }: { media: Media[] }) {
   const [pageIndex, setPageIndex] = useState(0);
   const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** Keeps the current page aligned after a rotation. */
+  function alignPage() {
+    scrollViewRef.current?.scrollTo({ x: pageIndex * width, animated: false });
+  }
+
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onScroll={(event) => setPageIndex(getPageIndex(event.nativeEvent, media.length))}
         onLayout={(event) => setPageSize(event.nativeEvent.layout)}
+        onContentSizeChange={alignPage}
         style={StyleSheet.absoluteFill}
       >
         {media.map((item, index) => (

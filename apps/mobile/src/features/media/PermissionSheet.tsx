@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PickerPermission } from './launchPicker';
+import type { MediaPermission } from '../../services/systemSettings';
 import { Button } from '../../components/Button';
 import { IconDisc } from '../../components/IconDisc';
 import { Row } from '../../components/Layout';
@@ -11,7 +11,7 @@ import { useServices } from '../../services/services';
 const PERMISSION_ICONS = { camera: 'camera-off-outline', library: 'image-off-outline' } as const;
 
 interface PermissionSheetProps {
-  permission: PickerPermission;
+  permission: MediaPermission;
   onClose: () => void;
 }
 

@@ -3,7 +3,6 @@ import * as ImagePicker from 'expo-image-picker';
 import { MAX_VIDEO_SECONDS } from './createAttachments';
 
 export type PickerSource = 'library' | 'photoCamera' | 'videoCamera';
-export type PickerPermission = 'library' | 'camera';
 
 export interface PickerOptions {
   /** The number of photos that one pick may return. */
@@ -11,13 +10,6 @@ export interface PickerOptions {
   allowVideo?: boolean;
   /** Shows the system's square crop tool. Requires a maxCount of 1. */
   cropsToSquare?: boolean;
-}
-
-export async function requestPermission(permission: PickerPermission): Promise<boolean> {
-  const { granted } = await (permission === 'camera'
-    ? ImagePicker.requestCameraPermissionsAsync()
-    : ImagePicker.requestMediaLibraryPermissionsAsync());
-  return granted;
 }
 
 /** Opens the system's picker or camera. Resolves to no assets if the user cancels. */

@@ -3,18 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Attachment } from './attachment';
 import { createAttachments } from './createAttachments';
-import {
-  launchPicker,
-  type PickerOptions,
-  type PickerPermission,
-  type PickerSource,
-  requestPermission,
-} from './launchPicker';
+import { launchPicker, type PickerOptions, type PickerSource } from './launchPicker';
 import { PermissionSheet } from './PermissionSheet';
 import { deleteAttachmentFiles } from './uploadAttachment';
 import { ActionSheet } from '../../components/ActionMenu';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../services/services';
+import type { MediaPermission } from '../../services/systemSettings';
 import { useAppDispatch } from '../../store/hooks';
 
 interface AttachmentPickerOptions extends PickerOptions {
@@ -26,9 +21,9 @@ interface AttachmentPickerOptions extends PickerOptions {
 export function useAttachmentPicker({ onPick, ...options }: AttachmentPickerOptions) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { files } = useServices();
+  const { files, systemSettings } = useServices();
   const showToast = useToast();
-  const [sheet, setSheet] = useState<'source' | PickerPermission | null>(null);
+  const [sheet, setSheet] = useState<'source' | MediaPermission | null>(null);
   const [isPreparing, setIsPreparing] = useState(false);
   const closeSheet = () => setSheet(null);
 
@@ -43,7 +38,7 @@ export function useAttachmentPicker({ onPick, ...options }: AttachmentPickerOpti
 
   async function pickAttachments(source: PickerSource) {
     const permission = source === 'library' ? 'library' : 'camera';
-    if (!(await requestPermission(permission))) {
+    if (!(await systemSettings.requestMediaPermission(permission))) {
       setSheet(permission);
       return;
     }

@@ -1,5 +1,8 @@
-import type { SystemSettings } from '../../services/systemSettings';
+import { deviceSystemSettings, type SystemSettings } from '../../services/systemSettings';
 
 export function createMockSystemSettings() {
-  return { openSettings: jest.fn(() => Promise.resolve()) } satisfies SystemSettings;
+  return {
+    ...deviceSystemSettings,
+    openSettings: jest.fn(() => Promise.resolve()),
+  } satisfies SystemSettings;
 }
