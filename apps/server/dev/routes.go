@@ -28,7 +28,12 @@ func newPreviewCORS() gin.HandlerFunc {
 	settings.AddAllowHeaders("Authorization", "Range")
 	settings.AddExposeHeaders("Retry-After")
 	settings.MaxAge = time.Hour
-	return cors.New(settings)
+	applyCORS := cors.New(settings)
+	return func(c *gin.Context) {
+		// Without it, the browser reuses an image that it cached without CORS headers for a CORS request.
+		c.Header("Vary", "Origin")
+		applyCORS(c)
+	}
 }
 
 func registerDevRoutes(instance *app.App, sender *fakes.LogSender) {

@@ -18,13 +18,28 @@ import {
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
+const SESSION_ENDING_ENDPOINTS = ['signOut', 'deleteAccount'];
+
+interface RequestState {
+  session: SessionState;
+  connectivity: ConnectivityState;
+  api: { mutations: Record<string, { endpointName: string; status: string }> };
+}
+
+/** While the user ends the session, a 401 is expected, and expiry would abort their request. */
+function isEndingSession({ api }: RequestState): boolean {
+  return Object.values(api.mutations).some(
+    ({ endpointName, status }) =>
+      status === 'pending' && SESSION_ENDING_ENDPOINTS.includes(endpointName),
+  );
+}
+
 const baseQuery: BaseQueryFn<string | FetchArgs, unknown, RequestError> = async (
   request,
   queryApi,
 ) => {
   // RTK Query types the state and the thunk's extra argument as unknown.
-  const getState = () =>
-    queryApi.getState() as { session: SessionState; connectivity: ConnectivityState };
+  const getState = () => queryApi.getState() as RequestState;
   const { apiUrl } = queryApi.extra as { apiUrl: string };
 
   const { token } = getState().session;
@@ -44,7 +59,9 @@ const baseQuery: BaseQueryFn<string | FetchArgs, unknown, RequestError> = async 
   if (!queryApi.signal.aborted && isReachable !== getState().connectivity.isServerReachable) {
     queryApi.dispatch(setServerReachable(isReachable));
   }
-  if (token && token === getState().session.token && hasErrorCode(error, 'unauthorized')) {
+  const isCurrentTokenRefused =
+    token !== null && token === getState().session.token && hasErrorCode(error, 'unauthorized');
+  if (isCurrentTokenRefused && !isEndingSession(getState())) {
     queryApi.dispatch(expireSession());
   }
 

@@ -48,14 +48,23 @@ func (s *seeder) planThread(entry threadEntry) {
 	for _, message := range entry.Messages {
 		age -= messageInterval
 		s.addStep(age, func(ctx context.Context) error {
-			imageID, err := s.uploadFile(ctx, s.userIDs[message.Author], message.Image, nil)
-			if err != nil {
-				return err
-			}
-			input := api.MessageInput{ID: uuid.New(), Body: message.Body, MediaID: imageID}
-			return dropResult(s.Messaging.SendMessage(ctx, s.userIDs[message.Author], threadID, input))
+			return s.sendMessage(ctx, threadID, message)
 		})
 	}
+}
+
+func (s *seeder) sendMessage(ctx context.Context, threadID uuid.UUID, entry messageEntry) error {
+	senderID := s.userIDs[entry.Author]
+	imageID, err := s.uploadFile(ctx, senderID, entry.Image, nil)
+	if err != nil {
+		return err
+	}
+	input := api.MessageInput{ID: uuid.New(), Body: entry.Body, MediaID: imageID}
+	message, err := s.Messaging.SendMessage(ctx, senderID, threadID, input)
+	if err != nil {
+		return err
+	}
+	return s.Messaging.MarkThreadRead(ctx, senderID, threadID, message.Sequence)
 }
 
 func (s *seeder) planLiveSession(entry liveSessionEntry) {

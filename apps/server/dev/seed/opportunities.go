@@ -21,6 +21,8 @@ type opportunityEntry struct {
 	Responses []messageEntry      `json:"responses"`
 	// Outcome, if set, is the state that the opportunity reaches with its first response.
 	Outcome api.OpportunityState `json:"outcome"`
+	// Messages are sent in the collaboration thread.
+	Messages []messageEntry `json:"messages"`
 }
 
 func (s *seeder) planOpportunity(entry opportunityEntry) {
@@ -42,6 +44,16 @@ func (s *seeder) planOpportunity(entry opportunityEntry) {
 				return dropResult(s.Opportunity.DecideResponse(ctx, s.userIDs[entry.Author], input.ID, api.OpportunityResponseStateAccepted))
 			})
 		}
+	}
+	for _, message := range entry.Messages {
+		age -= messageInterval
+		s.addStep(age-day, func(ctx context.Context) error {
+			collaboration, err := s.Opportunity.GetCollaboration(ctx, s.userIDs[entry.Author], opportunityID)
+			if err != nil {
+				return err
+			}
+			return s.sendMessage(ctx, *collaboration.ThreadID, message)
+		})
 	}
 	if entry.Outcome == api.OpportunityStateCompleted {
 		s.addStep(age-collaborationLength, func(ctx context.Context) error {

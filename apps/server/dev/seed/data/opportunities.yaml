@@ -3,6 +3,9 @@ opportunities:
     age: 150d
     kind: need
     title: Boiler room audit
+    messages:
+      - { author: tomas, body: Every valve has a tag now. The diagram is on the door. }
+      - { author: omar, body: The committee is delighted. Thank you. }
     body: Nobody on the committee knows what half of the valves do. We would like them labelled
       and explained.
     skills: [heating]
@@ -14,6 +17,8 @@ opportunities:
     age: 33d
     kind: need
     title: Measure up a house for a heat loss survey
+    messages:
+      - { author: priya, body: Any time after ten suits me. The side gate is open. }
     body: Seven rooms and a lot of bay windows. Good practice for a trainee.
     skills: [surveying, retrofit]
     outcome: completed
@@ -27,6 +32,9 @@ opportunities:
     body: One hour, about fifteen people, and a spare radiator to practise on.
     skills: [heating, teaching]
     outcome: in_progress
+    messages:
+      - { author: joon, body: 'Do you need anything besides the radiator?' }
+      - { author: tomas, body: A bucket and some old towels. }
     responses:
       - author: tomas
         body: Happy to. I have a cut-away valve that explains it better than I do.
