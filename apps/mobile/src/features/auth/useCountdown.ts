@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
 const MS_PER_SECOND = 1000;
+/** Shorter than a second, so that timer drift skips no value. */
+const TICK_INTERVAL_MS = 250;
 
 /** Counts toward a deadline, so that it stays correct while the user is in the mail app. */
 export function useCountdown(initialSeconds: number) {
@@ -11,8 +13,8 @@ export function useCountdown(initialSeconds: number) {
   useEffect(() => {
     if (!isRunning) return;
     const interval = setInterval(
-      () => setRemainingSeconds(Math.max(0, Math.round((deadline - Date.now()) / MS_PER_SECOND))),
-      MS_PER_SECOND,
+      () => setRemainingSeconds(Math.max(0, Math.ceil((deadline - Date.now()) / MS_PER_SECOND))),
+      TICK_INTERVAL_MS,
     );
     return () => clearInterval(interval);
   }, [deadline, isRunning]);

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/colors';
+import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 import { SettingsSection } from './SettingsSection';
 import { useMutedKinds } from './useMutedKinds';
 
@@ -45,6 +46,7 @@ export function NotificationSettingsScreen() {
         <SettingsSection title={t('settings.notifications.alerts')}>
           <KindSwitch kind="live_reminder" icon="access-point" iconColor="live" />
         </SettingsSection>
+        <NotificationPermissionNotice />
       </ScrollContent>
     </Screen>
   );

@@ -21,8 +21,11 @@ export function ProfileCard() {
             <Text variant="heading" numberOfLines={2}>
               {account.displayName}
             </Text>
-            <Text variant="caption" color="textTertiary">
-              @{account.handle} · {t('settings.profile.title')}
+            <Text variant="caption" color="textTertiary" numberOfLines={1}>
+              @{account.handle}
+            </Text>
+            <Text variant="caption" color="accent" isBold>
+              {t('settings.profile.title')}
             </Text>
           </Column>
           <Icon name="chevron-right" />

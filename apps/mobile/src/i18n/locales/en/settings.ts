@@ -57,6 +57,12 @@ export const settings = {
       'Choose what gets your attention. Anything you turn off still appears in Activity, quietly.',
     badges: 'Show a badge for',
     alerts: 'Send a notification for',
+    permission: {
+      title: 'Notifications are off on this device',
+      description: 'Until you allow them, Live reminders appear only in Activity.',
+      undetermined: 'Allow notifications',
+      denied: 'Open Settings',
+    },
     kinds: {
       reply: { title: 'Replies', subtitle: 'Someone replies to your contribution' },
       mention: { title: 'Mentions', subtitle: 'Someone mentions your handle' },

@@ -61,6 +61,13 @@ export const settings: typeof english = {
       'Elige qué merece tu atención. Lo que desactives seguirá apareciendo en Actividad, sin avisarte.',
     badges: 'Mostrar un indicador para',
     alerts: 'Enviar una notificación para',
+    permission: {
+      title: 'Las notificaciones están desactivadas en este dispositivo',
+      description:
+        'Hasta que las permitas, los recordatorios de Directos solo aparecen en Actividad.',
+      undetermined: 'Permitir notificaciones',
+      denied: 'Abrir Ajustes',
+    },
     kinds: {
       reply: { title: 'Respuestas', subtitle: 'Alguien responde a tu aportación' },
       mention: { title: 'Menciones', subtitle: 'Alguien menciona tu nombre de usuario' },
