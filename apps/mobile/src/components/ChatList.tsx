@@ -12,7 +12,6 @@ import type { PagedQuery } from './PagedList';
 
 /** Within this many points of the end, the list counts as scrolled to the bottom. */
 const BOTTOM_THRESHOLD = 40;
-const START_AT_BOTTOM = { startRenderingFromBottom: true };
 
 export interface ChatListRef {
   /** Call it when the user sends a message. */
@@ -26,6 +25,8 @@ interface ChatListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'g
   query?: PagedQuery<unknown>;
   /** Shown above the oldest row. */
   header?: ReactNode;
+  /** Whether rows that do not fill the list stay at its top. */
+  isTopAligned?: boolean;
   onScrolledUpChange?: (isScrolledUp: boolean) => void;
   ref?: Ref<ChatListRef>;
 }
@@ -39,6 +40,7 @@ export function ChatList<Row extends { id: string }>({
   rows,
   query,
   header,
+  isTopAligned = false,
   onScrolledUpChange,
   ref,
   ...listProps
@@ -86,7 +88,7 @@ export function ChatList<Row extends { id: string }>({
         tabIndex={0}
         data={rows}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={START_AT_BOTTOM}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: !isTopAligned }}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         onLayout={handleResize}
         onContentSizeChange={handleResize}

@@ -52,6 +52,7 @@ export function MessageStream({ room, stream }: { room: LiveRoom; stream: LiveSt
         <ChatList
           rows={isLive ? (frozenMessages ?? messages) : messages}
           query={isLive ? undefined : query}
+          isTopAligned
           getItemType={({ kind }) => kind}
           onScrolledUpChange={(isScrolledUp) =>
             setFrozenMessages((frozen) => (isScrolledUp ? (frozen ?? messages) : undefined))
