@@ -32,8 +32,7 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling']],
-          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
@@ -44,6 +43,10 @@ export default defineConfig(
     extends: [typescriptConfigs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
+      // Both traverse RTK Query's and React Native's types at each use, for seconds per file. The
+      // app declares no enum, and its only class is the error boundary.
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
+      '@typescript-eslint/no-unsafe-enum-assignment': 'off',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],

@@ -74,7 +74,7 @@ func startIsolatedHub(t *testing.T, admitViewer func() bool) isolatedHub {
 		cancel()
 		group.Wait()
 		httpServer.Close()
-		assert.NoError(t, client.Close())
+		require.NoError(t, client.Close())
 		redisServer.Close()
 	})
 	t.Cleanup(stop)

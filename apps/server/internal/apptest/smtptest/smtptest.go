@@ -60,7 +60,7 @@ func StartServer(t *testing.T, options Options) *Server {
 	var group sync.WaitGroup
 	group.Go(func() { assert.ErrorIs(t, smtpServer.Serve(listener), net.ErrClosed) })
 	server.Stop = sync.OnceFunc(func() {
-		assert.NoError(t, listener.Close())
+		require.NoError(t, listener.Close())
 		group.Wait()
 	})
 	t.Cleanup(server.Stop)
