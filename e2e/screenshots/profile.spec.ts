@@ -1,10 +1,10 @@
 import type { Profile } from '../../apps/mobile/src/api/generated';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
+import { captureLoadedScreen } from '../support/loadedScreen';
 import { createMember, signInMember } from '../support/member';
 import { holdRequests } from '../support/network';
 import { test } from '../support/test';
-import { captureLoadedScreen } from '../support/loadedScreen';
 
 test('own profile', async ({ openApp }) => {
   const page = await openApp(await signInMember('tomas@example.com'), '/profile');
