@@ -1,11 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 export function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Gives a field focus and selects the range from `start` to `end`. */

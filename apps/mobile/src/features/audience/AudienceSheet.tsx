@@ -12,7 +12,12 @@ import { Sheet } from '../../components/Sheet';
 import { Skeleton, SkeletonLine } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { describeAudience } from './audienceText';
-import { AUDIENCE_ICONS, type AudienceValue, toAudienceValue } from './audienceValue';
+import {
+  AUDIENCE_ICONS,
+  type AudienceValue,
+  isSameAudience,
+  toAudienceValue,
+} from './audienceValue';
 
 interface AudienceSheetProps {
   value: AudienceValue;
@@ -31,9 +36,7 @@ export function AudienceSheet({ value, onSelect, onClose }: AudienceSheetProps) 
         key={option.community?.id ?? option.audience}
         {...describeAudience(t, option)}
         icon={AUDIENCE_ICONS[option.audience]}
-        isSelected={
-          option.audience === value.audience && option.community?.id === value.community?.id
-        }
+        isSelected={isSameAudience(option, value)}
         onSelect={() => onSelect(option)}
       />
     );

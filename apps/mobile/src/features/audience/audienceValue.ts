@@ -13,6 +13,10 @@ export const AUDIENCE_ICONS: Record<Audience, IconName> = {
   community: 'account-group-outline',
 };
 
+export function isSameAudience(first: AudienceValue, second: AudienceValue): boolean {
+  return first.audience === second.audience && first.community?.id === second.community?.id;
+}
+
 /** Returns the audience of one community, or the public audience without one. */
 export function toAudienceValue(community: CommunitySummary | undefined): AudienceValue {
   if (!community) return { audience: 'public' };

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
@@ -35,14 +34,11 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
     <Row>
       <Column flex={1}>
         <ListRow
-          icon={CONTRIBUTION_ICONS[type]}
+          icon={hasFailedUpload ? 'alert-circle-outline' : CONTRIBUTION_ICONS[type]}
+          iconColor={hasFailedUpload ? 'danger' : 'accent'}
           title={title}
           subtitle={subtitle}
-          trailing={
-            hasFailedUpload && (
-              <Badge icon="alert-circle" color="danger" label={t('media.upload.failed')} />
-            )
-          }
+          trailing={null}
           onPress={() => openScreen('Compose', { type, draftId: draft.id })}
         />
       </Column>

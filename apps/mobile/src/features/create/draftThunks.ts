@@ -1,8 +1,16 @@
 import type { AppThunk } from '../../store/types';
+import { type AudienceValue, isSameAudience } from '../audience/audienceValue';
 import { deleteAttachmentFiles } from '../media/uploadAttachment';
 import { createContribution, updateContribution } from './contributionRequests';
 import { type ContributionValues, listAttachments } from './contributionValues';
 import { markDraftSubmitted, removeDraft, selectDraft } from './draftsSlice';
+
+/** An earlier request published the draft to another audience, which is now fixed. */
+export class AudienceConflictError extends Error {
+  constructor(readonly publishedAudience: AudienceValue) {
+    super(`draft is already published with audience ${publishedAudience.audience}`);
+  }
+}
 
 export function deleteLocalFiles(values: ContributionValues): AppThunk {
   return (dispatch) => {
@@ -25,6 +33,8 @@ export function publishDraft(id: string, values: ContributionValues): AppThunk<P
     const isSubmissionOutdated = selectDraft(getState(), id)?.submission === 'outdated';
     dispatch(markDraftSubmitted(id));
     const contribution = await dispatch(createContribution(id, values));
+    if (!isSameAudience(contribution, values.audience))
+      throw new AudienceConflictError(contribution);
     // A repeated id returns the first request's content, which would drop the edits made since.
     if (isSubmissionOutdated) await dispatch(updateContribution(contribution, values));
     dispatch(deleteDraft(id));

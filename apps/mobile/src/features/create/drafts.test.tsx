@@ -1,17 +1,18 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { fillField, pressButton } from '../../testing/contributionForm';
+import { setServerReachable } from '../../store/connectivitySlice';
+import { fillField } from '../../testing/contributionForm';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildDraft } from '../../testing/factories/draft';
 import { buildAttachment } from '../../testing/factories/media';
+import { pressButton } from '../../testing/interactions';
 import { mockNetworkError, mockSuccess } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { closeApp, renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 import { buildUploadError, buildUploadResponse } from '../../testing/services/files';
-import { setServerReachable } from '../../store/connectivitySlice';
+import { waitForStoredText } from '../../testing/storage';
 import { type Draft, saveDraft, selectDraftCount } from './draftsSlice';
 
 function renderPicker(draft: Draft, services = createMockServices()) {
@@ -38,9 +39,7 @@ function mockPublication({ id }: Draft) {
 }
 
 async function restartApp(expectedStoredText: string) {
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem('persist:drafts')).toContain(expectedStoredText),
-  );
+  await waitForStoredText(expectedStoredText);
   await closeApp();
   await renderScreen(['Create']);
 }
@@ -135,7 +134,7 @@ describe('autosave', () => {
     await pressButton('Choose from library');
 
     await restartApp('corrupt_media');
-    await pressButton(/Failed/);
+    await pressButton(/upload failed/);
 
     expect(await screen.findByText('Photo failed to upload')).toBeOnTheScreen();
   });
@@ -199,6 +198,19 @@ describe('publish', () => {
     await screen.findByText('Published');
 
     expect(updateRequests).toMatchObject([{ body: { body: 'The loft is boarded.' } }]);
+  });
+
+  it('withholds an edit if the lost request published to another audience', async () => {
+    const draft = buildDraft();
+    await publishWithLostResponse(draft);
+    const { updateRequests } = mockPublication(draft);
+    await pressButton('Audience: Everyone');
+    await userEvent.press(await screen.findByRole('radio', { name: /^Followers/ }));
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText(/^This was already published to Everyone/)).toBeOnTheScreen();
+    expect(updateRequests).toEqual([]);
   });
 
   it('waits for a running upload', async () => {

@@ -7,7 +7,7 @@ export type ContentFieldName = Exclude<
 >;
 
 interface FormLayout {
-  /** In display order. Tags, audience and access follow them in every form. */
+  /** In display order. Audience, tags and access follow them in every form. */
   fields: ContentFieldName[];
   requiredFields: ContentFieldName[];
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { isServerError } from '../../api/errors';
@@ -7,8 +8,10 @@ import { useToast } from '../../components/Toast';
 import { useFormSubmit } from '../../forms/useFormSubmit';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useAppDispatch } from '../../store/hooks';
+import { describeAudience } from '../audience/audienceText';
 import { waitForUploads } from './contributionRequests';
 import type { ContributionValues } from './contributionValues';
+import { AudienceConflictError } from './draftThunks';
 
 /** Converts the name of a request field to the path of the form value that it came from. */
 function toFormPath(fieldName: string): string {
@@ -40,6 +43,7 @@ export function useContributionSubmit(
   form: UseFormReturn<ContributionValues>,
   { saveValues, successMessage, onSaved }: SubmitOptions,
 ): () => void {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const isMounted = useRef(false);
@@ -56,7 +60,10 @@ export function useContributionSubmit(
       await dispatch(waitForUploads(values));
       await saveValues(values);
     } catch (error) {
-      throw renameErrorFields(error);
+      if (!(error instanceof AudienceConflictError)) throw renameErrorFields(error);
+      const audience = describeAudience(t, error.publishedAudience).title;
+      form.setError('audience', { message: t('create.error.audienceConflict', { audience }) });
+      return;
     }
     playSuccessHaptic();
     showToast(successMessage);

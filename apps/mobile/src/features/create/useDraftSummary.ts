@@ -25,9 +25,11 @@ export function useDraftSummary({ values, updatedAt }: Draft) {
     return t('create.draft.editedOn', { date: formatDate(updatedAt) });
   }
 
+  const hasFailedUpload = listAttachments(values).some((attachment) => attachment.failure);
+  const status = hasFailedUpload ? t('create.draft.uploadFailed') : describeLastEdit();
   return {
     title: truncateText(findSummaryText(values) ?? t('create.draft.untitled')),
-    subtitle: `${t(`common.contributionType.${values.type}`)} · ${describeLastEdit()}`,
-    hasFailedUpload: listAttachments(values).some((attachment) => attachment.failure),
+    subtitle: `${t(`common.contributionType.${values.type}`)} · ${status}`,
+    hasFailedUpload,
   };
 }

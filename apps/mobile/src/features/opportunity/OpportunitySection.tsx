@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Contribution } from '../../api/generated';
 import { Button } from '../../components/Button';
-import { Card, Column } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { useAccount } from '../../hooks/useAccount';
 import { CollaborationCard } from './CollaborationCard';
 import { OpportunityProgress } from './OpportunityProgress';
@@ -47,28 +47,26 @@ export function OpportunitySection({ contribution }: { contribution: Contributio
 /** The viewer's main action, or the reason why there is none. */
 function NextAction({ isPoster, ...props }: OpportunityProps & { isPoster: boolean }) {
   const { state, responseCount, viewerResponseState } = props.opportunity;
-  if (state === 'cancelled') return <Notice kind={state} />;
+  if (state === 'cancelled') return <StateNotice kind={state} />;
   if (state !== 'open') {
     const isParticipant = isPoster || viewerResponseState === 'accepted';
-    if (!isParticipant) return <Notice kind={state} />;
+    if (!isParticipant) return <StateNotice kind={state} />;
     return <CollaborationCard {...props} isPoster={isPoster} />;
   }
   if (viewerResponseState) return null;
-  if (isPastDeadline(props.contribution)) return <Notice kind="pastDeadline" />;
-  if (isPoster) return responseCount === 0 ? <Notice kind="noResponses" /> : null;
+  if (isPastDeadline(props.contribution)) return <StateNotice kind="pastDeadline" />;
+  if (isPoster) return responseCount === 0 ? <StateNotice kind="noResponses" /> : null;
   return props.contribution.isLocked ? null : <RespondButton {...props} />;
 }
 
-function Notice({ kind }: { kind: keyof typeof NOTICE_ICONS }) {
+function StateNotice({ kind }: { kind: keyof typeof NOTICE_ICONS }) {
   const { t } = useTranslation();
   return (
-    <Card paddingHorizontal="md" paddingVertical="xs">
-      <ListRow
-        icon={NOTICE_ICONS[kind]}
-        title={t(`opportunity.notice.${kind}.title`)}
-        subtitle={t(`opportunity.notice.${kind}.description`)}
-      />
-    </Card>
+    <Notice
+      icon={NOTICE_ICONS[kind]}
+      title={t(`opportunity.notice.${kind}.title`)}
+      description={t(`opportunity.notice.${kind}.description`)}
+    />
   );
 }
 

@@ -69,6 +69,7 @@ export function SkillsField({ control, published }: ContributionFieldProps) {
       value={field.value}
       onChange={field.onChange}
       maxCount={limits.Skills.maxItems}
+      suggestionCount={3}
       error={fieldState.error?.message}
     />
   );

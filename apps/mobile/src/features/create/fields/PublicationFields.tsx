@@ -9,7 +9,7 @@ import { AudienceField } from '../../audience/AudienceField';
 import { TagsField } from '../../tags/TagsField';
 import type { ContributionFieldProps } from './fieldProps';
 
-/** The fields that every type has: tags, audience and access. */
+/** The fields that every type has: audience, tags and access. */
 export function PublicationFields({ control, type, published }: ContributionFieldProps) {
   const { t } = useTranslation();
   const account = useAccount();
@@ -20,6 +20,12 @@ export function PublicationFields({ control, type, published }: ContributionFiel
   return (
     <>
       <Divider />
+      <AudienceField
+        value={audience.value}
+        onChange={audience.onChange}
+        isReadOnly={published !== undefined}
+        error={errors.audience?.message}
+      />
       <TagsField
         label={t('create.tags.label')}
         hint={t(type === 'opportunity' ? 'create.opportunity.tagsHint' : 'create.tags.hint')}
@@ -27,14 +33,9 @@ export function PublicationFields({ control, type, published }: ContributionFiel
         value={tags.value}
         onChange={tags.onChange}
         maxCount={limits.ContributionTags.maxItems}
+        suggestionCount={3}
         fallbackSuggestions={account.tags}
         error={errors.tags?.message}
-      />
-      <AudienceField
-        value={audience.value}
-        onChange={audience.onChange}
-        isReadOnly={published !== undefined}
-        error={errors.audience?.message}
       />
       <AccessField value={access.value} onChange={access.onChange} errors={errors.access} />
     </>

@@ -123,12 +123,15 @@ export const create = {
     summary: 'Check the marked fields.',
     url: 'Enter a web address, like example.com/page.',
     attachments: 'Add a photo or a video.',
+    audienceConflict:
+      "This was already published to {{audience}} on an earlier try, and its audience can't change. Choose that audience to save your edits, or delete it from your profile.",
     failedUpload: "Retry or remove what didn't upload.",
   },
   draft: {
     section: 'Drafts',
     saved: 'Saved',
     untitled: 'Untitled',
+    uploadFailed: 'upload failed',
     editedToday: 'edited {{time}}',
     editedYesterday: 'edited yesterday',
     editedOn: 'edited {{date}}',

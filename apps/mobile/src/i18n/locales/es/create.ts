@@ -126,12 +126,15 @@ export const create: typeof english = {
     summary: 'Revisa los campos marcados.',
     url: 'Escribe una dirección web, como example.com/pagina.',
     attachments: 'Añade una foto o un vídeo.',
+    audienceConflict:
+      'Ya se publicó para «{{audience}}» en un intento anterior y la audiencia no se puede cambiar. Elígela para guardar tus cambios, o elimina la aportación desde tu perfil.',
     failedUpload: 'Reintenta o quita lo que no se subió.',
   },
   draft: {
     section: 'Borradores',
     saved: 'Guardado',
     untitled: 'Sin título',
+    uploadFailed: 'falló la subida',
     editedToday: 'último cambio: {{time}}',
     editedYesterday: 'último cambio: ayer',
     editedOn: 'último cambio: {{date}}',
