@@ -1,0 +1,84 @@
+import { expect } from '@playwright/test';
+
+import type { ContributionPage } from '../../apps/mobile/src/api/generated';
+import { captureScreen } from '../support/capture';
+import {
+  createResponse,
+  fillFields,
+  pressButton,
+  pressDialogButton,
+  publishOpportunity,
+} from '../support/create';
+import { createMember, signInMember } from '../support/member';
+import { test } from '../support/test';
+
+test('open opportunity', async ({ openApp }) => {
+  const omar = await signInMember('omar@example.com');
+  const { items } = await omar.sendRequest<ContributionPage>(
+    'GET',
+    '/me/opportunities?role=poster',
+  );
+  const path = `/c/${items.find((item) => item.opportunity?.state === 'open')?.id ?? ''}`;
+
+  const posterPage = await openApp(omar, path);
+  await expect(posterPage.getByRole('button', { name: 'Accept Tomas' })).toBeVisible();
+  await captureScreen(posterPage, 'opportunity-poster-responses');
+
+  const responderPage = await openApp(await signInMember('ana@example.com'), path);
+  await expect(responderPage.getByRole('button', { name: 'Withdraw' })).toBeVisible();
+  await captureScreen(responderPage, 'opportunity-responded');
+
+  const memberPage = await openApp(await signInMember('joon@example.com'), path);
+  await expect(memberPage.getByRole('button', { name: 'Respond', exact: true })).toBeVisible();
+  await captureScreen(memberPage, 'opportunity-open');
+  await pressButton(memberPage, 'Respond');
+  await fillFields(memberPage, { 'Your message': 'I can borrow a camera on the 23rd.' });
+  await captureScreen(memberPage, 'opportunity-respond');
+});
+
+test('collaboration', async ({ openApp }) => {
+  const poster = await createMember();
+  const responder = await createMember({
+    displayName: 'Maximiliana Featherstonehaugh-Cholmondeley Ibáñez',
+  });
+  await responder.followMember(poster);
+  const { id } = await publishOpportunity(poster, { audience: 'followers' });
+  await createResponse(responder, id, 'أستطيع الحضور يوم السبت ومعي الكاميرا الحرارية.');
+  const page = await openApp(poster, `/c/${id}`);
+
+  await page.getByRole('button', { name: 'Accept Maximiliana' }).click();
+  await pressDialogButton(page, 'Accept');
+  await expect(page.getByText("You're working with")).toBeVisible();
+  await captureScreen(page, 'opportunity-in-progress-extreme');
+
+  await pressButton(page, 'Mark complete');
+  await pressDialogButton(page, 'Mark complete');
+  await expect(page.getByLabel('Status: Completed')).toBeVisible();
+  await captureScreen(page, 'opportunity-completed');
+});
+
+test('cancelled opportunity', async ({ openApp }) => {
+  const poster = await createMember();
+  const { id } = await publishOpportunity(poster, { audience: 'followers' });
+  const page = await openApp(poster, `/c/${id}`);
+  await expect(page.getByText('No responses yet')).toBeVisible();
+  await captureScreen(page, 'opportunity-no-responses');
+
+  await poster.sendRequest('PATCH', `/opportunities/${id}`, { state: 'cancelled' });
+  await page.reload();
+  await expect(page.getByText('This was cancelled')).toBeVisible();
+  await captureScreen(page, 'opportunity-cancelled');
+});
+
+test('own opportunities', async ({ openApp }) => {
+  const posterPage = await openApp(await signInMember('omar@example.com'), '/opportunities');
+  await expect(posterPage.getByRole('button', { name: 'Boiler room audit' })).toBeVisible();
+  await captureScreen(posterPage, 'opportunity-own-posted');
+
+  const page = await openApp(await signInMember('tomas@example.com'), '/opportunities');
+  await expect(page.getByText('Nothing posted yet')).toBeVisible();
+  await captureScreen(page, 'opportunity-own-empty');
+  await page.getByRole('tab', { name: 'Responded' }).click();
+  await expect(page.getByRole('button', { name: 'Boiler room audit' })).toBeVisible();
+  await captureScreen(page, 'opportunity-own-responded');
+});
