@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
+import { patchCachedEntity } from '../../api/cachedEntities';
 import { describeError, hasErrorCode } from '../../api/errors';
 import { useToast } from '../../components/Toast';
 import { useFormSubmit } from '../../forms/useFormSubmit';
@@ -11,7 +12,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { useAppDispatch } from '../../store/hooks';
-import { patchCachedEntity } from '../../api/cachedEntities';
 import { profileSchema, toProfileInput, toProfileValues } from '../onboarding/profileForm';
 
 export function useProfileForm() {

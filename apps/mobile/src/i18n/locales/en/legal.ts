@@ -45,7 +45,7 @@ export const legal = {
       },
       visibility: {
         title: 'Who can see it',
-        body: "Other members can see your profile, your reputation, and who you follow and who follows you. Each contribution is shown to the audience you chose for it. Anyone with the link can see your profile and your public contributions, even without the app.\n\nOther members can't see your e-mail address, saved items or Coin balance. A creator can see that you unlocked their work or became a member, and a gift is shown to the room.",
+        body: "Other members can see your profile, your reputation, and who you follow and who follows you. Each contribution is shown to the audience you chose for it. Anyone with the link can see your profile and your public contributions, even without the app.\n\nOther members can't see your e-mail address, saved items or Coin balance. A creator can see that you unlocked their work or became a member, and a gift is shown to the room. Staff see your e-mail address when you ask for a payout.",
       },
       messages: {
         title: 'Conversations and reports',
@@ -53,7 +53,7 @@ export const legal = {
       },
       usage: {
         title: 'How we use it',
-        body: 'Your tags, follows and communities decide what we suggest. What you spend never does. We only e-mail you the codes you ask for. The region set on your device is used to check whether gifts are available there.',
+        body: 'Your tags, follows and communities decide what we suggest. What you spend never does. We use your e-mail address for sign-in codes and payouts, never for marketing. The region set on your device is used to check whether gifts are available there.',
       },
       media: {
         title: 'Your photos and videos',

@@ -47,7 +47,7 @@ export const legal: typeof english = {
       },
       visibility: {
         title: 'Quién puede verlo',
-        body: 'Los demás miembros pueden ver tu perfil, tu reputación, a quién sigues y quién te sigue. Cada aportación se muestra al público que elegiste. Cualquiera que tenga el enlace puede ver tu perfil y tus aportaciones públicas, incluso sin la app.\n\nLos demás miembros no pueden ver tu correo, tus guardados ni tu saldo de Monedas. Un creador puede ver que desbloqueaste su trabajo o que te hiciste miembro, y los regalos se muestran en la sala.',
+        body: 'Los demás miembros pueden ver tu perfil, tu reputación, a quién sigues y quién te sigue. Cada aportación se muestra al público que elegiste. Cualquiera que tenga el enlace puede ver tu perfil y tus aportaciones públicas, incluso sin la app.\n\nLos demás miembros no pueden ver tu correo, tus guardados ni tu saldo de Monedas. Un creador puede ver que desbloqueaste su trabajo o que te hiciste miembro, y los regalos se muestran en la sala. El equipo ve tu correo cuando solicitas un pago.',
       },
       messages: {
         title: 'Conversaciones y denuncias',
@@ -55,7 +55,7 @@ export const legal: typeof english = {
       },
       usage: {
         title: 'Cómo lo usamos',
-        body: 'Tus etiquetas, las personas que sigues y tus comunidades deciden lo que te sugerimos. Lo que gastas, nunca. Solo te enviamos por correo los códigos que pides. La región de tu dispositivo sirve para comprobar si allí hay regalos disponibles.',
+        body: 'Tus etiquetas, las personas que sigues y tus comunidades deciden lo que te sugerimos. Lo que gastas, nunca. Usamos tu correo para los códigos de acceso y los pagos, nunca para publicidad. La región de tu dispositivo sirve para comprobar si allí hay regalos disponibles.',
       },
       media: {
         title: 'Tus fotos y vídeos',
