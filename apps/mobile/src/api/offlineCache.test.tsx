@@ -1,12 +1,15 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { saveDraft } from '../features/create/draftsSlice';
 import { enqueueMessage, saveMessageDraft } from '../features/messaging/messageQueueSlice';
+import { addRecentSearch } from '../features/search/recentSearchesSlice';
 import { PROBE_INTERVAL_MS } from '../store/connectivity';
 import { setInForeground } from '../store/connectivitySlice';
 import { endSession, startSession } from '../store/session';
 import { expireSession } from '../store/sessionSlice';
 import type { AppStore } from '../store/types';
 import { buildContribution } from '../testing/factories/contribution';
+import { buildDraft } from '../testing/factories/draft';
 import { buildProfile } from '../testing/factories/profile';
 import {
   buildMessage,
@@ -253,10 +256,11 @@ describe('change of user', () => {
   ])('keeps nothing of the first user after %s', async (_name, closeSession) => {
     const app = await renderOpenThread();
     mockPending('all', '/*');
-    app.store.dispatch(enqueueMessage({ threadId: THREAD_ID, body: 'Queued text' }));
-    app.store.dispatch(
-      saveMessageDraft({ threadId: THREAD_ID, body: 'Draft text', attachments: [] }),
-    );
+    const body = 'Text typed by the first user';
+    app.store.dispatch(saveDraft(buildDraft({ body })));
+    app.store.dispatch(addRecentSearch(body));
+    app.store.dispatch(enqueueMessage({ threadId: THREAD_ID, body }));
+    app.store.dispatch(saveMessageDraft({ threadId: THREAD_ID, body, attachments: [] }));
     await storeCache(app, message.body);
     const account = buildAccount({
       ...buildUser({ handle: 'joon', displayName: 'Joon' }),
@@ -274,8 +278,7 @@ describe('change of user', () => {
       'test-token',
       THREAD_ID,
       message.body,
-      'Queued text',
-      'Draft text',
+      body,
     ];
     expect(firstUserData.filter((text) => deviceData.includes(text))).toEqual([]);
   });

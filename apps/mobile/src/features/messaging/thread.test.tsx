@@ -33,7 +33,7 @@ async function renderThread(thread: Partial<Thread> = {}, messages: Message[] = 
 
 function getTopOffset(element: typeof screen.root | null): number {
   if (!element) return 0;
-  // The test renderer types every prop as any.
+  // The test renderer's props are untyped.
   const { top } = StyleSheet.flatten([element.props.style as StyleProp<ViewStyle>]);
   return typeof top === 'number' ? top : getTopOffset(element.parent);
 }
