@@ -136,10 +136,10 @@ function MonthBar({ entry, currency, fraction, isSelected, onSelect }: MonthBarP
 
 const useStyles = createStyles((colors) => ({
   bars: { marginHorizontal: -BAR_MARGIN },
-  month: { flex: 1, gap: spacing.xs },
+  month: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
   plot: { minHeight: MAX_BAR_HEIGHT + spacing.xxl, justifyContent: 'flex-end', gap: spacing.xs },
   // The amount is wider than its bar.
-  amount: { marginHorizontal: -spacing.xl },
+  amount: { marginHorizontal: -spacing.xxxl },
   bar: {
     marginHorizontal: BAR_MARGIN,
     borderRadius: radius.small,

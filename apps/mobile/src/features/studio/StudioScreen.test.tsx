@@ -12,6 +12,7 @@ import {
 } from '../../testing/factories/studio';
 import { buildTier } from '../../testing/factories/tier';
 import { buildAccount, viewer } from '../../testing/factories/user';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -121,7 +122,7 @@ describe('payouts', () => {
     mockStudio({ earnings });
     const requests = mockSuccess('post', '/studio/payouts', payout);
     await renderScreen(['Studio']);
-    await userEvent.press(await findButton('Get paid'));
+    await pressButton('Get paid');
     mockStudio({ earnings, latestPayout: payout });
 
     await pressDialogButton('Request payout');
@@ -174,7 +175,7 @@ describe('locked content', () => {
     mockSuccess('get', '/studio/contributions', { items: [contribution] });
     const account = buildAccount({ isCreator: true, creatorStatus: 'eligible' });
     await renderScreen(['LockedContent'], { account });
-    await userEvent.press(await findButton(/^Edit price and access/));
+    await pressButton(/^Edit price and access/);
     await screen.findByLabelText('Price in Coins');
   }
 
@@ -185,7 +186,7 @@ describe('locked content', () => {
     mockSuccess('get', '/studio/contributions', { items: [updatedContribution] });
 
     fireEvent.changeText(screen.getByLabelText('Price in Coins'), '8');
-    await userEvent.press(await findButton('Save'));
+    await pressButton('Save');
 
     expect(await screen.findByText('8 Coins')).toBeVisible();
     expect(requests[0]?.body).toEqual({ access: 'coins', coinPrice: 8, preview });
@@ -195,7 +196,7 @@ describe('locked content', () => {
     await openAccessSheet();
 
     fireEvent.changeText(screen.getByLabelText('Free preview'), ' ');
-    await userEvent.press(await findButton('Save'));
+    await pressButton('Save');
 
     expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
   });
@@ -205,7 +206,7 @@ describe('locked content', () => {
     await openAccessSheet();
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Free' }));
-    await userEvent.press(await findButton('Save'));
+    await pressButton('Save');
 
     await screen.findByText("It's free to read now");
     expect(requests[0]?.body).toEqual({ access: 'free' });
@@ -219,7 +220,7 @@ describe('locked content', () => {
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Members' }));
     await userEvent.press(await screen.findByRole('radio', { name: /Workshop Circle/ }));
-    await userEvent.press(await findButton('Save'));
+    await pressButton('Save');
 
     await screen.findByText('Changes saved');
     expect(requests[0]?.body).toEqual({ access: 'tier', tierId: tier.id, preview });

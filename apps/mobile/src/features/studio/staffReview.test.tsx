@@ -4,6 +4,7 @@ import type { PendingCreator } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildPayout } from '../../testing/factories/studio';
 import { buildAccount, buildUser, viewer } from '../../testing/factories/user';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -22,10 +23,6 @@ beforeEach(() => {
     items: [buildPayout({ creator: user, creatorEmail: 'joon@example.com' })],
   });
 });
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('ReviewCreators', () => {
   it('shows the share of reputation from the top three accounts', async () => {

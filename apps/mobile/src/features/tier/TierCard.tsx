@@ -7,6 +7,7 @@ import { Card, Column, Row } from '../../components/Layout';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
 import { SOURCE_ICONS } from '../wallet/coinIcon';
 
 interface TierHeadingProps {
@@ -20,6 +21,7 @@ interface TierHeadingProps {
 /** A tier's name and monthly price. */
 export function TierHeading({ tier, detail, isMuted, trailing }: TierHeadingProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const color = isMuted ? 'textTertiary' : 'coin';
   return (
     <Row gap="md">
@@ -28,12 +30,16 @@ export function TierHeading({ tier, detail, isMuted, trailing }: TierHeadingProp
         <Text role="heading" variant="heading">
           {tier.name}
         </Text>
-        <Text variant="caption" color="textTertiary">
+        <Row wrap style={styles.details}>
           <Text variant="caption" color={color} isBold>
             {t('wallet.monthlyPrice', { count: tier.monthlyCoins })}
           </Text>
-          {detail !== undefined && ` · ${detail}`}
-        </Text>
+          {detail !== undefined && (
+            <Text variant="caption" color="textTertiary">
+              {detail}
+            </Text>
+          )}
+        </Row>
       </Column>
       {trailing}
     </Row>
@@ -81,5 +87,6 @@ export function TierCardsSkeleton() {
 
 const useStyles = createStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.surface },
+  details: { columnGap: spacing.sm },
   highlighted: { borderColor: colors.coin },
 }));

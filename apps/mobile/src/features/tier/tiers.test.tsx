@@ -4,16 +4,13 @@ import type { CreatorTiers } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildTier, buildTierSubscription } from '../../testing/factories/tier';
 import { buildAccount } from '../../testing/factories/user';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
 const account = buildAccount({ isCreator: true, creatorStatus: 'eligible' });
 
 const mockTiers = (tiers: CreatorTiers) => mockSuccess('get', '/users/:id/tiers', tiers);
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Join membership', () => {
   const renderOffers = (tierId?: string) =>

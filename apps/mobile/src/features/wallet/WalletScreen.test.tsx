@@ -7,6 +7,7 @@ import { deviceBilling } from '../../services/billing';
 import { endSession } from '../../store/session';
 import type { AppStore } from '../../store/types';
 import { buildUser, viewer } from '../../testing/factories/user';
+import { pressButton } from '../../testing/interactions';
 import {
   mockError,
   mockNetworkError,
@@ -40,10 +41,6 @@ function mockCredit() {
 
 function addPendingReceipt(store: AppStore, accountId: string) {
   store.dispatch(addPendingPurchase({ accountId, purchaseInput: RECEIPT }));
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('balance and history', () => {

@@ -24,7 +24,10 @@ export function useCoinPurchase() {
 
   async function buyAndCreditPack({ productId, coins }: PricedCoinPack) {
     const receipt = await billing.purchase(productId);
-    if (!receipt) return showToast(t('wallet.packs.cancelled'));
+    if (!receipt) {
+      showToast(t('wallet.packs.cancelled'));
+      return;
+    }
     try {
       await dispatch(creditReceipt(accountId, receipt));
     } catch (error) {
