@@ -46,7 +46,7 @@ async function saveScreenshot(page: Page, variant: string, name: string) {
 /** Approximates the system's 200% text size, which a browser does not pass to React Native. */
 async function saveLargeTextScreenshot(page: Page, name: string) {
   const style = await page.addStyleTag({
-    content: `div[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *, [data-testid="tab-bar"] *) { zoom: 2; }
+    content: `:is(div, h1)[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *, [data-testid="tab-bar"] *) { zoom: 2; }
       input, textarea { font-size: 32px !important; line-height: 1.4 !important; }`,
   });
   await saveScreenshot(page, 'large-text', name);

@@ -80,7 +80,7 @@ contributions:
 
       5. May I speak to a customer from three years ago?'
     tags: [solar]
-    buyers: [tomas, priya, omar, grace]
+    buyers: [tomas, priya, omar, grace, ana]
     helpful: 3
   - type: guide
     author: tomas
