@@ -1,5 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Gives a field focus and selects the range from `start` to `end`. */
+export function selectText(label: string, start: number, end = start) {
+  const input = screen.getByLabelText(label);
+  fireEvent(input, 'focus', { stopPropagation: jest.fn() });
+  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start, end } } });
 }

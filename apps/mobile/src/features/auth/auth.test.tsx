@@ -1,10 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { expireSession } from '../../store/sessionSlice';
-import { fillField } from '../../testing/contributionForm';
 import { buildPasskeyChallenge } from '../../testing/factories/auth';
 import { buildAccount } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import {
   createErrorResponse,
   mockError,

@@ -2,13 +2,12 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import type { Account } from '../../api/generated';
-import { fillField, selectText } from '../../testing/contributionForm';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildCommunity } from '../../testing/factories/community';
 import { buildDraft } from '../../testing/factories/draft';
 import { buildAttachment } from '../../testing/factories/media';
 import { buildAccount, buildUser } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton, selectText } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 import type { ContributionValues } from './contributionValues';

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Contribution } from '../../api/generated';
-import { fillField } from '../../testing/contributionForm';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildOpportunity } from '../../testing/factories/opportunity';
 import { viewer } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 

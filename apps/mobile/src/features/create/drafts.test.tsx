@@ -2,12 +2,11 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { setServerReachable } from '../../store/connectivitySlice';
-import { fillField } from '../../testing/contributionForm';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildDraft } from '../../testing/factories/draft';
 import { buildAttachment } from '../../testing/factories/media';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockNetworkError, mockSuccess } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { closeApp, renderScreen, waitForScreenClose } from '../../testing/renderScreen';

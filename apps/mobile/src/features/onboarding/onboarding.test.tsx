@@ -1,10 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { fillField } from '../../testing/contributionForm';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildPasskey, buildPasskeyChallenge } from '../../testing/factories/auth';
 import { buildAccount } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderApp } from '../../testing/renderScreen';
 import { MOCK_CREDENTIAL } from '../../testing/services/passkeys';

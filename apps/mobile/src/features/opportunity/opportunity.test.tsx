@@ -1,11 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Contribution, Opportunity, OpportunityResponse } from '../../api/generated';
-import { fillField } from '../../testing/contributionForm';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildOpportunity, buildOpportunityResponse } from '../../testing/factories/opportunity';
 import { buildUser, viewer } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 

@@ -3,7 +3,6 @@ import { HttpResponse } from 'msw';
 
 import { api } from '../../api/api';
 import type { DeletionSummary } from '../../api/generated';
-import { fillField } from '../../testing/contributionForm';
 import { pressDialogButton } from '../../testing/dialog';
 import {
   buildDeletionSummary,
@@ -12,7 +11,7 @@ import {
   buildSession,
 } from '../../testing/factories/auth';
 import { buildAccount } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockRoute, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 

@@ -2,11 +2,10 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { storeOfflineEntries } from '../../api/offlineCacheSlice';
 import type { AppStore } from '../../store/types';
-import { fillField } from '../../testing/contributionForm';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildDraft } from '../../testing/factories/draft';
 import { buildAccount } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
