@@ -16,7 +16,8 @@ export const VIEWPORTS = {
   tabletLandscape: { width: 1194, height: 834 },
 };
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first because it uses less CPU than the full browser.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
