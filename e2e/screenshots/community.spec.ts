@@ -56,6 +56,7 @@ test('Community home for a visitor', async ({ openApp }) => {
   await expect(page.getByRole('article').first()).toBeVisible();
   await page.mouse.wheel(0, 420);
   await expect(page.getByRole('heading', { name: 'Home Energy' })).toHaveCount(2);
+  await expect(page.getByRole('heading', { name: 'Home Energy' }).first()).toBeInViewport();
   await captureScreen(page, 'community-home-scrolled');
 });
 

@@ -43,5 +43,6 @@ export function ExpandableText({ numberOfLines, ...textProps }: ExpandableTextPr
 }
 
 const styles = StyleSheet.create({
-  toggle: { minHeight: sizes.touchTarget, justifyContent: 'flex-end', marginTop: -spacing.xl },
+  // The touch target extends over the text, so that it adds no blank space.
+  toggle: { minHeight: sizes.touchTarget, marginTop: -spacing.xl, paddingTop: spacing.xxl },
 });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Community } from '../../api/generated';
@@ -8,7 +7,6 @@ import type { IconColor } from '../../components/Icon';
 import { useNavigator } from '../../navigation/useNavigator';
 import { canModerate, isActiveMember, isOwner } from '../communityList/membership';
 import { useMembershipActions } from '../communityList/useMembershipActions';
-import { ShareSheet } from '../share/ShareSheet';
 import { toCommunitySummary } from './communitySummary';
 
 export function CommunityMenu({ community, color }: { community: Community; color: IconColor }) {
@@ -17,7 +15,6 @@ export function CommunityMenu({ community, color }: { community: Community; colo
   const confirmAction = useConfirm();
   const { id, name } = community;
   const { leaveCommunity } = useMembershipActions(id);
-  const [isSharing, setIsSharing] = useState(false);
   const isMember = isActiveMember(community);
 
   async function offerOwnershipTransfer() {
@@ -40,7 +37,6 @@ export function CommunityMenu({ community, color }: { community: Community; colo
       icon: 'access-point',
       onPress: () => openScreen('LiveForm', { community: toCommunitySummary(community) }),
     },
-    { label: t('community.home.share'), icon: 'export-variant', onPress: () => setIsSharing(true) },
     canModerate(community) && {
       label: t('community.manage.title'),
       icon: 'shield-outline',
@@ -61,11 +57,6 @@ export function CommunityMenu({ community, color }: { community: Community; colo
   ];
 
   return (
-    <>
-      <ActionMenu title={name} label={t('community.home.menu')} color={color} actions={actions} />
-      {isSharing && (
-        <ShareSheet title={name} path={`/communities/${id}`} onClose={() => setIsSharing(false)} />
-      )}
-    </>
+    <ActionMenu title={name} label={t('community.home.menu')} color={color} actions={actions} />
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
+import { InlineError } from '../../components/ErrorState';
 import { PagedRows } from '../../components/PagedList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useNavigator } from '../../navigation/useNavigator';
@@ -17,10 +18,22 @@ const renderItem = ({ item }: { item: OverviewRow }) => <OverviewItem {...item} 
 export function CommunityOverview() {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
-  const listProps = useOverviewRows();
+  const { rows, query, onRefresh } = useOverviewRows();
+  // PagedRows reports a failed first page only while it has no rows.
+  const hasSuggestionsError = rows.length > 0 && !query.currentData && query.isError;
   return (
     <PagedRows
-      {...listProps}
+      rows={rows}
+      query={query}
+      onRefresh={onRefresh}
+      header={
+        hasSuggestionsError && (
+          <InlineError
+            message={t('community.overview.suggestionsFailed')}
+            onRetry={query.refetch}
+          />
+        )
+      }
       getItemType={getItemType}
       renderItem={renderItem}
       empty={

@@ -2,12 +2,9 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import type { Community } from '../../api/generated';
 import { buildCommunity } from '../../testing/factories/community';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Communities tab', () => {
   function renderCommunities(ownCommunities: Community[], suggestions: Community[] = []) {
@@ -88,6 +85,16 @@ describe('Communities tab', () => {
     await renderTab(['Communities']);
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('keeps joined communities visible when suggestions fail', async () => {
+    const community = buildCommunity({ membership: { role: 'member', state: 'active' } });
+    mockSuccess('get', '/me/communities', { items: [community] });
+    mockError('get', '/suggestions/communities', 500, 'internal_error');
+    await renderTab(['Communities']);
+
+    expect(await screen.findByText("Couldn't load suggestions.")).toBeOnTheScreen();
+    expect(screen.getByText('Home Energy')).toBeOnTheScreen();
   });
 
   it('offers Retry when the joined list fails', async () => {

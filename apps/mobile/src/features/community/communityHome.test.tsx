@@ -4,6 +4,7 @@ import type { Community, Membership } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildCommunity, buildCommunityMember } from '../../testing/factories/community';
 import { buildContribution } from '../../testing/factories/contribution';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -13,10 +14,6 @@ const POST_TITLE = 'Which workshop should we run next?';
 
 const community = buildCommunity();
 const path = `/communities/${community.id}`;
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function selectTab(name: string) {
   return userEvent.press(screen.getByRole('tab', { name }));

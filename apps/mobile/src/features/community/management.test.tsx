@@ -4,6 +4,7 @@ import type { Community, MembershipRole } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildCommunity, buildCommunityMember } from '../../testing/factories/community';
 import { buildMedia } from '../../testing/factories/media';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
@@ -12,10 +13,6 @@ const member = buildCommunityMember();
 const params = { id: community.id };
 const path = `/communities/${community.id}`;
 const memberPath = `${path}/members/${member.user.id}`;
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Manage community', () => {
   function renderManagement(viewerRole: MembershipRole, memberRole: MembershipRole = 'member') {

@@ -10,7 +10,7 @@ import { CATEGORY_ICONS } from './categories';
 
 const VARIANTS = {
   thumbnail: { imageSize: 'thumbnail', iconSize: 24 },
-  hero: { imageSize: 'medium', iconSize: 150 },
+  hero: { imageSize: 'medium', iconSize: 104 },
 } as const;
 
 interface CommunityBannerProps {
@@ -42,5 +42,5 @@ export function CommunityBanner({ community, variant, style }: CommunityBannerPr
 const styles = StyleSheet.create({
   gradient: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   // The low opacity keeps a long name readable where it overlaps the icon.
-  heroIcon: { alignSelf: 'flex-end', marginRight: spacing.xxxl * 2, opacity: 0.2 },
+  heroIcon: { marginBottom: spacing.xxxl, opacity: 0.3 },
 });

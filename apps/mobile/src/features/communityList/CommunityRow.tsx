@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,11 +16,21 @@ import { MembershipButton } from './MembershipButton';
 /** The button wraps to its own line when it would leave the identity less than this. */
 const MIN_IDENTITY_WIDTH = 180;
 
+function getFootnote(t: TFunction, { membership, sharedTags }: Community) {
+  if (membership?.state === 'requested') {
+    return { icon: 'clock-outline', label: t('community.membership.requestPending') } as const;
+  }
+  if (sharedTags.length === 0) return null;
+  const label = t('community.sharedTags', { tags: sharedTags.join(', ') });
+  return { icon: 'tag-outline', label } as const;
+}
+
 /** A list row with its own padding and hairline. */
 export const CommunityRow = memo(function CommunityRow({ community }: { community: Community }) {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
-  const { id, description, sharedTags } = community;
+  const { id, description } = community;
+  const footnote = getFootnote(t, community);
   return (
     <>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
@@ -27,16 +38,16 @@ export const CommunityRow = memo(function CommunityRow({ community }: { communit
           <Touchable onPress={() => openScreen('Community', { id })} style={styles.identity}>
             <CommunityIdentity community={community} />
           </Touchable>
-          <MembershipButton key={id} community={community} />
+          <MembershipButton key={id} community={community} isCompact />
         </Row>
         <Text color="textSecondary" numberOfLines={2} style={styles.indented}>
           {description}
         </Text>
-        {sharedTags.length > 0 && (
+        {footnote && (
           <Row gap="xs" style={styles.indented}>
-            <Icon name="tag-outline" size={14} color="textTertiary" />
+            <Icon name={footnote.icon} size={14} color="textTertiary" />
             <Text variant="caption" color="textTertiary" numberOfLines={1}>
-              {t('community.sharedTags', { tags: sharedTags.join(', ') })}
+              {footnote.label}
             </Text>
           </Row>
         )}

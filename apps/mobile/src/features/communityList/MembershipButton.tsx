@@ -13,8 +13,14 @@ function getActionName(community: Community) {
   return requiresApproval(community) ? 'request' : 'join';
 }
 
+interface MembershipButtonProps {
+  community: Community;
+  /** Shortens "Cancel request", for a row that states the pending request itself. */
+  isCompact?: boolean;
+}
+
 /** The one action that the viewer's membership of `community` allows next. */
-export function MembershipButton({ community }: { community: Community }) {
+export function MembershipButton({ community, isCompact = false }: MembershipButtonProps) {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const { id, name } = community;
@@ -31,7 +37,11 @@ export function MembershipButton({ community }: { community: Community }) {
     <Button
       size="pill"
       variant={actionName === 'join' || actionName === 'request' ? 'primary' : 'secondary'}
-      label={t(`community.membership.${actionName}.label`)}
+      label={
+        isCompact && actionName === 'cancel'
+          ? t('common.cancel')
+          : t(`community.membership.${actionName}.label`)
+      }
       accessibilityLabel={t(`community.membership.${actionName}.labelWithName`, { name })}
       isLoading={isUpdating}
       onPress={actions[actionName]}

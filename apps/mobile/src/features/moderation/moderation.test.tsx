@@ -4,6 +4,7 @@ import type { Report, UserSummary } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildMedia } from '../../testing/factories/media';
 import { buildAuditEntry, buildReport } from '../../testing/factories/report';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
@@ -11,10 +12,6 @@ const report = buildReport();
 const target = { targetType: report.targetType, targetId: report.targetId };
 const communityId = crypto.randomUUID();
 const communityPath = `/communities/${communityId}`;
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Report', () => {
   async function submitReport(author?: UserSummary) {
