@@ -5,6 +5,14 @@ export function patchBrowserGlobals() {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+  // NetInfo listens only to navigator.connection, which Chromium's headless shell never notifies.
+  if ('connection' in navigator && navigator.connection instanceof EventTarget) {
+    const { connection } = navigator;
+    for (const eventType of ['online', 'offline']) {
+      window.addEventListener(eventType, () => connection.dispatchEvent(new Event('change')));
+    }
+  }
+
   // As on a phone: inputs have no focus ring, multiline inputs grow, and a switch's thumb is white.
   const style = document.createElement('style');
   style.textContent = `
