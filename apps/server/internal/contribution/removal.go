@@ -30,7 +30,7 @@ func (s *Service) DeleteContribution(ctx context.Context, viewerID, contribution
 //   - A staff removal takes the points, and keeps the content for RestoreContribution. It replaces an
 //     earlier removal by the author or a moderator; any other repeated removal does nothing.
 func RemoveContribution(tx *database.Tx, contributionID uuid.UUID, remover model.Remover) error {
-	query := tx.Scopes(database.LockRows).Select("id", "removed_by").Where("id = ?", contributionID)
+	query := tx.Scopes(database.LockRows).Select("id", "author_id", "type", "removed_by").Where("id = ?", contributionID)
 	row, err := database.TakeRow[model.Contribution](query, "contribution", contributionID)
 	if err != nil || !remover.CanReplace(row.RemovedBy) {
 		return err
@@ -38,6 +38,9 @@ func RemoveContribution(tx *database.Tx, contributionID uuid.UUID, remover model
 	err = tx.Model(&row).Updates(map[string]any{"state": api.ContributionStateRemoved, "removed_by": remover}).Error
 	if err != nil {
 		return fmt.Errorf("remove contribution %s: %w", contributionID, err)
+	}
+	if err := cancelCollaboration(tx, row, remover); err != nil {
+		return err
 	}
 	err = reputation.ReverseContributionAwards(tx, contributionID, remover)
 	if err != nil || remover != model.RemovedByAuthor {

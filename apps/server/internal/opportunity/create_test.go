@@ -74,3 +74,23 @@ func TestSkillChangeAfterAcceptIsRefused(t *testing.T) {
 
 	apptest.AssertError(t, response, http.StatusConflict, api.ErrorCodeInvalidState)
 }
+
+func TestSkillChangeUnderOwnTagsUpdatesSearchIndex(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.poster.UpdateContribution(f.opportunityID, api.ContributionUpdate{Tags: &[]string{"retrofit"}})
+
+	apptest.RequireSuccess(t, f.sendUpdate(f.poster, api.OpportunityUpdate{Skills: &api.Skills{"solar"}}))
+
+	assert.Contains(t, string(f.responder.FetchPath("/search?query=solar").GetBody()), f.opportunityID.String())
+	assert.NotContains(t, string(f.responder.FetchPath("/tags/contributions?tag=wiring").GetBody()), f.opportunityID.String())
+}
+
+func TestSkillChangeSetsEditedAt(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	apptest.RequireSuccess(t, f.sendUpdate(f.poster, api.OpportunityUpdate{Skills: &api.Skills{"solar"}}))
+
+	assert.NotNil(t, f.responder.GetContribution(f.opportunityID).EditedAt)
+}

@@ -53,10 +53,12 @@ func replaceSkills(tx *database.Tx, opportunity record, input []string) error {
 	if err := opportunity.requireOpenState(); err != nil {
 		return err
 	}
-	if slices.Equal(opportunity.parent.Tags, opportunity.Skills) {
-		if err := contribution.ReplaceTags(tx, opportunity.ContributionID, skills); err != nil {
-			return err
-		}
+	tags := opportunity.parent.Tags
+	if slices.Equal(tags, opportunity.Skills) {
+		tags = skills
+	}
+	if err := contribution.RecordSkillEdit(tx, opportunity.ContributionID, tags); err != nil {
+		return err
 	}
 	return opportunity.updateColumns(tx, map[string]any{"skills": model.StringArray(skills)})
 }

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apptest"
@@ -113,4 +114,39 @@ func TestDeletingCompletedOpportunityTakesOnlyPosterPoints(t *testing.T) {
 
 	assert.Zero(t, f.poster.GetAccount().Reputation)
 	assert.Equal(t, 20, f.responder.GetAccount().Reputation)
+}
+
+func TestDeletingOpportunityInProgressNotifiesCollaborator(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.advanceToState(api.OpportunityStateInProgress)
+
+	f.poster.DeleteContribution(f.opportunityID)
+
+	items := f.responder.ListActivity(api.ActivityKindCollabCancelled)
+	require.Len(t, items, 1)
+	assert.Equal(t, f.poster.ID, items[0].Actor.ID)
+}
+
+func TestDeletingCompletedOpportunitySendsNoCancellation(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.advanceToState(api.OpportunityStateCompleted)
+
+	f.poster.DeleteContribution(f.opportunityID)
+
+	assert.Empty(t, f.responder.ListActivity(api.ActivityKindCollabCancelled))
+}
+
+func TestStaffRemovalNotifiesCollaboratorWithoutActor(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.advanceToState(api.OpportunityStateInProgress)
+	reportID := f.responder.CreateReport(api.ReportTargetTypeContribution, f.opportunityID)
+
+	f.server.CreateStaff().DecideReport(reportID, api.ReportDecisionUphold)
+
+	items := f.responder.ListActivity(api.ActivityKindCollabCancelled)
+	require.Len(t, items, 1)
+	assert.Nil(t, items[0].Actor)
 }
