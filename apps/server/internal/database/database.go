@@ -21,10 +21,11 @@ import (
 
 // SQLSTATE codes.
 const (
-	uniqueViolationCode = "23505"
-	deadlockCode        = "40P01"
-	queryCancelledCode  = "57014"
-	adminShutdownCode   = "57P01"
+	foreignKeyViolationCode = "23503"
+	uniqueViolationCode     = "23505"
+	deadlockCode            = "40P01"
+	queryCancelledCode      = "57014"
+	adminShutdownCode       = "57P01"
 )
 
 // PublishFunc sends realtime events. It is a function and not *realtime.Publisher because the
@@ -93,6 +94,12 @@ func ClaimRows(query *gorm.DB) *gorm.DB {
 func IsUniqueViolation(err error, constraintName string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && postgresError.Code == uniqueViolationCode && postgresError.ConstraintName == constraintName
+}
+
+// IsForeignKeyViolation reports whether err violates a foreign key. Services read a row before they
+// reference it, so the cause is a concurrent deletion of that row.
+func IsForeignKeyViolation(err error) bool {
+	return hasCode(err, foreignKeyViolationCode)
 }
 
 // IsDeadlock reports whether PostgreSQL rolled the transaction back to resolve a deadlock.

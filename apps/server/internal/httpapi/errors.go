@@ -20,8 +20,12 @@ import (
 // out of the error log and the 5xx rate.
 const statusClientClosedRequest = 499
 
-var errTemporaryFailure = apperror.New(apperror.Unavailable, api.ErrorCodeServiceUnavailable,
-	"the request timed out or PostgreSQL is unavailable")
+var (
+	errTemporaryFailure = apperror.New(apperror.Unavailable, api.ErrorCodeServiceUnavailable,
+		"the request timed out or PostgreSQL is unavailable")
+	errConcurrentDeletion = apperror.New(apperror.NotFound, api.ErrorCodeNotFound,
+		"an entity that the request references was deleted concurrently")
+)
 
 var statusByKind = map[apperror.Kind]int{
 	apperror.Invalid:      http.StatusBadRequest,
@@ -45,10 +49,7 @@ func abortWithError(c *gin.Context, err error) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
-	refusal, ok := errors.AsType[*apperror.Error](err)
-	if !ok && (errors.Is(err, context.DeadlineExceeded) || database.IsTransient(err)) {
-		refusal, ok = errTemporaryFailure, true
-	}
+	refusal, ok := findRefusal(err)
 	if !ok {
 		c.AbortWithStatusJSON(http.StatusInternalServerError, api.APIError{
 			Code:    api.ErrorCodeInternalError,
@@ -62,6 +63,20 @@ func abortWithError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(statusByKind[refusal.Kind], api.APIError{
 		Code: refusal.Code, Message: refusal.Message, Fields: refusal.Fields, Community: refusal.Community,
 	})
+}
+
+// findRefusal returns the error that the client receives for err, or false if err is an internal failure.
+func findRefusal(err error) (*apperror.Error, bool) {
+	switch refusal, ok := errors.AsType[*apperror.Error](err); {
+	case ok:
+		return refusal, true
+	case errors.Is(err, context.DeadlineExceeded), database.IsTransient(err):
+		return errTemporaryFailure, true
+	case database.IsForeignKeyViolation(err):
+		return errConcurrentDeletion, true
+	default:
+		return nil, false
+	}
 }
 
 // abortWithMalformedRequest answers a request that the generated code could not bind.

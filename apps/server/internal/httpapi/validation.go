@@ -11,6 +11,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
@@ -79,7 +80,8 @@ func convertValidationError(err error) error {
 	}
 }
 
-// findUnstorableField returns a parameter or body field whose text PostgreSQL would refuse.
+// findUnstorableField returns a parameter or body field whose text PostgreSQL would refuse, or
+// that gives a new entity the nil UUID.
 func findUnstorableField(c *gin.Context) (string, bool) {
 	for _, parameter := range c.Params {
 		if !isStorableText(parameter.Value) {
@@ -87,7 +89,7 @@ func findUnstorableField(c *gin.Context) (string, bool) {
 		}
 	}
 	for name, values := range c.Request.URL.Query() {
-		if !isStorableText(strings.Join(values, " ")) {
+		if !isStorableText(strings.Join(values, " ")) || isNilID(name, values[0]) {
 			return name, true
 		}
 	}
@@ -110,7 +112,7 @@ func findUnstorableValue(value any) (string, bool) {
 		}
 	case map[string]any:
 		for key, member := range value {
-			if path, isFound := findUnstorableValue(member); isFound {
+			if path, isFound := findUnstorableValue(member); isFound || isNilID(key, member) {
 				return "." + key + path, true
 			}
 		}
@@ -120,4 +122,9 @@ func findUnstorableValue(value any) (string, bool) {
 
 func isStorableText(text string) bool {
 	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
+}
+
+// isNilID detects the client-generated id that GORM would treat as an unset primary key.
+func isNilID(field string, value any) bool {
+	return field == "id" && value == uuid.Nil.String()
 }
