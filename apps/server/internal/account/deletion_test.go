@@ -156,3 +156,14 @@ func TestPeerKeepsOnlyOwnMessages(t *testing.T) {
 	require.Len(t, messages, 1)
 	assert.Equal(t, "Question", messages[0].Body)
 }
+
+func TestDeletionWithdrawsMessageRequests(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	sender, recipient := server.CreateUser(), server.CreateUser()
+	sender.SendMessage(sender.OpenDirectThread(recipient).ID, "Hello")
+
+	deleteAccount(t, sender)
+
+	assert.Empty(t, recipient.ListThreads(api.ThreadStateRequested))
+}

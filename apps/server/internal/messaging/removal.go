@@ -30,6 +30,23 @@ func RemoveUserFromThreads(tx *database.Tx, userID uuid.UUID) error {
 			return err
 		}
 	}
+	return deleteSentRequests(tx, userID)
+}
+
+// deleteSentRequests deletes the direct threads that the sender started and their recipients have not
+// accepted. They hold only the sender's messages, so they would stay in Requests with no content.
+func deleteSentRequests(tx *database.Tx, senderID uuid.UUID) error {
+	var recipients []model.ThreadMember
+	err := tx.Joins("JOIN threads ON threads.id = thread_members.thread_id AND threads.kind = 'direct'").
+		Where("thread_members.inviter_id = ? AND thread_members.state <> 'active'", senderID).Find(&recipients).Error
+	if err != nil {
+		return fmt.Errorf("select requests of user %s: %w", senderID, err)
+	}
+	for _, recipient := range recipients {
+		if err := deleteMember(tx, recipient.ThreadID, recipient.UserID); err != nil {
+			return err
+		}
+	}
 	return nil
 }
 
