@@ -18,8 +18,9 @@ import (
 // maxMentionCount bounds the notifications that one text can send. Later handles notify nobody.
 const maxMentionCount = 20
 
-// mentionPattern excludes an "@" inside an e-mail address or a URL path.
-var mentionPattern = regexp.MustCompile(`(?:^|[^\pL\pN_@/])@(\w{3,20})\b`)
+// mentionPattern excludes an "@" inside an e-mail address or a URL path. It captures accented letters,
+// which no handle has, so that "@josé" does not mention "jos".
+var mentionPattern = regexp.MustCompile(`(?:^|[^\pL\pN_@/])@([\w\p{Latin}\pM]{3,})`)
 
 // MentionSource is the text of a contribution, or of one of its replies if ReplyID is set.
 type MentionSource struct {

@@ -98,3 +98,13 @@ func TestLockedContributionNotifiesOnlyForExposedText(t *testing.T) {
 func countMentions(server *apptest.Server, recipient *apptest.User) int {
 	return server.QueryInt("SELECT count(*) FROM activities WHERE kind = 'mention' AND user_id = ?", recipient.ID)
 }
+
+func TestHandleFollowedByAccentedLetterIsNotMention(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	member := server.CreateUser(func(profile *api.ProfileInput) { profile.Handle = "jos" })
+
+	server.CreateUser().PublishText(apptest.WithBody("Gracias, @josé"))
+
+	assert.Zero(t, countMentions(server, member))
+}

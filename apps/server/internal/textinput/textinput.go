@@ -4,6 +4,7 @@ package textinput
 import (
 	"slices"
 	"strings"
+	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -11,18 +12,17 @@ import (
 	"goodturn/server/internal/apperror"
 )
 
-// TrimRequired trims value and refuses it, naming field, if nothing remains.
+// TrimRequired trims value and refuses it, naming field, if it is blank.
 func TrimRequired(field, value string) (string, error) {
-	trimmed := strings.TrimSpace(value)
-	if trimmed == "" {
+	if isBlank(value) {
 		return "", apperror.NewInvalidField(field, api.FieldErrorCodeRequired)
 	}
-	return trimmed, nil
+	return strings.TrimSpace(value), nil
 }
 
-// TrimOptional trims value and returns nil if it is absent or nothing remains.
+// TrimOptional trims value and returns nil if it is absent or blank.
 func TrimOptional(value *string) *string {
-	if value == nil || strings.TrimSpace(*value) == "" {
+	if value == nil || isBlank(*value) {
 		return nil
 	}
 	return new(strings.TrimSpace(*value))
@@ -34,12 +34,12 @@ func NormalizeTag(tag string) string {
 	return norm.NFC.String(strings.ToLower(strings.TrimLeft(collapsed, "# ")))
 }
 
-// NormalizeTags normalizes each tag and drops empty and repeated ones. It never returns nil.
+// NormalizeTags normalizes each tag and drops blank and repeated ones. It never returns nil.
 func NormalizeTags(tags []string) []string {
 	normalizedTags := make([]string, 0, len(tags))
 	for _, tag := range tags {
 		tag = NormalizeTag(tag)
-		if tag != "" && !slices.Contains(normalizedTags, tag) {
+		if !isBlank(tag) && !slices.Contains(normalizedTags, tag) {
 			normalizedTags = append(normalizedTags, tag)
 		}
 	}
@@ -54,4 +54,11 @@ func NormalizeEmail(address string) string {
 // NormalizeHandle trims handle, strips a leading "@" and lower-cases it.
 func NormalizeHandle(handle string) string {
 	return strings.ToLower(strings.TrimPrefix(strings.TrimSpace(handle), "@"))
+}
+
+// isBlank reports whether text has only white space and invisible characters, such as U+200B.
+func isBlank(text string) bool {
+	return !strings.ContainsFunc(text, func(character rune) bool {
+		return !unicode.In(character, unicode.White_Space, unicode.Cf, unicode.Other_Default_Ignorable_Code_Point)
+	})
 }

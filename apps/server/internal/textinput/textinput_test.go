@@ -31,6 +31,16 @@ func TestTrimRequiredRefusesWhiteSpace(t *testing.T) {
 	assert.True(t, apperror.IsKind(err, apperror.Invalid))
 }
 
+func TestInvisibleCharactersCountAsBlank(t *testing.T) {
+	for _, input := range []string{"\u200b", "\ufeff \u2060", "\u3164"} {
+		_, err := textinput.TrimRequired("displayName", input)
+
+		assert.True(t, apperror.IsKind(err, apperror.Invalid), "%+q", input)
+		assert.Nil(t, textinput.TrimOptional(&input), "%+q", input)
+		assert.Empty(t, textinput.NormalizeTags([]string{input}), "%+q", input)
+	}
+}
+
 // A stored tag is normalized again when the app sends it back as a filter.
 func FuzzNormalizeTagIsIdempotent(f *testing.F) {
 	for _, seed := range []string{" #Retrofit ", "c#", "disen\u0303o", "# #go", "İ", "J\u030c"} {
