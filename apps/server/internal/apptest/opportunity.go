@@ -32,10 +32,13 @@ func (u *User) PublishOpportunity(overrides ...func(*api.OpportunityInput)) api.
 	return *response.JSON201
 }
 
-// RespondToOpportunity creates the user's response to an opportunity.
-func (u *User) RespondToOpportunity(opportunityID uuid.UUID) api.OpportunityResponse {
+// RespondToOpportunity creates the user's response to an opportunity. Each override may change the input.
+func (u *User) RespondToOpportunity(opportunityID uuid.UUID, overrides ...func(*api.OpportunityResponseInput)) api.OpportunityResponse {
 	u.t.Helper()
 	input := api.OpportunityResponseInput{ID: uuid.New(), Message: "I can help on Saturday."}
+	for _, override := range overrides {
+		override(&input)
+	}
 	response := lo.Must(u.Client.CreateOpportunityResponseWithResponse(u.t.Context(), opportunityID, input))
 	RequireSuccess(u.t, response)
 	return *response.JSON201

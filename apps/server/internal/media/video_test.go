@@ -92,6 +92,15 @@ func TestCorruptVideoIsRefused(t *testing.T) {
 	}
 }
 
+func TestFragmentedVideoIsRefused(t *testing.T) {
+	t.Parallel()
+	content := append(encodeVideo(), encodeBox("moof")...)
+
+	response := apptest.NewServer(t).CreateUser().SendUpload(content, api.UploadMediaParams{})
+
+	apptest.AssertError(t, response, http.StatusBadRequest, api.ErrorCodeUnsupportedMedia)
+}
+
 func TestPosterSharesAccessOfItsVideo(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

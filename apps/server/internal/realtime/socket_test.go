@@ -61,6 +61,14 @@ func TestFirstFrameMustAuthenticate(t *testing.T) {
 	}
 }
 
+func TestSocketWithoutFirstFrameClosesAfterAuthenticationTimeout(t *testing.T) {
+	t.Parallel()
+
+	socket := apptest.DialSocket(t, apptest.NewServer(t).URL)
+
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.ReadCloseCode())
+}
+
 func TestOversizedFrameClosesSocket(t *testing.T) {
 	t.Parallel()
 	socket := apptest.DialSocket(t, apptest.NewServer(t).URL)

@@ -43,7 +43,8 @@ func TestEveryPathAppliesAudienceAndBlocks(t *testing.T) {
 			}
 			visibleRoles := lo.Without(testCase.audienceRoles, blockedRoles...)
 
-			assertReads(t, f, slices.Concat(f.listContributionReadPaths(), liveReadPaths), visibleRoles)
+			assertReads(t, f, slices.Concat(f.listContributionReadPaths(), liveReadPaths, collaborationReadPaths), visibleRoles)
+			assertTagPeople(t, f, testCase.audience != api.AudienceFollowers && !testCase.isCommunityPrivate)
 			assertAnonymousReads(t, f, testCase.isPublic)
 			assertPurchaseReads(t, f, lo.Without(testCase.buyerRoles, blockedRoles...))
 			testCase.assertWrites(t, f, f.listReportPaths(), testCase.audienceRoles)
@@ -64,6 +65,17 @@ func assertReads(t *testing.T, f *fixture, paths []readPath, visibleRoles []role
 				assert.True(t, path.exposesAny(response, path.marker), "GET %s omits the item for %s", path.template, viewerRole)
 			}
 		}
+	}
+}
+
+// assertTagPeople checks that peer's accepted answer lists them under the question's tag only if the
+// question was public when they earned the points.
+func assertTagPeople(t *testing.T, f *fixture, wasPublic bool) {
+	path := readPath{template: "/tags/people?tag=" + itemTag, marker: f.peer.Handle}
+	for _, viewerRole := range allRoles {
+		response := f.fetchPath(path.template, f.viewers[viewerRole])
+
+		assert.Equal(t, wasPublic, path.exposesAny(response, path.marker), "GET %s as %s", path.template, viewerRole)
 	}
 }
 

@@ -12,7 +12,7 @@ import (
 
 // A response exposes an item if it contains one of these markers.
 const (
-	// titleMarker is in every title, which stays readable while an item is locked.
+	// titleMarker is in every title and opportunity response, which stay readable while an item is locked.
 	titleMarker = "zephyr"
 	// contentMarker is in every body, step, URL, poll option, reply and Live message.
 	contentMarker = "obsidian"
@@ -46,8 +46,9 @@ type fixture struct {
 	peerReply   api.Reply
 	liveSession api.LiveSession
 	gift        api.Gift
-	// By viewer: their reply to the question, and their direct thread with peer.
-	replyIDs, threadIDs map[*apptest.User]uuid.UUID
+	// By viewer: their reply to the question, their direct thread with peer, and an opportunity of
+	// which they are the collaborator or the poster.
+	replyIDs, threadIDs, collaborationIDs map[*apptest.User]uuid.UUID
 }
 
 func newFixture(t *testing.T, audience api.Audience, communityVisibility api.CommunityVisibility) *fixture {
@@ -56,6 +57,7 @@ func newFixture(t *testing.T, audience api.Audience, communityVisibility api.Com
 	f := &fixture{
 		t: t, server: server, author: server.CreateCreator(), peer: server.CreateUser(), audience: audience,
 		replyIDs: map[*apptest.User]uuid.UUID{}, threadIDs: map[*apptest.User]uuid.UUID{},
+		collaborationIDs: map[*apptest.User]uuid.UUID{},
 	}
 	f.communityID = f.peer.CreateCommunity(func(input *api.CommunityInput) { input.Visibility = communityVisibility }).ID
 	f.peer.Follow(f.author)
@@ -132,8 +134,13 @@ func (f *fixture) createReferences(viewer *apptest.User) {
 	f.peer.AcceptThread(f.threadIDs[viewer])
 	f.peer.SendMessage(f.threadIDs[viewer], "This one.", func(input *api.MessageInput) { input.ContributionID = &f.question.ID })
 
-	if viewer != f.author {
-		viewer.RespondToOpportunity(f.opportunity.ID)
-		viewer.Unlock(f.purchase.ID)
+	if viewer == f.author {
+		f.collaborationIDs[viewer] = f.opportunity.ID
+		return
 	}
+	f.collaborationIDs[viewer] = f.author.StartCollaboration(viewer, func(input *api.OpportunityInput) {
+		input.Audience, input.CommunityID = f.audience, f.getAudienceCommunityID()
+	})
+	viewer.RespondToOpportunity(f.opportunity.ID, func(input *api.OpportunityResponseInput) { input.Message = titleMarker })
+	viewer.Unlock(f.purchase.ID)
 }

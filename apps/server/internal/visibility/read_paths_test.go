@@ -39,8 +39,9 @@ var contributionReadPaths = []readPath{
 	{template: "/users/{peer}/replies", marker: contentMarker},
 	{template: "/users/{peer}/reputation-events", marker: titleMarker},
 	{template: "/me/saved", marker: contentMarker},
-	{template: "/activity", marker: contentMarker},
+	{template: "/activity?limit=50", marker: contentMarker},
 	{template: "/opportunities", marker: contentMarker},
+	{template: "/opportunities/{opportunity}/responses", marker: titleMarker},
 	{template: "/me/opportunities?role={opportunityRole}", marker: contentMarker},
 	{template: "/threads?state=active", marker: titleMarker},
 	{template: "/threads/{thread}/messages", marker: titleMarker},
@@ -56,6 +57,10 @@ var liveReadPaths = []readPath{
 	{template: "/live/{live}", marker: titleMarker},
 	{template: "/live/{live}/messages?stream=chat", marker: contentMarker},
 	{template: "/search?kind=live&query=" + titleMarker, marker: titleMarker},
+}
+
+var collaborationReadPaths = []readPath{
+	{template: "/opportunities/{collaboration}/collaboration"},
 }
 
 var purchaseReadPaths = []readPath{
@@ -89,6 +94,8 @@ func (f *fixture) fetchPath(template string, viewer *apptest.User) apptest.Respo
 		"{question}", f.question.ID.String(),
 		"{poll}", f.poll.ID.String(),
 		"{challenge}", f.challenge.ID.String(),
+		"{opportunity}", f.opportunity.ID.String(),
+		"{collaboration}", f.collaborationIDs[viewer].String(),
 		"{purchase}", f.purchase.ID.String(),
 		"{image}", f.image.ID.String(),
 		"{live}", f.liveSession.ID.String(),
