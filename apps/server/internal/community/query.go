@@ -13,16 +13,13 @@ import (
 	"goodturn/server/internal/media"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/pagination"
+	"goodturn/server/internal/user"
 	"goodturn/server/internal/visibility"
 )
 
-const (
-	communityColumns = `communities.*, own_membership.role, own_membership.state,
-		ARRAY(
-			SELECT tag FROM unnest(communities.tags) AS tag
-			WHERE tag = ANY (CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[]))
-		) AS shared_tags`
+var communityColumns = "communities.*, own_membership.role, own_membership.state, " + user.BuildSharedTagsColumn("communities")
 
+const (
 	moderatorColumns = `
 		CASE WHEN own_membership.role <> 'member' THEN (
 			SELECT count(*) FROM memberships

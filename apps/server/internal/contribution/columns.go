@@ -72,10 +72,7 @@ const (
 			AS is_marked_helpful,
 		EXISTS (SELECT FROM saves WHERE contribution_id = contributions.id AND user_id = @viewer) AS is_saved`
 
-	canModerateColumn = `EXISTS (
-		SELECT FROM memberships
-		WHERE community_id = contributions.community_id AND user_id = @viewer AND state = 'active' AND role <> 'member'
-	) AS can_moderate`
+	canModerateColumn = visibility.ModeratorCondition + " AS can_moderate"
 
 	storedColumns = `contributions.id, contributions.type, contributions.state, contributions.title,
 		contributions.url, contributions.media_ids, contributions.tags, contributions.audience,

@@ -71,5 +71,5 @@ func replayPurchase(tx *database.Tx, viewerID uuid.UUID, row model.Receipt) (api
 		return api.CoinBalance{}, apperror.New(apperror.Conflict, api.ErrorCodeReceiptUsed,
 			"the receipt was credited to another account")
 	}
-	return selectBalance(tx.DB, viewerID)
+	return LoadBalance(tx.DB, viewerID)
 }

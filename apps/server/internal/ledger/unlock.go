@@ -34,7 +34,7 @@ func (s *Service) UnlockContribution(ctx context.Context, viewerID uuid.UUID, in
 			return api.CoinBalance{}, err
 		}
 		if !isInserted {
-			return selectBalance(tx.DB, viewerID)
+			return LoadBalance(tx.DB, viewerID)
 		}
 		return PayCreator(tx, Payment{
 			BuyerID:       viewerID,

@@ -28,11 +28,11 @@ var (
 
 // GetBalance returns the viewer's Coin balance.
 func (s *Service) GetBalance(ctx context.Context, viewerID uuid.UUID) (api.CoinBalance, error) {
-	return selectBalance(s.db.WithContext(ctx), viewerID)
+	return LoadBalance(s.db.WithContext(ctx), viewerID)
 }
 
-// selectBalance returns 0 for a user who has no wallet row yet.
-func selectBalance(db *gorm.DB, userID uuid.UUID) (api.CoinBalance, error) {
+// LoadBalance returns 0 for a user who has no wallet row yet.
+func LoadBalance(db *gorm.DB, userID uuid.UUID) (api.CoinBalance, error) {
 	var balance api.CoinBalance
 	if err := db.Raw("SELECT balance FROM wallets WHERE user_id = ?", userID).Scan(&balance).Error; err != nil {
 		return api.CoinBalance{}, fmt.Errorf("select balance of user %s: %w", userID, err)

@@ -38,7 +38,7 @@ func (s *Service) SendGift(ctx context.Context, viewerID, sessionID uuid.UUID, i
 		case err != nil:
 			return api.CoinBalance{}, err
 		case isRepeated:
-			return database.TakeRow[api.CoinBalance](tx.Table("wallets").Where("user_id = ?", viewerID), "wallet", viewerID)
+			return ledger.LoadBalance(tx.DB, viewerID)
 		case access.State != api.LiveStateLive:
 			return api.CoinBalance{}, requireState(access.LiveSession, api.LiveStateLive)
 		case gift == nil:

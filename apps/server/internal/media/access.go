@@ -59,10 +59,7 @@ const (
 		AND EXISTS (SELECT FROM users AS reviewer WHERE reviewer.id = @viewer AND reviewer.is_staff))`
 
 	// moderatorCondition holds for a reported contribution in a community that the viewer moderates.
-	moderatorCondition = "(" + reportedCondition + ` AND EXISTS (
-		SELECT FROM memberships
-		WHERE memberships.community_id = contributions.community_id AND memberships.user_id = @viewer
-			AND memberships.state = 'active' AND memberships.role <> 'member'))`
+	moderatorCondition = "(" + reportedCondition + " AND " + visibility.ModeratorCondition + ")"
 )
 
 type mediaAccess struct {

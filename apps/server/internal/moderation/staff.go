@@ -3,7 +3,6 @@ package moderation
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -13,6 +12,7 @@ import (
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/pagination"
+	"goodturn/server/internal/textinput"
 )
 
 // reviewableCondition hides a report from the staff member whom it concerns, because its details or
@@ -22,7 +22,7 @@ const reviewableCondition = "reports.target_user_id <> ?"
 // GrantStaff gives the staff role to the account of email. It does nothing if the account has it.
 func (s *Service) GrantStaff(ctx context.Context, email string) error {
 	return s.db.RunTransaction(ctx, func(tx *database.Tx) error {
-		query := tx.Scopes(database.LockRows).Where("email = ?", strings.ToLower(strings.TrimSpace(email)))
+		query := tx.Scopes(database.LockRows).Where("email = ?", textinput.NormalizeEmail(email))
 		account, err := database.TakeRow[model.User](query, "account", "with this e-mail address")
 		if err != nil || account.IsStaff {
 			return err

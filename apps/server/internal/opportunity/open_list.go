@@ -13,17 +13,15 @@ import (
 	"goodturn/server/internal/contribution"
 	"goodturn/server/internal/pagination"
 	"goodturn/server/internal/textinput"
+	"goodturn/server/internal/user"
 	"goodturn/server/internal/visibility"
 )
 
 // rankingWindowSize bounds the rows that a request ranks, so its cost does not grow with the data.
 const rankingWindowSize = 1000
 
-const (
-	viewerTags = `CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[])`
-	// IS TRUE makes PostgreSQL scan the window by time. The skills index would read every open match.
-	rankedMatchCondition = "((opportunities.skills && " + viewerTags + ") IS TRUE AND opportunities.created_at > @ranked_after)"
-)
+// IS TRUE makes PostgreSQL scan the window by time. The skills index would read every open match.
+const rankedMatchCondition = "((opportunities.skills && " + user.ViewerTags + ") IS TRUE AND opportunities.created_at > @ranked_after)"
 
 var (
 	newestFirst    = pagination.Order{TimeColumn: "opportunities.created_at", IDColumn: "opportunities.contribution_id"}
@@ -109,7 +107,7 @@ func (l openList) fetchSectionPage(position *openListPosition, limit int) (api.C
 		return contribution.FetchPage(query, l.viewerID, request, newestFirst)
 	}
 	query = query.Where(rankedMatchCondition, viewer, rankedAfter).Joins(`CROSS JOIN LATERAL (
-		SELECT count(*) AS match_count FROM unnest(opportunities.skills) AS skill WHERE skill = ANY (`+viewerTags+`)
+		SELECT count(*) AS match_count FROM unnest(opportunities.skills) AS skill WHERE skill = ANY (`+user.ViewerTags+`)
 	) AS skill_matches`, viewer)
 	return contribution.FetchPage(query, l.viewerID, request, bestMatchFirst)
 }

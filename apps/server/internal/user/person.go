@@ -19,11 +19,8 @@ type personRow struct {
 	IsFollowed bool
 }
 
-var personColumns = BuildSummaryColumns("users") + `, users.bio,
-	ARRAY(
-		SELECT tag FROM unnest(users.tags) AS tag
-		WHERE tag = ANY (CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[]))
-	) AS shared_tags, ` + visibility.BuildFollowerCondition(visibility.Viewer, "users.id") + ` AS is_followed`
+var personColumns = BuildSummaryColumns("users") + ", users.bio, " + BuildSharedTagsColumn("users") + ", " +
+	visibility.BuildFollowerCondition(visibility.Viewer, "users.id") + " AS is_followed"
 
 // FetchPersonPage runs query, which reads the users table, for one page of the people that the
 // viewer can see.

@@ -5,10 +5,8 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"goodturn/server/internal/api"
-	"goodturn/server/internal/database"
 	"goodturn/server/internal/media"
 )
 
@@ -50,13 +48,6 @@ func (r SummaryRow) ToOptionalSummary() *api.UserSummary {
 		return nil
 	}
 	return new(r.ToSummary())
-}
-
-// GetSummary returns one user's summary without a visibility check.
-func GetSummary(db *gorm.DB, userID uuid.UUID) (api.UserSummary, error) {
-	query := db.Table("users").Select(summaryColumns).Where("id = ?", userID)
-	row, err := database.TakeRow[SummaryRow](query, "user", userID)
-	return row.ToSummary(), err
 }
 
 // BuildAvatarURL returns the avatar's path, or nil if there is no avatar.

@@ -14,6 +14,14 @@ const (
 	tagSampleSize = 1000
 )
 
+// ViewerTags is the SQL expression of the bound viewer's profile tags.
+const ViewerTags = "CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[])"
+
+// BuildSharedTagsColumn selects the tags of table that the bound viewer also has, as shared_tags.
+func BuildSharedTagsColumn(table string) string {
+	return "ARRAY(SELECT tag FROM unnest(" + table + ".tags) AS tag WHERE tag = ANY (" + ViewerTags + ")) AS shared_tags"
+}
+
 // GetTagSuggestions returns the tags that start with prefix, most used first. It reads profiles and
 // public contributions only, so that a suggestion never reveals restricted content.
 func (s *Service) GetTagSuggestions(ctx context.Context, prefix string) (api.TagSuggestions, error) {

@@ -14,6 +14,12 @@ import (
 // closing parenthesis or a newline, so a cast must be written as CAST(@viewer AS uuid).
 const Viewer = "@viewer"
 
+// ModeratorCondition holds if the bound viewer owns or moderates the community of a row of contributions.
+const ModeratorCondition = `EXISTS (
+	SELECT FROM memberships
+	WHERE memberships.community_id = contributions.community_id AND memberships.user_id = @viewer
+		AND memberships.state = 'active' AND memberships.role <> 'member')`
+
 // The conditions for the bound viewer. Each reads the unaliased table that it is named after.
 var (
 	ContributionCondition = BuildContributionCondition(Viewer)
