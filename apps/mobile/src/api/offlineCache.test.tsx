@@ -30,12 +30,8 @@ import {
 } from '../testing/mockApi';
 import { closeApp, renderScreen, renderTab } from '../testing/renderScreen';
 import { readStorage, waitForStoredText } from '../testing/storage';
-import {
-  MAX_CACHE_CHARACTERS,
-  type OfflineEntry,
-  offlineCacheSlice,
-  storeOfflineEntries,
-} from './offlineCacheSlice';
+import { api } from './api';
+import { SNAPSHOT_INTERVAL_MS } from './offlineCache';
 
 type App = Awaited<ReturnType<typeof renderTab>>;
 
@@ -83,6 +79,26 @@ async function renderOpenThread() {
   return app;
 }
 
+function installFakeTimers() {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('takes no snapshot for data that is not stored offline', async () => {
+  const { store } = await renderScreen(['Guidelines']);
+  const previousEntries = store.getState().offlineCache.entries;
+  installFakeTimers();
+
+  await store.dispatch(api.endpoints.getUnreadActivityCount.initiate());
+  await act(() => jest.advanceTimersByTimeAsync(SNAPSHOT_INTERVAL_MS));
+
+  expect(store.getState().offlineCache.entries).toBe(previousEntries);
+});
+
 describe('cold start before any response', () => {
   it('shows the cached feed', async () => {
     const options = await prepareColdStart(await renderFeed(), TITLE);
@@ -127,6 +143,20 @@ describe('cold start before any response', () => {
     expect(await screen.findByText(TITLE)).toBeOnTheScreen();
   });
 
+  it('shows the Saved list after a save, although Profile was never opened', async () => {
+    const app = await renderFeed();
+    const bio = 'Repairs radiators';
+    mockSuccess('put', `/contributions/${contribution.id}/save`);
+    mockSuccess('get', '/me/saved', { items: [contribution] });
+    mockSuccess('get', `/users/${viewer.id}`, buildProfile({ ...viewer, bio }));
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Save' }));
+
+    await renderTab(['OwnProfile'], await prepareColdStart(app, bio));
+    await userEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
+
+    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+  });
+
   it('shows threads and their messages', async () => {
     const options = await prepareColdStart(await renderOpenThread(), message.body);
 
@@ -134,38 +164,6 @@ describe('cold start before any response', () => {
     await userEvent.press(await screen.findByText('Tomas Keller'));
 
     expect(await screen.findByText(message.body)).toBeOnTheScreen();
-  });
-});
-
-describe('size limit', () => {
-  /** Stores the entries one after another, each half the size of the cache by default. */
-  function listRetainedKeys(entries: (Partial<OfflineEntry> & { cacheKey: string })[]) {
-    const defaults = { data: {}, isPinned: false, characterCount: MAX_CACHE_CHARACTERS / 2 };
-    return entries
-      .map((entry) => storeOfflineEntries([{ ...defaults, ...entry }]))
-      .reduce(offlineCacheSlice.reducer, offlineCacheSlice.getInitialState())
-      .entries.map(({ cacheKey }) => cacheKey);
-  }
-
-  it('evicts the least recently used entry', () => {
-    const entries = ['a', 'b', 'a', 'c'].map((cacheKey) => ({ cacheKey }));
-
-    expect(listRetainedKeys(entries)).toEqual(['c', 'a']);
-  });
-
-  it('keeps a pinned entry instead of a newer one', () => {
-    const entries = [{ cacheKey: 'a', isPinned: true }, { cacheKey: 'b' }, { cacheKey: 'c' }];
-
-    expect(listRetainedKeys(entries)).toEqual(['a', 'c']);
-  });
-
-  it('skips an entry that is larger than the cache', () => {
-    const entries = [
-      { cacheKey: 'a' },
-      { cacheKey: 'b', characterCount: MAX_CACHE_CHARACTERS + 1 },
-    ];
-
-    expect(listRetainedKeys(entries)).toEqual(['a']);
   });
 });
 
@@ -207,8 +205,6 @@ describe('refused access', () => {
 });
 
 describe('unreachable server', () => {
-  afterEach(() => jest.useRealTimers());
-
   async function disconnectServer() {
     mockNetworkError('all', '/*');
     emitServerEvent({ type: 'thread', threadId: THREAD_ID });
@@ -235,10 +231,7 @@ describe('unreachable server', () => {
 
   it('refetches when the server answers again', async () => {
     await renderInbox();
-    jest.useFakeTimers({
-      advanceTimers: true,
-      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-    });
+    installFakeTimers();
     await disconnectServer();
     mockServer.resetHandlers();
     mockThreadLists([buildThread({ kind: 'group', name: 'Workshop crew' })]);

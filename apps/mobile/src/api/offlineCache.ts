@@ -1,13 +1,14 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { setInForeground } from '../store/connectivitySlice';
-import type { AppThunk, StartListening } from '../store/types';
+import { selectAccount } from '../store/sessionSlice';
+import type { AppThunk, RootState, StartListening } from '../store/types';
 import { api } from './api';
 import { type CachedQuery, listCachedQueries, replaceQueryData } from './cachedEntities';
 import { getEntityId } from './entityTree';
 import { storeOfflineEntries } from './offlineCacheSlice';
 
-const SNAPSHOT_INTERVAL_MS = 1000;
+export const SNAPSHOT_INTERVAL_MS = 1000;
 const MAX_STORED_PAGES = 2;
 
 /** The lists from which other cached items are opened. They are evicted last. */
@@ -52,11 +53,25 @@ function limitPages(data: unknown): unknown {
   return { pages: keepFirstPages(data.pages), pageParams: keepFirstPages(data.pageParams) };
 }
 
+function listOfflineQueries(state: RootState) {
+  return listCachedQueries(state).filter((query) =>
+    OFFLINE_ENDPOINTS.some(({ name }) => name === query.endpointName),
+  );
+}
+
+/** A snapshot serializes the whole cache, so other changes, such as a room's viewer count, skip it. */
+function hasNewOfflineData(state: RootState, previousState: RootState): boolean {
+  const previousQueries = previousState.api.queries;
+  return (
+    state.api.queries !== previousQueries &&
+    listOfflineQueries(state).some(({ cacheKey, data }) => data !== previousQueries[cacheKey]?.data)
+  );
+}
+
 function storeSnapshot(): AppThunk {
   return (dispatch, getState) => {
     if (!getState().session.token) return;
-    const entries = listCachedQueries(getState())
-      .filter((query) => OFFLINE_ENDPOINTS.some(({ name }) => name === query.endpointName))
+    const entries = listOfflineQueries(getState())
       .map(({ cacheKey, endpointName, originalArgs, data }) => ({
         cacheKey,
         entityId: getEntityId(originalArgs),
@@ -83,7 +98,7 @@ export function registerOfflineCacheListeners(startListening: StartListening) {
   });
 
   startListening({
-    predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
+    predicate: (_action, state, previousState) => hasNewOfflineData(state, previousState),
     effect: async (_action, listener) => {
       listener.unsubscribe();
       await listener.delay(SNAPSHOT_INTERVAL_MS);
@@ -92,14 +107,17 @@ export function registerOfflineCacheListeners(startListening: StartListening) {
     },
   });
 
-  // A saved item is readable offline even if neither it nor the Saved list has been opened.
+  // A saved item is readable offline even if neither it nor Profile, which lists it, has been opened.
   startListening({
     matcher: api.endpoints.saveContribution.matchFulfilled,
-    effect: async ({ meta }, { dispatch }) => {
+    effect: async ({ meta }, { dispatch, getState }) => {
+      const account = selectAccount(getState());
+      if (!account) return;
       const options = { subscribe: false, forceRefetch: false };
       await Promise.all([
         dispatch(api.endpoints.getContribution.initiate(meta.arg.originalArgs, options)),
         dispatch(api.endpoints.savedContributions.initiate({}, options)),
+        dispatch(api.endpoints.getProfile.initiate({ id: account.id }, options)),
       ]);
     },
   });
