@@ -1,4 +1,10 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { pressDialogButton } from '../../testing/dialog';
 import { buildPerson } from '../../testing/factories/profile';
@@ -13,15 +19,12 @@ import {
 } from '../../testing/factories/thread';
 import { buildUser, viewer } from '../../testing/factories/user';
 import { emitServerEvent } from '../../testing/FakeSocket';
+import { pressButton } from '../../testing/interactions';
 import { mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab, waitForScreenClose } from '../../testing/renderScreen';
 
 const group = { kind: 'group', name: 'Workshop crew' } as const;
 const followee = buildPerson({ displayName: 'Priya Nair', handle: 'priya' });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => {
   mockSuccess('get', `/users/${viewer.id}/following`, { items: [followee, buildPerson(peer)] });
@@ -69,7 +72,7 @@ describe('Messages', () => {
 
     emitServerEvent({ type: 'read', threadId: THREAD_ID, userId: viewer.id, sequence: 1 });
 
-    await waitFor(() => expect(screen.queryByLabelText('Inbox, 1 unread')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByLabelText('Inbox, 1 unread'));
   });
 });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ThreadOpportunity } from '../../api/generated';
 import { Card, Column } from '../../components/Layout';
@@ -8,6 +9,9 @@ import { useNavigator } from '../../navigation/useNavigator';
 export function CollaborationCard({ opportunity }: { opportunity: ThreadOpportunity }) {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
+  // On a small phone, the card and the keyboard together leave no space for messages.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) return null;
   return (
     <Column paddingHorizontal="lg" paddingVertical="sm">
       <Card paddingHorizontal="md" paddingVertical="xs">

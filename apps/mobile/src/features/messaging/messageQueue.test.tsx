@@ -16,6 +16,7 @@ import {
 } from '../../testing/factories/thread';
 import { buildAccount } from '../../testing/factories/user';
 import { emitServerEvent } from '../../testing/FakeSocket';
+import { pressButton } from '../../testing/interactions';
 import {
   mockError,
   mockNetworkError,
@@ -42,7 +43,7 @@ async function renderThread() {
 
 async function sendText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
 }
 
 async function renderRefusedMessage() {
@@ -149,9 +150,9 @@ describe('delivery', () => {
     mockSuccess('get', '/feed/for-you', { items: [buildContribution({ id: contributionId })] });
     await renderTab(['Discover']);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+    await pressButton('Share');
     await userEvent.press(await screen.findByRole('radio', { name: /Tomas Keller/ }));
-    await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await pressButton('Send');
 
     await waitFor(() => expect(requests).toMatchObject([{ body: { contributionId } }]));
   });
@@ -188,7 +189,7 @@ describe('failures', () => {
     await renderRefusedMessage();
     mockSendSuccess();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
   });
@@ -196,7 +197,7 @@ describe('failures', () => {
   it('removes a refused message on Delete', async () => {
     await renderRefusedMessage();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Delete');
 
     expect(screen.queryByText('Refused')).toBeNull();
   });
@@ -224,8 +225,8 @@ describe('failures', () => {
 
 describe('composer', () => {
   async function sendPhoto() {
-    await userEvent.press(screen.getByRole('button', { name: 'Add photos' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Choose from library' }));
+    await pressButton('Add photos');
+    await pressButton('Choose from library');
     await screen.findByRole('button', { name: 'Remove photo 1' });
     await sendText('The loft');
   }
@@ -260,7 +261,7 @@ describe('composer', () => {
     await userEvent.press(await screen.findByText('Tomas Keller'));
     fireEvent.changeText(await screen.findByLabelText('Message'), 'Half a thought');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
     await userEvent.press(await screen.findByText('Draft: Half a thought'));
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');

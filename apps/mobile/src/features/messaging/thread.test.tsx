@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import dayjs from 'dayjs';
 import { HttpResponse } from 'msw';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Message, Thread } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
@@ -15,6 +16,7 @@ import {
 } from '../../testing/factories/thread';
 import { buildUser, viewer } from '../../testing/factories/user';
 import { acceptSocket, emitServerEvent } from '../../testing/FakeSocket';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockRoute, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
@@ -23,6 +25,11 @@ const firstMessage = buildMessage({ body: 'Message 1' });
 const secondMessage = buildMessage({ body: 'Message 2', sequence: 2 });
 const thirdMessage = buildMessage({ body: 'Message 3', sequence: 3 });
 const guide = { id: crypto.randomUUID(), type: 'guide', excerpt: 'Size a heat pump' } as const;
+const opportunity = {
+  contributionId: guide.id,
+  title: 'Hall survey',
+  state: 'in_progress',
+} as const;
 
 async function renderThread(thread: Partial<Thread> = {}, messages: Message[] = [firstMessage]) {
   const requests = mockThread(thread, messages);
@@ -100,14 +107,18 @@ describe('thread content', () => {
   });
 
   it("shows a collaboration's opportunity and state", async () => {
-    const opportunity = {
-      contributionId: guide.id,
-      title: 'Hall survey',
-      state: 'in_progress',
-    } as const;
     await renderThread({ kind: 'collaboration', opportunity });
 
     expect(screen.getByRole('button', { name: 'Hall survey' })).toHaveTextContent(/In progress/);
+  });
+
+  it("hides a collaboration's opportunity while the keyboard is open", async () => {
+    await jest.mocked(useKeyboardState).withImplementation(
+      () => true,
+      () => renderThread({ kind: 'collaboration', opportunity }),
+    );
+
+    expect(screen.queryByText('Hall survey')).toBeNull();
   });
 
   it('puts an older page above the newer messages', async () => {
@@ -169,7 +180,7 @@ describe('read state', () => {
     const afterAccept = mockThread();
     mockSuccess('put', `${THREAD_PATH}/membership`);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Accept' }));
+    await pressButton('Accept');
 
     await waitFor(() => expect(afterAccept.readRequests).toHaveLength(1));
     expect(beforeAccept.readRequests).toHaveLength(0);
@@ -237,7 +248,7 @@ describe('safety', () => {
     await renderThread({ state: 'requested', inviter: peer });
     mockSuccess('delete', `${THREAD_PATH}/membership`);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Decline' }));
+    await pressButton('Decline');
 
     expect(await waitForScreenClose()).toBeVisible();
   });
@@ -247,8 +258,8 @@ describe('safety', () => {
     mockSuccess('put', `/users/${peer.id}/block`);
     mockThread({ canSend: false });
 
-    await userEvent.press(screen.getByRole('button', { name: 'More options' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Block Tomas Keller' }));
+    await pressButton('More options');
+    await pressButton('Block Tomas Keller');
     await pressDialogButton('Block');
 
     expect(await screen.findByText("You can't send messages in this conversation.")).toBeVisible();
@@ -258,7 +269,7 @@ describe('safety', () => {
     await renderThread();
 
     fireEvent(screen.getByText('Message 1'), 'longPress');
-    await userEvent.press(await screen.findByRole('button', { name: 'Report' }));
+    await pressButton('Report');
 
     expect(await screen.findByRole('heading', { name: /^Report/ })).toBeVisible();
   });
