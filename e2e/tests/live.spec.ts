@@ -39,6 +39,21 @@ test("a viewer's chat message reaches the host", async ({ openApp }) => {
   await expect(hostPage.getByTestId('live-chat')).toContainText('Does a battery pay back yet?');
 });
 
+test('a full chat keeps following the latest message', async ({ openApp }) => {
+  const { host, follower } = await createHostAndFollower();
+  const path = await createLiveSession(host);
+  const page = await openApp(follower, path);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+
+  // The app keeps 200 messages per stream.
+  for (let index = 1; index <= 260; index++) {
+    const input = { id: randomUUID(), kind: 'chat', body: `Message ${index}` };
+    await host.sendRequest('POST', `${path}/messages`, input);
+  }
+
+  await expect(page.getByText('Message 260')).toBeInViewport();
+});
+
 test('an approved viewer posts to the stage', async ({ openApp }) => {
   const { host, follower } = await createHostAndFollower();
   const path = await createLiveSession(host);

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, View } from 'react-native';
 
@@ -23,8 +23,6 @@ interface ChatListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'g
   rows: Row[];
   /** The query whose next page holds older rows. */
   query?: PagedQuery<unknown>;
-  /** Shown above the oldest row. */
-  header?: ReactNode;
   /** Whether rows that do not fill the list stay at its top. */
   isTopAligned?: boolean;
   onScrolledUpChange?: (isScrolledUp: boolean) => void;
@@ -39,7 +37,6 @@ interface ChatListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'g
 export function ChatList<Row extends { id: string }>({
   rows,
   query,
-  header,
   isTopAligned = false,
   onScrolledUpChange,
   ref,
@@ -50,6 +47,7 @@ export function ChatList<Row extends { id: string }>({
   const isOffline = useIsOffline();
   const listRef = useRef<FlashListRef<Row>>(null);
   const previousOffset = useRef(0);
+  const isDragging = useRef(false);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
 
   function updateScrolledUp(value: boolean) {
@@ -71,7 +69,8 @@ export function ChatList<Row extends { id: string }>({
   }
 
   function handleResize() {
-    if (!isScrolledUp) scrollToBottom();
+    // In a busy room, each new row would otherwise undo a drag before it passes BOTTOM_THRESHOLD.
+    if (!isScrolledUp && !isDragging.current) listRef.current?.scrollToEnd({ animated: false });
   }
 
   function loadOlderRows() {
@@ -88,26 +87,29 @@ export function ChatList<Row extends { id: string }>({
         tabIndex={0}
         data={rows}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ startRenderingFromBottom: !isTopAligned }}
+        // A list without older pages drops its oldest rows, and that correction resembles a scroll up.
+        maintainVisibleContentPosition={{
+          disabled: !query,
+          startRenderingFromBottom: !isTopAligned,
+        }}
+        onScrollBeginDrag={() => (isDragging.current = true)}
+        onScrollEndDrag={() => (isDragging.current = false)}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         onLayout={handleResize}
         onContentSizeChange={handleResize}
         onStartReached={loadOlderRows}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          <>
-            {header}
-            {query?.hasNextPage && (
-              <Button
-                label={t('messaging.showEarlier')}
-                variant="text"
-                size="pill"
-                isLoading={query.isFetchingNextPage}
-                isDisabled={isOffline}
-                onPress={loadOlderRows}
-              />
-            )}
-          </>
+          query?.hasNextPage ? (
+            <Button
+              label={t('messaging.showEarlier')}
+              variant="text"
+              size="pill"
+              isLoading={query.isFetchingNextPage}
+              isDisabled={isOffline}
+              onPress={loadOlderRows}
+            />
+          ) : null
         }
       />
       {isScrolledUp && (

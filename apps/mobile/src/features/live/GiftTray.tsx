@@ -1,15 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { api } from '../../api/api';
 import type { Gift, LiveRoom } from '../../api/generated';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStyles } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { GUTTER, radius, spacing } from '../../theme/tokens';
 import { useSpendCoins } from '../wallet/useSpendCoins';
 import { GIFT_ICONS } from './giftIcons';
 import { useDeviceRegion } from './useLiveRoom';
@@ -36,7 +36,12 @@ export function GiftTray({ room, isOpen }: { room: LiveRoom; isOpen: boolean }) 
 
   if (!isOpen) return null;
   return (
-    <Row gap="sm" align="stretch" paddingHorizontal="lg" paddingVertical="sm" wrap>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      style={styles.tray}
+      contentContainerStyle={styles.gifts}
+    >
       {room.gifts.map((gift) => (
         <Touchable
           key={gift.id}
@@ -51,16 +56,19 @@ export function GiftTray({ room, isOpen }: { room: LiveRoom; isOpen: boolean }) 
           </Text>
         </Touchable>
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  tray: { flexGrow: 0, flexShrink: 0 },
+  gifts: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
   gift: {
     flexGrow: 1,
     minWidth: 64,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.surface,

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { ScrollView } from 'react-native';
 
 import type { LiveMessage, LiveRoom } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
@@ -15,6 +16,7 @@ import {
   mockSuccess,
 } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
+import { FULL_LAYOUT_MIN_HEIGHT } from './RoomStreams';
 import { MAX_MESSAGE_COUNT } from './useLiveMessages';
 
 const session = buildLiveSession();
@@ -38,6 +40,15 @@ function emitChatMessages(count: number) {
       type: 'live.chat',
       message: buildLiveMessage(sessionId, { body: 'New message' }),
     });
+}
+
+function scrollChatUp() {
+  const sizes = { contentSize: { height: 1000 }, layoutMeasurement: { height: 400 } };
+  for (const y of [600, 0]) {
+    fireEvent.scroll(screen.getByTestId('chat-list'), {
+      nativeEvent: { ...sizes, contentOffset: { x: 0, y } },
+    });
+  }
 }
 
 describe('room states', () => {
@@ -92,6 +103,15 @@ describe('room states', () => {
     expect(await screen.findByText('You were removed from this room')).toBeOnTheScreen();
   });
 
+  it('shows only the streams where the height is small', async () => {
+    await renderRoom();
+    const layout = { height: FULL_LAYOUT_MIN_HEIGHT - 1 };
+
+    fireEvent(screen.getByTestId('live-room'), 'layout', { nativeEvent: { layout } });
+
+    expect(screen.queryByText(session.title)).toBeNull();
+  });
+
   it('keeps a message that is sent while offline', async () => {
     const { setOffline } = await renderRoom();
     fireEvent.changeText(screen.getByLabelText('Say something'), 'Hello');
@@ -135,15 +155,7 @@ describe('chat', () => {
 
   it('keeps its rows while the user has scrolled up', async () => {
     await renderRoom({}, [buildLiveMessage(sessionId, { body: 'Earlier message' })]);
-    for (const y of [600, 0]) {
-      fireEvent.scroll(screen.getByTestId('chat-list'), {
-        nativeEvent: {
-          contentOffset: { x: 0, y },
-          contentSize: { height: 1000 },
-          layoutMeasurement: { height: 400 },
-        },
-      });
-    }
+    scrollChatUp();
 
     emitChatMessages(MAX_MESSAGE_COUNT);
     emitServerEvent({
@@ -153,6 +165,42 @@ describe('chat', () => {
 
     await screen.findByText('Stage message');
     expect(screen.getByText('Earlier message')).toBeOnTheScreen();
+  });
+
+  it('does not scroll to a new message during a drag', async () => {
+    await renderRoom({}, [buildLiveMessage(sessionId)]);
+    const scrollToEnd = jest.spyOn(ScrollView.prototype, 'scrollToEnd').mockClear();
+    fireEvent(screen.getByTestId('chat-list'), 'scrollBeginDrag');
+
+    emitChatMessages(1);
+    fireEvent(screen.getByTestId('chat-list'), 'contentSizeChange');
+
+    await screen.findByText('New message');
+    expect(scrollToEnd).not.toHaveBeenCalled();
+  });
+
+  it("shows the viewer's own message after a scroll up", async () => {
+    await renderRoom({}, [buildLiveMessage(sessionId)]);
+    scrollChatUp();
+    const message = buildLiveMessage(sessionId, { user: viewer, body: 'Own message' });
+
+    emitServerEvent({ type: 'live.chat', message });
+
+    expect(await screen.findByText('Own message')).toBeOnTheScreen();
+  });
+
+  it('does not restore superseded messages when a later refetch fails', async () => {
+    await renderRoom();
+    emitChatMessages(1);
+    await screen.findByText('New message');
+    emitServerEvent({ type: 'live.joined', sessionId });
+    await screen.findByText('No messages yet. Say hello.');
+    mockNetworkError('get', '/live/*');
+
+    emitServerEvent({ type: 'live.joined', sessionId });
+
+    await screen.findByText('Offline');
+    expect(screen.queryByText('New message')).toBeNull();
   });
 
   it('removes a message that the host deleted', async () => {

@@ -1,21 +1,30 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LiveMessage, LiveRoom, LiveStream } from '../../api/generated';
-import { ChatList } from '../../components/ChatList';
+import { ChatList, type ChatListRef } from '../../components/ChatList';
 import { InlineError } from '../../components/ErrorState';
 import { Column } from '../../components/Layout';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton, SkeletonLine } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
 import { useServerEvents } from '../../hooks/useServerEvents';
 import { LiveMessageRow } from './LiveMessageRow';
 import { ParticipantSheet } from './ParticipantSheet';
-import { useLiveMessages } from './useLiveMessages';
+import { getStreamMessage, useLiveMessages } from './useLiveMessages';
+
+interface MessageStreamProps {
+  room: LiveRoom;
+  stream: LiveStream;
+  hasTitle: boolean;
+}
 
 /** The stage or the chat of a room. */
-export function MessageStream({ room, stream }: { room: LiveRoom; stream: LiveStream }) {
+export function MessageStream({ room, stream, hasTitle }: MessageStreamProps) {
   const { t } = useTranslation();
+  const account = useAccount();
+  const listRef = useRef<ChatListRef>(null);
   const { query, messages } = useLiveMessages(room.session, stream);
   const [selectedMessage, setSelectedMessage] = useState<LiveMessage | null>(null);
   // While the user reads earlier messages, new ones would push those out of the bounded list.
@@ -23,6 +32,7 @@ export function MessageStream({ room, stream }: { room: LiveRoom; stream: LiveSt
   const isLive = room.session.state === 'live';
 
   useServerEvents((event) => {
+    if (getStreamMessage(event, stream)?.user.id === account.id) listRef.current?.scrollToBottom();
     if (event.type === 'live.delete')
       setFrozenMessages((frozen) => frozen?.filter(({ id }) => id !== event.messageId));
   });
@@ -43,13 +53,18 @@ export function MessageStream({ room, stream }: { room: LiveRoom; stream: LiveSt
 
   return (
     <Column flex={1} testID={`live-${stream}`}>
-      <Column paddingHorizontal="lg" paddingVertical="sm">
-        <SectionTitle>{t(`live.${stream}.title`)}</SectionTitle>
-      </Column>
+      {hasTitle && (
+        <Column paddingHorizontal="lg" paddingVertical="xs">
+          <SectionTitle>{t(`live.${stream}.title`)}</SectionTitle>
+        </Column>
+      )}
       {messages.length === 0 ? (
-        <Column paddingHorizontal="lg">{renderPlaceholder()}</Column>
+        <Column paddingHorizontal="lg" paddingVertical="xs">
+          {renderPlaceholder()}
+        </Column>
       ) : (
         <ChatList
+          ref={listRef}
           rows={isLive ? (frozenMessages ?? messages) : messages}
           query={isLive ? undefined : query}
           isTopAligned

@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ScrollView, View } from 'react-native';
 
 import type { LiveRoom } from '../../api/generated';
 import { Icon } from '../../components/Icon';
@@ -13,20 +13,33 @@ import { HostSummary } from './HostSummary';
 import { MessageStream } from './MessageStream';
 import { SpeakerStrip } from './SpeakerStrip';
 
+/** Below this height, as with the keyboard or the gift tray open, only the two streams are shown. */
+export const FULL_LAYOUT_MIN_HEIGHT = 360;
+
 /** The body of a room that is live, and the transcript of one that has ended. */
 export function RoomStreams({ room }: { room: LiveRoom }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hasTwoPanes } = useLayout();
-  // The keyboard takes the space of the title and speakers, so that both streams stay readable.
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [isCompact, setIsCompact] = useState(false);
   const isHostAbsent =
     room.session.state === 'live' && !room.isHostConnected && room.role !== 'host';
 
   return (
-    <Column flex={1} gap="md">
-      {!isKeyboardVisible && (
-        <>
+    <Column
+      flex={1}
+      gap="md"
+      testID="live-room"
+      onLayout={({ nativeEvent }) =>
+        setIsCompact(nativeEvent.layout.height < FULL_LAYOUT_MIN_HEIGHT)
+      }
+    >
+      {!isCompact && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.details}
+          contentContainerStyle={styles.detailsContent}
+        >
           <Column gap="md" paddingHorizontal="lg">
             <Text role="heading" variant="title" numberOfLines={2}>
               {room.session.title}
@@ -36,7 +49,7 @@ export function RoomStreams({ room }: { room: LiveRoom }) {
             )}
           </Column>
           <SpeakerStrip room={room} />
-        </>
+        </ScrollView>
       )}
       {isHostAbsent && (
         <Row role="status" aria-live="polite" gap="sm" paddingHorizontal="lg">
@@ -48,15 +61,20 @@ export function RoomStreams({ room }: { room: LiveRoom }) {
       )}
       <View style={[styles.streams, hasTwoPanes && styles.sideBySide]}>
         <View style={styles.stage}>
-          <MessageStream room={room} stream="stage" />
+          <MessageStream room={room} stream="stage" hasTitle={!isCompact} />
         </View>
-        <MessageStream room={room} stream="chat" />
+        <View style={styles.chat}>
+          <MessageStream room={room} stream="chat" hasTitle={!isCompact} />
+        </View>
       </View>
     </Column>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  // At large text sizes the details scroll instead of displacing the streams.
+  details: { flexGrow: 0, maxHeight: '40%' },
+  detailsContent: { gap: spacing.md },
   streams: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   stage: {
@@ -68,4 +86,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  chat: { flex: 1, overflow: 'hidden', paddingTop: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import type { LiveReminder } from '../../api/generated';
 import { endSession } from '../../store/session';
 import { buildLiveRoom, buildLiveSession } from '../../testing/factories/live';
 import { emitServerEvent } from '../../testing/FakeSocket';
+import { pressButton } from '../../testing/interactions';
 import { mockSuccess } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
@@ -105,7 +106,7 @@ describe('Live form', () => {
     await renderScreen(['LiveForm']);
     fireEvent.changeText(screen.getByLabelText('Title'), ' Solar quotes ');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Go Live now' }));
+    await pressButton('Go Live now');
 
     await waitFor(() =>
       expect(requests).toMatchObject([{ body: { title: 'Solar quotes', audience: 'public' } }]),
@@ -118,7 +119,7 @@ describe('Live form', () => {
     fireEvent.changeText(screen.getByLabelText('Title'), 'Solar quotes');
     await userEvent.press(screen.getByRole('radio', { name: /Schedule for later/ }));
 
-    await userEvent.press(screen.getByRole('button', { name: 'Schedule' }));
+    await pressButton('Schedule');
 
     expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
   });

@@ -17,7 +17,7 @@ interface ReceivedMessage {
   receivedAt: number;
 }
 
-function getStreamMessage(event: ServerEvent, stream: LiveStream): LiveMessage | undefined {
+export function getStreamMessage(event: ServerEvent, stream: LiveStream): LiveMessage | undefined {
   if (stream === 'stage') return event.type === 'live.stage' ? event.message : undefined;
   return event.type === 'live.chat' || event.type === 'live.gift' ? event.message : undefined;
 }
@@ -52,7 +52,10 @@ export function useLiveMessages(session: LiveSession, stream: LiveStream) {
   }, []);
 
   // The history supersedes what arrived before its request, such as a newly blocked user's messages.
-  const historyRequestedAt = query.isSuccess && !query.isFetching ? query.startedTimeStamp : 0;
+  const [historyRequestedAt, setHistoryRequestedAt] = useState<number>();
+  if (query.isSuccess && !query.isFetching && query.startedTimeStamp !== historyRequestedAt)
+    setHistoryRequestedAt(query.startedTimeStamp);
+
   const isLive = session.state === 'live';
   const messages = useMemo(() => {
     const newMessages = received
