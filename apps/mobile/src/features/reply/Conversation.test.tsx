@@ -224,6 +224,18 @@ describe('composer', () => {
     expect(screen.getByText(/· Edited$/)).toBeVisible();
   });
 
+  it('closes the editor when the edited reply is deleted', async () => {
+    mockSuccess('delete', '/replies/:id');
+    await renderConversation([ownReply]);
+    await selectReplyAction('Edit');
+    await screen.findByText('Editing your reply');
+
+    await selectReplyAction('Delete');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByPlaceholderText('Write an answer')).toHaveDisplayValue('');
+  });
+
   it('restores the unsent reply after an edit is discarded', async () => {
     await renderConversation([ownReply]);
     fireEvent.changeText(getInput(), 'Unsent reply');

@@ -43,10 +43,6 @@ export function Conversation({ contribution, composerRef, ...listProps }: Conver
   );
   const { listRef, scrollToRow } = useRowScroll(rows);
 
-  const editReply = useCallback(
-    (reply: Reply) => composerRef.current?.editReply(reply),
-    [composerRef],
-  );
   const renderItem = useCallback<ListRenderItem<ConversationRow>>(
     ({ item }) =>
       'title' in item ? (
@@ -54,9 +50,9 @@ export function Conversation({ contribution, composerRef, ...listProps }: Conver
           <SectionTitle>{item.title}</SectionTitle>
         </View>
       ) : (
-        <ReplyRow reply={item} contribution={contribution} onEdit={editReply} />
+        <ReplyRow reply={item} contribution={contribution} composerRef={composerRef} />
       ),
-    [contribution, editReply],
+    [contribution, composerRef],
   );
 
   return (

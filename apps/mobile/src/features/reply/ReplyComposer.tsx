@@ -18,6 +18,8 @@ import { useMentionAutocomplete } from '../richText/useMentionAutocomplete';
 export interface ReplyComposerHandle {
   focusInput: () => void;
   editReply: (reply: Reply) => void;
+  /** Discards the edit of `replyId`, if there is one, without a confirmation. */
+  closeEdit: (replyId: string) => void;
 }
 
 interface ReplyComposerProps {
@@ -30,10 +32,8 @@ interface ReplyComposerProps {
 export function ReplyComposer({ contribution, onCreated, ref }: ReplyComposerProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  const { text, setText, isEditing, isSaving, selectEditedReply, submitText } = useReplyInput(
-    contribution,
-    onCreated,
-  );
+  const { text, setText, isEditing, isSaving, selectEditedReply, closeEdit, submitText } =
+    useReplyInput(contribution, onCreated);
   const { inputProps, suggestionStrip } = useMentionAutocomplete({
     value: text,
     onChangeText: setText,
@@ -46,7 +46,11 @@ export function ReplyComposer({ contribution, onCreated, ref }: ReplyComposerPro
 
   useImperativeHandle(ref, () => {
     const focusInput = () => inputRef.current?.focus();
-    return { focusInput, editReply: (reply) => void selectEditedReply(reply).then(focusInput) };
+    return {
+      focusInput,
+      closeEdit,
+      editReply: (reply) => void selectEditedReply(reply).then(focusInput),
+    };
   });
 
   function getPlaceholder() {

@@ -1,6 +1,8 @@
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { removeCachedReply } from './cachedReplies';
+import type { ReplyComposerHandle } from './ReplyComposer';
 import { api } from '../../api/api';
 import type { Contribution, Reply } from '../../api/generated';
 import { ActionMenu } from '../../components/ActionMenu';
@@ -13,10 +15,10 @@ import { useSafetyActions } from '../people/useSafetyActions';
 export interface ReplyProps {
   reply: Reply;
   contribution: Contribution;
-  onEdit: (reply: Reply) => void;
+  composerRef: RefObject<ReplyComposerHandle | null>;
 }
 
-export function ReplyMenu({ reply, contribution, onEdit }: ReplyProps) {
+export function ReplyMenu({ reply, contribution, composerRef }: ReplyProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const runRequest = useRequest();
@@ -27,8 +29,8 @@ export function ReplyMenu({ reply, contribution, onEdit }: ReplyProps) {
   const safetyActions = useSafetyActions(reply.author, target);
   const removalAction = useRemovalAction(contribution, target, handleRemoved);
 
-  function confirmDeletion() {
-    void runRequest(() => deleteReply({ id: reply.id }).unwrap().then(handleRemoved), {
+  async function confirmDeletion() {
+    const isDeleted = await runRequest(() => deleteReply({ id: reply.id }).unwrap(), {
       confirmation: {
         title: t('reply.delete.title'),
         description: t('reply.delete.description'),
@@ -37,6 +39,9 @@ export function ReplyMenu({ reply, contribution, onEdit }: ReplyProps) {
       },
       successMessage: t('reply.delete.success'),
     });
+    if (!isDeleted) return;
+    composerRef.current?.closeEdit(reply.id);
+    handleRemoved();
   }
 
   return (
@@ -44,12 +49,16 @@ export function ReplyMenu({ reply, contribution, onEdit }: ReplyProps) {
       title={t('reply.menuTitle')}
       label={t('reply.menuLabel')}
       actions={[
-        isOwn && { label: t('common.edit'), icon: 'pencil-outline', onPress: () => onEdit(reply) },
+        isOwn && {
+          label: t('common.edit'),
+          icon: 'pencil-outline',
+          onPress: () => composerRef.current?.editReply(reply),
+        },
         isOwn && {
           label: t('common.delete'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: confirmDeletion,
+          onPress: () => void confirmDeletion(),
         },
         ...safetyActions,
         !isOwn && removalAction,

@@ -17,7 +17,7 @@ import { actionStyles } from '../contribution/actionStyles';
 import { LinkedText } from '../richText/LinkedText';
 
 /** A reply in Detail. The accepted answer is a card. */
-export const ReplyRow = memo(function ReplyRow({ reply, contribution, onEdit }: ReplyProps) {
+export const ReplyRow = memo(function ReplyRow({ reply, contribution, composerRef }: ReplyProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const age = useReplyAge(reply);
@@ -38,7 +38,12 @@ export const ReplyRow = memo(function ReplyRow({ reply, contribution, onEdit }: 
       )}
       <UserLine user={reply.author} caption={caption} avatarSize={32}>
         <View style={actionStyles.trailingIcon}>
-          <ReplyMenu key={reply.id} reply={reply} contribution={contribution} onEdit={onEdit} />
+          <ReplyMenu
+            key={reply.id}
+            reply={reply}
+            contribution={contribution}
+            composerRef={composerRef}
+          />
         </View>
       </UserLine>
       <LinkedText variant="content" selectable>

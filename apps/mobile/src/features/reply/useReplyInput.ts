@@ -56,6 +56,8 @@ export function useReplyInput(contribution: Contribution, onCreated: (replyId: s
     isEditing: edit !== null,
     isSaving,
     selectEditedReply,
+    closeEdit: (replyId: string) =>
+      setEdit((currentEdit) => (currentEdit?.reply.id === replyId ? null : currentEdit)),
     submitText: (isEntry: boolean) => void runRequest(() => saveText(isEntry)),
   };
 }
