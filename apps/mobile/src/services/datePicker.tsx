@@ -3,7 +3,6 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { type ComponentType, use, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { type DatePickerProps, DateSheet } from '../components/DateSheet';
@@ -14,8 +13,8 @@ export interface DatePicker {
   Picker: ComponentType<DatePickerProps>;
 }
 
-function IosPicker(props: DatePickerProps) {
-  const { i18n } = useTranslation();
+/** Uses the system's locale: the `locale` prop mixes two languages in the inline display. */
+export function IosPicker(props: DatePickerProps) {
   const colors = useColors();
   const colorScheme = use(ColorSchemeContext);
   return (
@@ -28,7 +27,6 @@ function IosPicker(props: DatePickerProps) {
           value={date}
           minimumDate={props.minimumDate}
           onValueChange={(_event, selectedDate) => setDate(selectedDate)}
-          locale={i18n.language}
           accentColor={colors.accent}
           themeVariant={colorScheme}
           style={styles.calendar}
@@ -50,7 +48,7 @@ function openAndroidDialog(options: AndroidNativeProps): Promise<Date | null> {
 }
 
 /** Android has no combined control, so the time dialog follows the date dialog. */
-function AndroidPicker({ initialDate, minimumDate, onClose }: DatePickerProps) {
+export function AndroidPicker({ initialDate, minimumDate, onClose }: DatePickerProps) {
   const pickDateTime = useEffectEvent(async () => {
     let dateTime: Date | null = null;
     try {
@@ -60,7 +58,14 @@ function AndroidPicker({ initialDate, minimumDate, onClose }: DatePickerProps) {
       onClose(dateTime);
     }
   });
-  useEffect(() => void pickDateTime(), []);
+  useEffect(() => {
+    void pickDateTime();
+    // The dialogs belong to the activity, so they would stay open over the next screen.
+    return () => {
+      void DateTimePickerAndroid.dismiss('date');
+      void DateTimePickerAndroid.dismiss('time');
+    };
+  }, []);
   return null;
 }
 

@@ -96,17 +96,15 @@ export const deviceFiles: Files = {
   },
 
   uploadFile: ({ fileName, url, headers, continuesInBackground, signal, onProgress }) =>
-    getFile(fileName)
-      .createUploadTask(url, {
-        uploadType: UploadType.MULTIPART,
-        fieldName: 'file',
-        sessionType: continuesInBackground ? 'background' : 'foreground',
-        headers,
-        signal,
-        onProgress: ({ bytesSent, totalBytes }) =>
-          onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
-      })
-      .uploadAsync(),
+    getFile(fileName).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      sessionType: continuesInBackground ? 'background' : 'foreground',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
+    }),
 
   deleteFile: (fileName) => deleteIfPresent(getFile(fileName)),
 
