@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import { DeviceEventEmitter, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import { endSession, startSession } from '../store/session';
 import { expireSession, setPasskeyOfferPending, updateAccount } from '../store/sessionSlice';
@@ -8,6 +8,7 @@ import type { AppStore } from '../store/types';
 import { buildContribution } from '../testing/factories/contribution';
 import { buildProfile } from '../testing/factories/profile';
 import { buildAccount } from '../testing/factories/user';
+import { receiveUrl } from '../testing/links';
 import { mockRoute, mockSuccess } from '../testing/mockApi';
 import { renderApp } from '../testing/renderScreen';
 
@@ -31,10 +32,6 @@ const SHARED_LINKS = [
 
 function setInitialUrl(url: string | null) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
-}
-
-function receiveUrl(url: string) {
-  act(() => DeviceEventEmitter.emit('url', { url }));
 }
 
 async function signInAccount(store: AppStore, account = buildAccount()) {
@@ -62,9 +59,6 @@ const findDiscoverTab = () => screen.findByRole('tab', { name: 'Discover' });
 
 beforeEach(() => {
   setInitialUrl(null);
-  jest
-    .spyOn(Linking, 'addEventListener')
-    .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
   for (const question of [linkedQuestion, otherQuestion]) {
     mockSuccess('get', `/contributions/${question.id}`, question);
   }

@@ -44,7 +44,7 @@ export function createRootReducer() {
     session: persistSlice(sessionSlice, ['token']),
     preferences: persistSlice(preferencesSlice),
     offlineCache: persistSlice(offlineCacheSlice),
-    drafts: persistSlice(draftsSlice),
+    drafts: persistSlice(draftsSlice, ['publishingIds']),
     messageQueue: persistSlice(messageQueueSlice),
     pendingPurchases: persistSlice(pendingPurchasesSlice),
     reminders: persistSlice(remindersSlice),

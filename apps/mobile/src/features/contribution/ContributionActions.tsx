@@ -15,7 +15,7 @@ import { spacing } from '../../theme/tokens';
 import { SendToThreadRow } from '../messaging/SendToThreadRow';
 import { ShareSheet } from '../share/ShareSheet';
 import { ACTION_ICON_SIZE, actionStyles } from './actionStyles';
-import { getHeadline } from './contributionText';
+import { describeLinkAudience, getHeadline } from './contributionText';
 import { HelpfulButton } from './HelpfulButton';
 
 interface ContributionActionsProps {
@@ -106,6 +106,7 @@ function ShareButton({ contribution }: { contribution: Contribution }) {
         <ShareSheet
           title={getHeadline(t, contribution)}
           path={`/c/${contribution.id}`}
+          audienceNote={describeLinkAudience(t, contribution)}
           onClose={closeSheet}
         >
           <SendToThreadRow contributionId={contribution.id} onSent={closeSheet} />

@@ -4,6 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Contribution } from '../../api/generated';
 import * as userLineModule from '../../components/UserLine';
+import { setWindowSize } from '../../testing/device';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
@@ -42,6 +43,20 @@ describe('row', () => {
     await renderFeed(buildContribution({ acceptedReplyId: crypto.randomUUID() }));
 
     expect(screen.getByText('Answered')).toBeVisible();
+  });
+
+  it('opens Detail from a press outside its controls', async () => {
+    const contribution = buildContribution({
+      title: 'Which pump?',
+      acceptedReplyId: crypto.randomUUID(),
+    });
+    mockSuccess('get', '/contributions/:id', contribution);
+    mockSuccess('get', '/contributions/:id/replies', { items: [] });
+    await renderFeed(contribution);
+
+    await userEvent.press(screen.getByText('Answered'));
+
+    expect(await screen.findByRole('heading', { name: 'Which pump?' })).toBeVisible();
   });
 
   it('states why it is recommended', async () => {
@@ -155,6 +170,25 @@ describe('actions', () => {
     await pressDialogButton('Delete');
 
     await waitFor(() => expect(screen.queryByText('Obsolete question')).not.toBeOnTheScreen());
+  });
+
+  it("clears a tablet's detail pane when its contribution is deleted from the row", async () => {
+    const contribution = buildContribution({ author: viewer, title: 'Obsolete question' });
+    mockSuccess('get', '/contributions/:id', contribution);
+    mockSuccess('get', '/contributions/:id/replies', { items: [] });
+    mockSuccess('delete', '/contributions/:id');
+    setWindowSize({ width: 1194, height: 834 });
+    await renderFeed(contribution);
+    const rowMenu = screen.getByRole('button', { name: 'More options' });
+    await pressButton(/^Obsolete question/);
+    await screen.findByRole('heading', { name: 'Obsolete question' });
+    mockError('get', '/contributions/:id', 404, 'not_found');
+
+    await userEvent.press(rowMenu);
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByText("This isn't available")).toBeVisible();
   });
 });
 

@@ -34,6 +34,8 @@ export function ContributionMenu({ contribution, color, onRemoved }: Contributio
 
   function handleRemoved() {
     dispatch(removeCachedEntity(id));
+    // Its Detail can be open in a tablet's other pane, or lower in the stack.
+    dispatch(api.util.invalidateTags([{ type: 'Contribution', id }]));
     onRemoved?.();
   }
   const removalAction = useRemovalAction(contribution, target, handleRemoved);

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { actionStyles } from './actionStyles';
 import { AuthorLine } from './AuthorLine';
@@ -43,7 +43,14 @@ export const ContributionRow = memo(function ContributionRow({
   const openDetail = () => openScreen('Contribution', { id });
 
   return (
-    <View role="article" style={styles.row}>
+    // A press between the controls also opens Detail. Screen readers use the title or the reply count.
+    <Pressable
+      role="article"
+      accessible={false}
+      tabIndex={-1}
+      onPress={openDetail}
+      style={styles.row}
+    >
       <Column gap="sm">
         <AuthorLine
           contribution={contribution}
@@ -81,7 +88,7 @@ export const ContributionRow = memo(function ContributionRow({
         <RowBadges contribution={contribution} />
       </Column>
       <ContributionActions contribution={contribution} onPressReplies={openDetail} />
-    </View>
+    </Pressable>
   );
 });
 

@@ -18,6 +18,18 @@ export function getExcerpt({ type, body, preview }: Contribution): string | unde
   return type === 'guide' ? stripMarkdown(body) : body.replace(/\s+/g, ' ');
 }
 
+/** States who can open a link to the contribution. Returns undefined if everyone can. */
+export function describeLinkAudience(
+  t: TFunction,
+  { audience, author, community }: Contribution,
+): string | undefined {
+  if (audience === 'followers')
+    return t('contribution.linkAudience.followers', { name: author.displayName });
+  if (community?.visibility === 'private')
+    return t('contribution.linkAudience.members', { community: community.name });
+  return undefined;
+}
+
 /** Returns the text that identifies a contribution outside its row. */
 export function getHeadline(t: TFunction, contribution: Contribution): string {
   // The body of a paid contribution must not reach the people with whom a buyer shares it.

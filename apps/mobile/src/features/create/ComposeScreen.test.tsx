@@ -85,6 +85,25 @@ describe('validation', () => {
 });
 
 describe('fields', () => {
+  it('starts a new draft in its first required field', async () => {
+    await renderScreen(['Compose', { type: 'text' }]);
+
+    expect(screen.getByLabelText('Your post')).toHaveProp('autoFocus', true);
+  });
+
+  it('takes the audience from the community of the picker', async () => {
+    const community = {
+      id: crypto.randomUUID(),
+      name: 'Home Energy',
+      visibility: 'public',
+    } as const;
+    await renderScreen(['Create', { community }]);
+
+    await pressButton(/^Question/);
+
+    expect(await screen.findByRole('button', { name: 'Audience: Home Energy' })).toBeOnTheScreen();
+  });
+
   it('sends the chosen community as the audience', async () => {
     const community = buildCommunity({ name: 'Home Energy' });
     mockSuccess('get', '/me/communities', { items: [community] });

@@ -10,11 +10,12 @@ import { useDraftForm } from './useDraftForm';
 export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const { t } = useTranslation();
   const { form, isSaved, submitForm } = useDraftForm(route.params);
-  const { type } = route.params;
+  const { type, draftId } = route.params;
   return (
     <ContributionForm
       form={form}
       type={type}
+      autoFocus={draftId === undefined}
       title={t(`common.contributionType.${type}`)}
       trailing={isSaved && <SavedIndicator />}
       submitLabel={t('create.publish')}

@@ -28,19 +28,33 @@ interface ContributionFormProps extends FormActionsProps {
   trailing?: ReactNode;
   /** The contribution that the form edits. It is absent for a draft. */
   published?: Contribution;
+  /** Gives the first required field focus. */
+  autoFocus?: boolean;
 }
 
 /** The form of one type, for a draft or an edit. */
-export function ContributionForm({ title, trailing, published, ...props }: ContributionFormProps) {
+export function ContributionForm({
+  title,
+  trailing,
+  published,
+  autoFocus,
+  ...props
+}: ContributionFormProps) {
   const { form, type } = props;
-  const fieldProps = { control: form.control, type, published };
+  const fieldProps = { control: form.control, setFocus: form.setFocus, type, published };
+  const { fields, requiredFields } = FORM_LAYOUTS[type];
   return (
     <InputAccessoryProvider>
       <FormScreen title={title} trailing={trailing} footer={<FormActions {...props} />}>
         <InputAccessoryScope>
           <Column gap="xl" style={form.formState.isSubmitting && styles.submitting}>
-            {FORM_LAYOUTS[type].fields.map((name) => (
-              <ContentField key={name} name={name} {...fieldProps} />
+            {fields.map((name) => (
+              <ContentField
+                key={name}
+                name={name}
+                autoFocus={autoFocus && name === requiredFields[0]}
+                {...fieldProps}
+              />
             ))}
             <PublicationFields {...fieldProps} />
           </Column>

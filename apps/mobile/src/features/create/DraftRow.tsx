@@ -17,7 +17,7 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
   const { openScreen } = useNavigator();
   const dispatch = useAppDispatch();
   const confirmAction = useConfirm();
-  const { title, subtitle, hasFailedUpload } = useDraftSummary(draft);
+  const { title, subtitle, hasFailedUpload, isPublishing } = useDraftSummary(draft);
   const { type } = draft.values;
 
   async function confirmDeletion() {
@@ -39,6 +39,8 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
           title={title}
           subtitle={subtitle}
           trailing={null}
+          // The submitted values are already fixed, so an edit would be lost.
+          isDisabled={isPublishing}
           onPress={() => openScreen('Compose', { type, draftId: draft.id })}
         />
       </Column>
@@ -47,6 +49,7 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
         size={20}
         color="textSecondary"
         label={t('create.draft.delete', { title })}
+        isDisabled={isPublishing}
         onPress={() => void confirmDeletion()}
       />
     </Row>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '../../components/Layout';
-import { SectionTitle } from '../../components/SectionTitle';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { radius } from '../../theme/tokens';
+import { StepTimeline } from '../contribution/StepTimeline';
 import { AttachmentImage } from '../media/AttachmentImage';
 import { MarkdownText } from '../richText/MarkdownText';
 import type { ContributionValues } from './contributionValues';
@@ -23,29 +23,33 @@ export function GuidePreview({ values: { title, body, steps }, onClose }: GuideP
           {title || t('create.draft.untitled')}
         </Text>
         {body !== '' && <MarkdownText>{body}</MarkdownText>}
-        {steps.map((step, index) => (
-          <Column key={index} gap="sm">
-            <SectionTitle>{t('create.guide.step', { number: index + 1 })}</SectionTitle>
-            {step.body === '' ? (
-              <Text variant="content" color="textTertiary">
-                {t('create.guide.emptyStep')}
-              </Text>
-            ) : (
-              <MarkdownText>{step.body}</MarkdownText>
-            )}
-            {step.attachments.map((attachment) => (
-              <AttachmentImage
-                key={attachment.id}
-                attachment={attachment}
-                style={{
-                  aspectRatio: Math.max(1, attachment.width / attachment.height),
-                  borderRadius: radius.card,
-                }}
-              />
-            ))}
-          </Column>
-        ))}
+        <StepTimeline steps={steps} renderStep={(step) => <StepPreview {...step} />} />
       </Column>
     </Sheet>
+  );
+}
+
+function StepPreview({ body, attachments }: ContributionValues['steps'][number]) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {body === '' ? (
+        <Text variant="content" color="textTertiary">
+          {t('create.guide.emptyStep')}
+        </Text>
+      ) : (
+        <MarkdownText>{body}</MarkdownText>
+      )}
+      {attachments.map((attachment) => (
+        <AttachmentImage
+          key={attachment.id}
+          attachment={attachment}
+          style={{
+            aspectRatio: Math.max(1, attachment.width / attachment.height),
+            borderRadius: radius.card,
+          }}
+        />
+      ))}
+    </>
   );
 }

@@ -1,9 +1,15 @@
 import type { AppThunk } from '../../store/types';
 import { type AudienceValue, isSameAudience } from '../audience/audienceValue';
 import { deleteAttachmentFiles } from '../media/uploadAttachment';
-import { createContribution, updateContribution } from './contributionRequests';
+import { createContribution, updateContribution, waitForUploads } from './contributionRequests';
 import { type ContributionValues, listAttachments } from './contributionValues';
-import { markDraftSubmitted, removeDraft, selectDraft } from './draftsSlice';
+import {
+  finishPublishing,
+  markDraftSubmitted,
+  removeDraft,
+  selectDraft,
+  startPublishing,
+} from './draftsSlice';
 
 /** An earlier request published the draft to another audience, which is now fixed. */
 export class AudienceConflictError extends Error {
@@ -27,8 +33,7 @@ export function deleteDraft(id: string): AppThunk {
   };
 }
 
-/** Publishes a draft's validated `values` and deletes the draft. A failure keeps it. */
-export function publishDraft(id: string, values: ContributionValues): AppThunk<Promise<void>> {
+function submitDraft(id: string, values: ContributionValues): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const isSubmissionOutdated = selectDraft(getState(), id)?.submission === 'outdated';
     dispatch(markDraftSubmitted(id));
@@ -37,6 +42,19 @@ export function publishDraft(id: string, values: ContributionValues): AppThunk<P
       throw new AudienceConflictError(contribution);
     // A repeated id returns the first request's content, which would drop the edits made since.
     if (isSubmissionOutdated) await dispatch(updateContribution(contribution, values));
-    dispatch(deleteDraft(id));
+  };
+}
+
+/** Publishes a draft's validated `values` and deletes the draft. A failure keeps it. */
+export function publishDraft(id: string, values: ContributionValues): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(startPublishing(id));
+    try {
+      await dispatch(waitForUploads(values));
+      await dispatch(submitDraft(id, values));
+      dispatch(deleteDraft(id));
+    } finally {
+      dispatch(finishPublishing(id));
+    }
   };
 }

@@ -5,12 +5,13 @@ import { setServerReachable } from '../../store/connectivitySlice';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildDraft } from '../../testing/factories/draft';
-import { buildAttachment } from '../../testing/factories/media';
+import { buildAttachment, buildMedia } from '../../testing/factories/media';
 import { fillField, pressButton } from '../../testing/interactions';
+import { receiveUrl } from '../../testing/links';
 import { mockNetworkError, mockSuccess } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { closeApp, renderScreen, waitForScreenClose } from '../../testing/renderScreen';
-import { buildUploadError, buildUploadResponse } from '../../testing/services/files';
+import { buildUploadError } from '../../testing/services/files';
 import { waitForStoredText } from '../../testing/storage';
 import { type Draft, saveDraft, selectDraftCount } from './draftsSlice';
 
@@ -34,6 +35,23 @@ function mockPublication({ id }: Draft) {
   return {
     createRequests: mockSuccess('post', '/contributions', contribution),
     updateRequests: mockSuccess('patch', `/contributions/${id}`, contribution),
+  };
+}
+
+/** Opens a draft whose photo stays in upload until the test calls `finishUpload` or `failUpload`. */
+async function openUploadingDraft() {
+  const attachment = buildAttachment({ altText: 'A loft' });
+  const draft = buildDraft({ type: 'media', attachments: [attachment] });
+  const services = createMockServices();
+  let resolveUpload: (response: { status: number; body: string }) => void;
+  services.files.uploadFile.mockReturnValue(new Promise((resolve) => (resolveUpload = resolve)));
+  await openDraft(draft, services);
+  return {
+    attachment,
+    draft,
+    finishUpload: () =>
+      resolveUpload({ status: 201, body: JSON.stringify(buildMedia({ id: attachment.id })) }),
+    failUpload: () => resolveUpload(buildUploadError(422, 'corrupt_media')),
   };
 }
 
@@ -62,19 +80,6 @@ describe('picker', () => {
 
     await waitFor(() => expect(screen.queryByText('Drafts')).not.toBeOnTheScreen());
     expect(services.files.deleteFile).toHaveBeenCalledWith(attachment.fileName);
-  });
-
-  it('passes its community to the form as the audience', async () => {
-    const community = {
-      id: crypto.randomUUID(),
-      name: 'Home Energy',
-      visibility: 'public',
-    } as const;
-    await renderScreen(['Create', { community }]);
-
-    await pressButton(/^Question/);
-
-    expect(await screen.findByRole('button', { name: 'Audience: Home Energy' })).toBeOnTheScreen();
   });
 });
 
@@ -124,6 +129,15 @@ describe('autosave', () => {
     await pressButton(/^Why is it cold/);
 
     expect(await screen.findByLabelText('Question')).toHaveDisplayValue('Why is it cold?');
+  });
+
+  it('marks an upload that fails after its form has closed', async () => {
+    const { failUpload } = await openUploadingDraft();
+    await pressButton('Back');
+
+    failUpload();
+
+    expect(await screen.findByText('Photo or video · upload failed')).toBeOnTheScreen();
   });
 
   it('keeps an attachment marked as failed after a restart', async () => {
@@ -213,26 +227,52 @@ describe('publish', () => {
   });
 
   it('waits for a running upload', async () => {
-    const attachment = buildAttachment({ altText: 'A loft' });
-    const draft = buildDraft({ type: 'media', attachments: [attachment] });
+    const { attachment, draft, finishUpload } = await openUploadingDraft();
     const { createRequests } = mockPublication(draft);
-    const services = createMockServices();
-    let finishUpload: (() => void) | undefined;
-    services.files.uploadFile.mockImplementation(
-      (upload) =>
-        new Promise((resolve) => (finishUpload = () => resolve(buildUploadResponse(upload)))),
-    );
-    await openDraft(draft, services);
 
     await pressButton('Publish');
     await screen.findByText('Waiting for 1 upload to finish');
     expect(createRequests).toEqual([]);
-    finishUpload?.();
+    finishUpload();
 
     await screen.findByText('Published');
     expect(createRequests).toMatchObject([
       { body: { mediaIds: [attachment.id], mediaAltTexts: { [attachment.id]: 'A loft' } } },
     ]);
+  });
+
+  it('disables a draft that is still being published', async () => {
+    await openUploadingDraft();
+
+    await pressButton('Publish');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /publishing…/ })).toBeDisabled();
+  });
+
+  it('enables a draft whose publishing a restart interrupted', async () => {
+    await openUploadingDraft();
+    await pressButton('Publish');
+    await screen.findByText('Waiting for 1 upload to finish');
+
+    await restartApp('Which loft insulation?');
+
+    expect(screen.getByRole('button', { name: /^Which loft insulation/ })).toBeEnabled();
+  });
+
+  it('keeps a screen that a link opened over the form while it was publishing', async () => {
+    const { draft, finishUpload } = await openUploadingDraft();
+    mockPublication(draft);
+    const linkedContribution = buildContribution({ title: 'Linked title' });
+    mockSuccess('get', `/contributions/${linkedContribution.id}`, linkedContribution);
+    mockSuccess('get', `/contributions/${linkedContribution.id}/replies`, { items: [] });
+    await pressButton('Publish');
+    receiveUrl(`goodturn://c/${linkedContribution.id}`);
+
+    finishUpload();
+
+    await screen.findByText('Published');
+    expect(await screen.findByRole('heading', { name: 'Linked title' })).toBeOnTheScreen();
   });
 
   it('refuses a draft with a failed upload', async () => {

@@ -1,7 +1,8 @@
 import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { clearUserData } from '../../store/sessionSlice';
-import { type ContributionValues, hasContent } from './contributionValues';
+import { markUploadFailed } from '../media/attachment';
+import { type ContributionValues, hasContent, listAttachments } from './contributionValues';
 
 export interface Draft {
   /** Becomes the contribution's id, which makes publishing idempotent. */
@@ -16,7 +17,9 @@ const draftsAdapter = createEntityAdapter<Draft>({
   sortComparer: (first, second) => second.updatedAt.localeCompare(first.updatedAt),
 });
 const { selectAll, selectTotal } = draftsAdapter.getSelectors();
-const initialState = draftsAdapter.getInitialState();
+const initialState = draftsAdapter.getInitialState<{ publishingIds: string[] }>({
+  publishingIds: [],
+});
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -32,6 +35,12 @@ export const draftsSlice = createSlice({
         draftsAdapter.setOne(state, { ...draft, submission });
       }
     },
+    startPublishing(state, { payload: id }: PayloadAction<string>) {
+      state.publishingIds.push(id);
+    },
+    finishPublishing(state, { payload: id }: PayloadAction<string>) {
+      state.publishingIds = state.publishingIds.filter((publishingId) => publishingId !== id);
+    },
     markDraftSubmitted(state, { payload: id }: PayloadAction<string>) {
       const draft = state.entities[id];
       if (draft) draft.submission ??= 'current';
@@ -40,13 +49,24 @@ export const draftsSlice = createSlice({
       draftsAdapter.removeOne(state, id);
     },
   },
-  extraReducers: (builder) => builder.addCase(clearUserData, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(clearUserData, () => initialState)
+      .addCase(markUploadFailed, (state, { payload: { id, failure } }) => {
+        const attachment = Object.values(state.entities)
+          .flatMap((draft) => listAttachments(draft.values))
+          .find((item) => item.id === id);
+        if (attachment) attachment.failure = failure;
+      }),
   selectors: {
     selectDrafts: selectAll,
     selectDraftCount: selectTotal,
     selectDraft: (state, id: string) => state.entities[id],
+    selectIsPublishing: (state, id: string) => state.publishingIds.includes(id),
   },
 });
 
-export const { saveDraft, markDraftSubmitted, removeDraft } = draftsSlice.actions;
-export const { selectDrafts, selectDraftCount, selectDraft } = draftsSlice.selectors;
+export const { saveDraft, startPublishing, finishPublishing, markDraftSubmitted, removeDraft } =
+  draftsSlice.actions;
+export const { selectDrafts, selectDraftCount, selectDraft, selectIsPublishing } =
+  draftsSlice.selectors;

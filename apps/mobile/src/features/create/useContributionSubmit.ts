@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,9 +8,7 @@ import { isServerError } from '../../api/errors';
 import { useToast } from '../../components/Toast';
 import { useFormSubmit } from '../../forms/useFormSubmit';
 import { playSuccessHaptic } from '../../services/haptics';
-import { useAppDispatch } from '../../store/hooks';
 import { describeAudience } from '../audience/audienceText';
-import { waitForUploads } from './contributionRequests';
 import type { ContributionValues } from './contributionValues';
 import { AudienceConflictError } from './draftThunks';
 
@@ -34,30 +33,27 @@ function renameErrorFields(error: unknown): unknown {
 interface SubmitOptions {
   saveValues: (values: ContributionValues) => Promise<void>;
   successMessage: string;
-  /** Not called if the user left the screen while the request was in progress. */
+  /** Deferred while another screen covers the form, and not called once the form has closed. */
   onSaved: () => void;
 }
 
-/** Returns the submit handler of a contribution form, which waits for uploads and then saves. */
+/** Returns the submit handler of a contribution form. */
 export function useContributionSubmit(
   form: UseFormReturn<ContributionValues>,
   { saveValues, successMessage, onSaved }: SubmitOptions,
 ): () => void {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const isMounted = useRef(false);
+  const isFocused = useIsFocused();
+  const [isSaved, setIsSaved] = useState(false);
+  const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+    if (isSaved && isFocused) handleSaved();
+  }, [isSaved, isFocused]);
 
   return useFormSubmit(form, async (values) => {
     Keyboard.dismiss();
     try {
-      await dispatch(waitForUploads(values));
       await saveValues(values);
     } catch (error) {
       if (!(error instanceof AudienceConflictError)) throw renameErrorFields(error);
@@ -67,6 +63,6 @@ export function useContributionSubmit(
     }
     playSuccessHaptic();
     showToast(successMessage);
-    if (isMounted.current) onSaved();
+    setIsSaved(true);
   });
 }

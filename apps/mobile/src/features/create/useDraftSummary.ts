@@ -2,8 +2,9 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
+import { useAppSelector } from '../../store/hooks';
 import { findSummaryText, listAttachments } from './contributionValues';
-import type { Draft } from './draftsSlice';
+import { type Draft, selectIsPublishing } from './draftsSlice';
 
 const MAX_TITLE_LENGTH = 60;
 
@@ -13,11 +14,15 @@ function truncateText(text: string): string {
   return characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis;
 }
 
-export function useDraftSummary({ values, updatedAt }: Draft) {
+export function useDraftSummary({ id, values, updatedAt }: Draft) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
+  const isPublishing = useAppSelector((state) => selectIsPublishing(state, id));
+  const hasFailedUpload = listAttachments(values).some((attachment) => attachment.failure);
 
-  function describeLastEdit() {
+  function describeStatus() {
+    if (isPublishing) return t('create.draft.publishing');
+    if (hasFailedUpload) return t('create.draft.uploadFailed');
     const today = dayjs();
     if (today.isSame(updatedAt, 'day'))
       return t('create.draft.editedToday', { time: formatTime(updatedAt) });
@@ -25,11 +30,10 @@ export function useDraftSummary({ values, updatedAt }: Draft) {
     return t('create.draft.editedOn', { date: formatDate(updatedAt) });
   }
 
-  const hasFailedUpload = listAttachments(values).some((attachment) => attachment.failure);
-  const status = hasFailedUpload ? t('create.draft.uploadFailed') : describeLastEdit();
   return {
     title: truncateText(findSummaryText(values) ?? t('create.draft.untitled')),
-    subtitle: `${t(`common.contributionType.${values.type}`)} · ${status}`,
+    subtitle: `${t(`common.contributionType.${values.type}`)} · ${describeStatus()}`,
     hasFailedUpload,
+    isPublishing,
   };
 }

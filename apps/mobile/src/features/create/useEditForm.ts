@@ -7,7 +7,7 @@ import type { Contribution } from '../../api/generated';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { useAppDispatch } from '../../store/hooks';
-import { updateContribution } from './contributionRequests';
+import { updateContribution, waitForUploads } from './contributionRequests';
 import { createContributionSchema } from './contributionSchema';
 import { toContributionValues } from './contributionValues';
 import { deleteLocalFiles } from './draftThunks';
@@ -29,7 +29,10 @@ export function useEditForm(contribution: Contribution) {
   useEffect(() => () => dispatch(deleteLocalFiles(getValues())), [dispatch, getValues]);
 
   const submitForm = useContributionSubmit(form, {
-    saveValues: (values) => dispatch(updateContribution(contribution, values)),
+    saveValues: async (values) => {
+      await dispatch(waitForUploads(values));
+      await dispatch(updateContribution(contribution, values));
+    },
     successMessage: t('create.edit.success'),
     onSaved: () => {
       releaseGuard();

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { GuideSteps } from './GuideSteps';
-import type { Contribution } from '../../api/generated';
-import { Card, Column, Row } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
+import type { Contribution, GuideStep } from '../../api/generated';
+import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { AccessBadge } from '../access/AccessBadge';
 import { UnlockCard } from '../access/UnlockCard';
@@ -12,6 +11,8 @@ import { ChallengeCard } from '../contribution/ChallengeCard';
 import { ContributionActions } from '../contribution/ContributionActions';
 import { LinkCard } from '../contribution/LinkCard';
 import { PollOptions } from '../contribution/PollOptions';
+import { StepTimeline } from '../contribution/StepTimeline';
+import { MediaCarousel } from '../media/MediaCarousel';
 import { OpportunitySection } from '../opportunity/OpportunitySection';
 import { OpportunityStatus } from '../opportunity/OpportunityStatus';
 import { FollowButton } from '../people/FollowButton';
@@ -48,7 +49,7 @@ export function ContributionArticle({ contribution, onPressReplies }: Contributi
       )}
       <ArticleText contribution={contribution} />
       {isLocked && <UnlockCard contribution={contribution} />}
-      {steps && <GuideSteps steps={steps} />}
+      {steps && <StepTimeline steps={steps} renderStep={renderStep} />}
       {poll && <PollOptions contribution={contribution} poll={poll} hasSummary />}
       {url !== undefined && <LinkCard url={url} />}
       {challenge && <ChallengeCard contribution={contribution} challenge={challenge} />}
@@ -73,16 +74,23 @@ function ArticleText({ contribution }: { contribution: Contribution }) {
   );
 }
 
+function renderStep({ body, media }: GuideStep) {
+  return (
+    <>
+      <MarkdownText>{body}</MarkdownText>
+      {media && <MediaCarousel media={[media]} variant="row" />}
+    </>
+  );
+}
+
 /** Only its buyers can open a removed contribution. */
 function RemovalNotice() {
   const { t } = useTranslation();
   return (
-    <Card paddingHorizontal="md" paddingVertical="xs">
-      <ListRow
-        icon="archive-outline"
-        title={t('contribution.removed.title')}
-        subtitle={t('contribution.removed.description')}
-      />
-    </Card>
+    <Notice
+      icon="archive-outline"
+      title={t('contribution.removed.title')}
+      description={t('contribution.removed.description')}
+    />
   );
 }

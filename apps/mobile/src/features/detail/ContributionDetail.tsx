@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ContributionArticle } from './ContributionArticle';
+import { api } from '../../api/api';
 import type { Contribution } from '../../api/generated';
 import { HeroHeader, useHeroScroll } from '../../components/HeroHeader';
 import type { IconColor } from '../../components/Icon';
@@ -11,6 +12,7 @@ import { type QueryResult, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useNavigator } from '../../navigation/useNavigator';
+import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 import { ContributionMenu } from '../contribution/ContributionMenu';
 import { describeType } from '../contribution/contributionText';
@@ -28,11 +30,17 @@ interface ContributionDetailProps {
 export function ContributionDetail({ contribution, query }: ContributionDetailProps) {
   const { t } = useTranslation();
   const { goBack } = useNavigator();
+  const dispatch = useAppDispatch();
   const { isPastHero, onHeroLayout, onScroll } = useHeroScroll();
   const composerRef = useRef<ReplyComposerHandle>(null);
   const title = describeType(t, contribution);
   const hasHero = contribution.media.length > 0;
   const canReply = !contribution.isLocked && contribution.state !== 'removed';
+
+  function refreshContribution() {
+    dispatch(api.util.invalidateTags([{ type: 'Response', id: contribution.id }]));
+    return query.refetch();
+  }
 
   const renderMenu = (color: IconColor) => (
     <ContributionMenu contribution={contribution} color={color} onRemoved={goBack} />
@@ -52,12 +60,12 @@ export function ContributionDetail({ contribution, query }: ContributionDetailPr
     <Screen title={title} trailing={renderMenu('textPrimary')} header={hasHero ? null : undefined}>
       {hasHero && <HeroHeader title={title} isPastHero={isPastHero} renderTrailing={renderMenu} />}
       {contribution.isLocked ? (
-        <ScrollContent onRefresh={query.refetch}>{article}</ScrollContent>
+        <ScrollContent onRefresh={refreshContribution}>{article}</ScrollContent>
       ) : (
         <Conversation
           contribution={contribution}
           composerRef={composerRef}
-          onRefresh={query.refetch}
+          onRefresh={refreshContribution}
           onScroll={onScroll}
           header={
             <>

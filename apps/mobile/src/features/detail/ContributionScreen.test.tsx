@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Contribution } from '../../api/generated';
+import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
 import { pressButton } from '../../testing/interactions';
@@ -128,11 +129,23 @@ describe('menu', () => {
 
     await pressButton('More options');
     await pressButton('Remove from community');
-    await pressButton('Remove');
+    await pressDialogButton('Remove');
 
     await waitForScreenClose();
     expect(requests[0]?.body).toEqual({ targetType: 'contribution', targetId: id });
   });
+});
+
+it.each<[string, Partial<Contribution>]>([
+  ['Only people who follow', { audience: 'followers' }],
+  ['Only members of Home Energy', { community: { ...community, visibility: 'private' } }],
+])('says "%s" in the share sheet of a restricted contribution', async (expectedText, overrides) => {
+  mockSuccess('get', '/threads', { items: [] });
+  await renderDetail(overrides);
+
+  await pressButton('Share');
+
+  expect(await screen.findByText(expectedText, { exact: false })).toBeOnTheScreen();
 });
 
 describe('rich text', () => {

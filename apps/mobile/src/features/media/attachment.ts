@@ -1,6 +1,7 @@
+import { createAction } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 
-import type { RequestError } from '../../api/errors';
+import { isServerError, NETWORK_ERROR, type RequestError } from '../../api/errors';
 import type { Media } from '../../api/generated';
 
 /** The server deletes an upload that is still unattached after 30 days. */
@@ -19,6 +20,17 @@ export interface Attachment extends Pick<
   uploadedAt?: string;
   /** Set when the upload has failed and waits for the user to retry it. */
   failure?: RequestError;
+}
+
+/** Lets a slice mark its stored copy of an attachment, because an upload can outlive its form. */
+export const markUploadFailed = createAction<{ id: string; failure: RequestError }>(
+  'media/markUploadFailed',
+);
+
+/** Copies an error's fields to a plain object, which a draft can persist. */
+export function toUploadFailure(error: unknown): RequestError {
+  if (!isServerError(error)) return NETWORK_ERROR;
+  return { status: error.status, code: error.code, message: error.message };
 }
 
 export function toAttachment(media: Media): Attachment {

@@ -1,4 +1,4 @@
-import type { Attachment } from './attachment';
+import { type Attachment, markUploadFailed, toUploadFailure } from './attachment';
 import { uploadMediaFile } from './uploadMediaFile';
 import type { Media } from '../../api/generated';
 import type { AppDispatch, AppThunk } from '../../store/types';
@@ -47,6 +47,8 @@ export function uploadAttachment(
       return await upload.result;
     } catch (error) {
       uploads.delete(attachment.id);
+      if (!upload.controller.signal.aborted)
+        dispatch(markUploadFailed({ id: attachment.id, failure: toUploadFailure(error) }));
       throw error;
     }
   };

@@ -1,17 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { type Attachment, isUploaded } from './attachment';
+import { type Attachment, isUploaded, toUploadFailure } from './attachment';
 import { uploadAttachment } from './uploadAttachment';
-import { isServerError, NETWORK_ERROR, type RequestError } from '../../api/errors';
 import { useAppDispatch } from '../../store/hooks';
 
 export type UploadOutcome = Pick<Attachment, 'media' | 'uploadedAt' | 'failure'>;
-
-/** Copies an error's fields to a plain object, which a draft can persist. */
-function toFailure(error: unknown): RequestError {
-  if (!isServerError(error)) return NETWORK_ERROR;
-  return { status: error.status, code: error.code, message: error.message };
-}
 
 /**
  * Uploads an attachment that is neither uploaded nor failed; clearing its `failure` retries.
@@ -39,7 +32,7 @@ export function useAttachmentUpload(
       uploadAttachment(pendingAttachment, (fraction) => setPercentage(Math.floor(fraction * 100))),
     ).then(
       (media) => settleUpload({ media, uploadedAt: new Date().toISOString() }),
-      (error: unknown) => settleUpload({ failure: toFailure(error) }),
+      (error: unknown) => settleUpload({ failure: toUploadFailure(error) }),
     );
     return () => {
       isCurrent = false;

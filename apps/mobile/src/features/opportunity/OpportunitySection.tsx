@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Contribution } from '../../api/generated';
@@ -5,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useAccount } from '../../hooks/useAccount';
+import { useNavigator } from '../../navigation/useNavigator';
 import { CollaborationCard } from './CollaborationCard';
 import { OpportunityProgress } from './OpportunityProgress';
 import { isPastDeadline, type OpportunityProps } from './opportunityRules';
@@ -54,18 +56,45 @@ function NextAction({ isPoster, ...props }: OpportunityProps & { isPoster: boole
     return <CollaborationCard {...props} isPoster={isPoster} />;
   }
   if (viewerResponseState) return null;
-  if (isPastDeadline(props.contribution)) return <StateNotice kind="pastDeadline" />;
+  if (isPastDeadline(props.contribution)) {
+    return (
+      <StateNotice kind="pastDeadline">
+        {isPoster && <ExtendDeadlineButton contribution={props.contribution} />}
+      </StateNotice>
+    );
+  }
   if (isPoster) return responseCount === 0 ? <StateNotice kind="noResponses" /> : null;
   return props.contribution.isLocked ? null : <RespondButton {...props} />;
 }
 
-function StateNotice({ kind }: { kind: keyof typeof NOTICE_ICONS }) {
+function StateNotice({
+  kind,
+  children,
+}: {
+  kind: keyof typeof NOTICE_ICONS;
+  children?: ReactNode;
+}) {
   const { t } = useTranslation();
   return (
     <Notice
       icon={NOTICE_ICONS[kind]}
       title={t(`opportunity.notice.${kind}.title`)}
       description={t(`opportunity.notice.${kind}.description`)}
+    >
+      {children}
+    </Notice>
+  );
+}
+
+function ExtendDeadlineButton({ contribution }: { contribution: Contribution }) {
+  const { t } = useTranslation();
+  const { openScreen } = useNavigator();
+  return (
+    <Button
+      variant="outline"
+      size="pill"
+      label={t('opportunity.extendDeadline')}
+      onPress={() => openScreen('EditContribution', { id: contribution.id })}
     />
   );
 }

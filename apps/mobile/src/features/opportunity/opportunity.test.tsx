@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { Contribution, Opportunity, OpportunityResponse } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
@@ -143,6 +144,26 @@ describe('as the poster', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText(response.message)).toBeOnTheScreen();
+  });
+
+  it('drops a withdrawn response on pull-to-refresh', async () => {
+    mockOwnOpportunity('open', response, buildOpportunityResponse({ message: 'I can come.' }));
+    await renderDetail();
+    await screen.findByText('I can come.');
+    mockOwnOpportunity('open', response);
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    await waitFor(() => expect(screen.queryByText('I can come.')).not.toBeOnTheScreen());
+  });
+
+  it('opens the edit form to extend a past deadline', async () => {
+    mockOpportunity({}, [], { author: viewer, endsAt: '2020-01-01T00:00:00Z' });
+    await renderDetail();
+
+    await pressButton('Extend deadline');
+
+    expect(await screen.findByRole('button', { name: /^Deadline/ })).toBeOnTheScreen();
   });
 
   it('starts the collaboration on Accept', async () => {

@@ -26,12 +26,14 @@ interface ShareSheetProps {
   title: string;
   /** The link's path, such as `/c/ID` or `/u/HANDLE`. */
   path: string;
+  /** States who can open the link, if not everyone can. */
+  audienceNote?: string;
   onClose: () => void;
   /** Further ways to share, shown below the actions. */
   children?: ReactNode;
 }
 
-export function ShareSheet({ title, path, onClose, children }: ShareSheetProps) {
+export function ShareSheet({ title, path, audienceNote, onClose, children }: ShareSheetProps) {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const showToast = useToast();
@@ -76,6 +78,11 @@ export function ShareSheet({ title, path, onClose, children }: ShareSheetProps) 
             {url.replace(/^https?:\/\//, '')}
           </Text>
         </Column>
+        {audienceNote !== undefined && (
+          <Text variant="caption" color="textSecondary" isCentered>
+            {audienceNote}
+          </Text>
+        )}
       </Card>
       <Row align="flex-start" gap="sm">
         <ShareAction

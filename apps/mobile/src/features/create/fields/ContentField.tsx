@@ -37,7 +37,7 @@ export function ContentField({
   return <FieldComponent {...props} />;
 }
 
-function TitleField({ control, type }: ContributionFieldProps) {
+function TitleField({ control, type, setFocus, autoFocus }: ContributionFieldProps) {
   const { t } = useTranslation();
   return (
     <FormTextField
@@ -49,14 +49,16 @@ function TitleField({ control, type }: ContributionFieldProps) {
       lengthLimit={limits.Title.maxLength}
       // A long title wraps, but the return key inserts no line break.
       multiline
-      submitBehavior="blurAndSubmit"
-      enterKeyHint="done"
+      submitBehavior="submit"
+      enterKeyHint="next"
+      onSubmitEditing={() => setFocus(type === 'poll' ? 'pollOptions.0.label' : 'body')}
+      autoFocus={autoFocus}
       style={styles.title}
     />
   );
 }
 
-function BodyField({ control, type }: ContributionFieldProps) {
+function BodyField({ control, type, autoFocus }: ContributionFieldProps) {
   const { t } = useTranslation();
   return (
     <RichTextField
@@ -67,12 +69,13 @@ function BodyField({ control, type }: ContributionFieldProps) {
       isOptional={!isFieldRequired(type, 'body')}
       isMarkdown={type === 'guide'}
       lengthLimit={limits.Body.maxLength}
+      autoFocus={autoFocus}
       style={type === 'text' && styles.tallBody}
     />
   );
 }
 
-function UrlField({ control }: ContributionFieldProps) {
+function UrlField({ control, setFocus, autoFocus }: ContributionFieldProps) {
   const { t } = useTranslation();
   return (
     <FormTextField
@@ -85,7 +88,10 @@ function UrlField({ control }: ContributionFieldProps) {
       textContentType="URL"
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="done"
+      submitBehavior="submit"
+      enterKeyHint="next"
+      onSubmitEditing={() => setFocus('title')}
+      autoFocus={autoFocus}
     />
   );
 }

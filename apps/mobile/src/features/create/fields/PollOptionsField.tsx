@@ -1,6 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { limits } from '../../../api/limits.generated';
 import { Button } from '../../../components/Button';
@@ -12,10 +12,19 @@ import { FormTextField } from '../../../components/TextField';
 import { spacing } from '../../../theme/tokens';
 import type { ContributionFieldProps } from './fieldProps';
 
-export function PollOptionsField({ control, published }: ContributionFieldProps) {
+export function PollOptionsField({ control, published, setFocus }: ContributionFieldProps) {
   const { t } = useTranslation();
   const { fields: options, append, remove } = useFieldArray({ control, name: 'pollOptions' });
   const { minItems, maxItems } = limits.PollOptionLabels;
+
+  function getReturnKeyProps(index: number): TextInputProps {
+    if (index === options.length - 1) return { enterKeyHint: 'done' };
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(`pollOptions.${index + 1}.label`),
+    };
+  }
 
   if (published?.poll?.areOptionsEditable === false) {
     return (
@@ -37,7 +46,7 @@ export function PollOptionsField({ control, published }: ContributionFieldProps)
           name={`pollOptions.${index}.label`}
           label={t('create.poll.option', { number: index + 1 })}
           lengthLimit={limits.PollOptionLabel.maxLength}
-          enterKeyHint="done"
+          {...getReturnKeyProps(index)}
           trailing={
             options.length > minItems && (
               <View style={styles.removeButton}>

@@ -1,4 +1,4 @@
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormSetFocus } from 'react-hook-form';
 
 import type { Contribution, ContributionType } from '../../../api/generated';
 import type { ContributionValues } from '../contributionValues';
@@ -8,4 +8,7 @@ export interface ContributionFieldProps {
   type: ContributionType;
   /** The contribution that the form edits. It is absent for a draft. */
   published?: Contribution;
+  setFocus: UseFormSetFocus<ContributionValues>;
+  /** Applies only to a text field. */
+  autoFocus?: boolean;
 }

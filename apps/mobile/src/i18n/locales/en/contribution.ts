@@ -64,6 +64,10 @@ export const contribution = {
     website: 'Website',
     failed: "That link couldn't be opened.",
   },
+  linkAudience: {
+    followers: 'Only people who follow {{name}} can open this link.',
+    members: 'Only members of {{community}} can open this link.',
+  },
   delete: {
     title: 'Delete this contribution?',
     description: "Its replies and the reputation it earned you go with it. You can't undo this.",

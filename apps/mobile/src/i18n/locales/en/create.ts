@@ -131,6 +131,7 @@ export const create = {
     section: 'Drafts',
     saved: 'Saved',
     untitled: 'Untitled',
+    publishing: 'publishing…',
     uploadFailed: 'upload failed',
     editedToday: 'edited {{time}}',
     editedYesterday: 'edited yesterday',

@@ -10,6 +10,7 @@ export const opportunity = {
   skills: 'Skills:',
   deadline: 'Respond by {{date}}',
   deadlinePassed: 'Responses closed {{date}}',
+  extendDeadline: 'Extend deadline',
   responseCount_one: '{{count, number}} response',
   responseCount_other: '{{count, number}} responses',
   responseState: { pending: 'Waiting', accepted: 'Accepted', declined: 'Declined' },

@@ -66,6 +66,10 @@ export const contribution: typeof english = {
     website: 'Sitio web',
     failed: 'No se pudo abrir ese enlace.',
   },
+  linkAudience: {
+    followers: 'Solo quienes siguen a {{name}} pueden abrir este enlace.',
+    members: 'Solo los miembros de {{community}} pueden abrir este enlace.',
+  },
   delete: {
     title: '¿Eliminar esta aportación?',
     description: 'Se perderán sus respuestas y la reputación que te dio. No se puede deshacer.',

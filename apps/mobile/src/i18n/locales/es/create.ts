@@ -134,6 +134,7 @@ export const create: typeof english = {
     section: 'Borradores',
     saved: 'Guardado',
     untitled: 'Sin título',
+    publishing: 'publicando…',
     uploadFailed: 'falló la subida',
     editedToday: 'último cambio: {{time}}',
     editedYesterday: 'último cambio: ayer',

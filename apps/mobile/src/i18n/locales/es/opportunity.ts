@@ -12,6 +12,7 @@ export const opportunity: typeof english = {
   skills: 'Habilidades:',
   deadline: 'Responde hasta el {{date}}',
   deadlinePassed: 'El plazo terminó el {{date}}',
+  extendDeadline: 'Ampliar el plazo',
   responseCount_one: '{{count, number}} propuesta',
   responseCount_other: '{{count, number}} propuestas',
   responseState: { pending: 'En espera', accepted: 'Aceptada', declined: 'Rechazada' },

@@ -1,19 +1,22 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { GuideStep } from '../../api/generated';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { tintColor } from '../../theme/colors';
 import { createStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
-import { MediaCarousel } from '../media/MediaCarousel';
-import { MarkdownText } from '../richText/MarkdownText';
 
 const MARKER_SIZE = 28;
 
+interface StepTimelineProps<Step> {
+  steps: Step[];
+  renderStep: (step: Step) => ReactNode;
+}
+
 /** A guide's steps, along a line of numbered markers. */
-export function GuideSteps({ steps }: { steps: GuideStep[] }) {
+export function StepTimeline<Step>({ steps, renderStep }: StepTimelineProps<Step>) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -39,8 +42,7 @@ export function GuideSteps({ steps }: { steps: GuideStep[] }) {
               {hasNextStep && <View style={styles.connector} />}
             </Column>
             <Column flex={1} gap="md" style={hasNextStep && styles.stepSpacing}>
-              <MarkdownText>{step.body}</MarkdownText>
-              {step.media && <MediaCarousel media={[step.media]} variant="row" />}
+              {renderStep(step)}
             </Column>
           </Row>
         );
