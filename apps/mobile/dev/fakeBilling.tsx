@@ -2,10 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
+import type { Account, PurchaseInput } from '../src/api/generated';
 import { Button } from '../src/components/Button';
 import { Card, Column } from '../src/components/Layout';
 import { Text } from '../src/components/Text';
 import type { Billing, BillingProduct } from '../src/services/billing';
+import type { TokenStore } from '../src/services/tokenStore';
 import { fixedColors } from '../src/theme/colors';
 import { createStyles } from '../src/theme/theme';
 import { radius } from '../src/theme/tokens';
@@ -33,23 +35,46 @@ function requestOutcome(product: BillingProduct) {
   });
 }
 
-/** Issues the unsigned receipts that the development server accepts. */
-export const fakeBilling: Billing = {
-  listProducts: () => Promise.resolve(PRODUCTS),
-  async purchase(productId) {
-    const product = PRODUCTS.find((candidate) => candidate.productId === productId);
-    if (!product) throw new Error(`Unknown productId ${productId}`);
-    const outcome = await requestOutcome(product);
-    if (outcome === 'failure') throw new Error(`Simulated store failure for ${productId}`);
-    if (outcome === 'cancel') return null;
-    return {
-      store: Platform.OS === 'android' ? 'play_store' : 'app_store',
-      receipt: `${productId}:${randomUUID()}`,
-    };
-  },
-  // purchase delivers every receipt, so no transaction is left unfinished.
-  restore: () => Promise.resolve([]),
-};
+/**
+ * Issues the unsigned receipts that the development server accepts. Like a store, it holds them by
+ * account, though only until the app restarts.
+ */
+export function createFakeBilling(apiUrl: string, tokenStore: TokenStore): Billing {
+  const transactions: { accountId: string; purchaseInput: PurchaseInput }[] = [];
+
+  async function fetchAccountId() {
+    const headers = { Authorization: `Bearer ${(await tokenStore.readToken()) ?? ''}` };
+    const response = await fetch(`${apiUrl}/me`, { headers });
+    if (!response.ok) throw new Error(`GET /me returned ${response.status}`);
+    // The contract defines the body of a successful response.
+    return ((await response.json()) as Account).id;
+  }
+
+  return {
+    listProducts: () => Promise.resolve(PRODUCTS),
+    async purchase(productId) {
+      const product = PRODUCTS.find((candidate) => candidate.productId === productId);
+      if (!product) throw new Error(`Unknown productId ${productId}`);
+      const accountId = await fetchAccountId();
+      const outcome = await requestOutcome(product);
+      if (outcome === 'failure') throw new Error(`Simulated store failure for ${productId}`);
+      if (outcome === 'cancel') return null;
+      const purchaseInput: PurchaseInput = {
+        store: Platform.OS === 'android' ? 'play_store' : 'app_store',
+        receipt: `${productId}:${randomUUID()}`,
+      };
+      transactions.push({ accountId, purchaseInput });
+      return purchaseInput;
+    },
+    async restore() {
+      if (transactions.length === 0) return [];
+      const accountId = await fetchAccountId();
+      return transactions
+        .filter((transaction) => transaction.accountId === accountId)
+        .map(({ purchaseInput }) => purchaseInput);
+    },
+  };
+}
 
 /** Replaces the store's payment sheet with a choice of its three outcomes. */
 export function FakeBillingPrompt() {

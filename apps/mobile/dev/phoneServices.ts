@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { createDeviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/services';
 import { API_PORT } from './apiPort';
-import { fakeBilling } from './fakeBilling';
+import { createFakeBilling } from './fakeBilling';
 import { fakePush } from './fakePush';
 import { phonePasskeys } from './phonePasskeys';
 
@@ -12,9 +12,10 @@ export function createPhoneServices(): Services {
   // Only Expo Go receives hostUri; a debug build uses the configuration embedded in it.
   const host =
     process.env.EXPO_PUBLIC_API_HOST ?? Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  const deviceServices = createDeviceServices(`http://${host}:${API_PORT}`, phonePasskeys);
   return {
-    ...createDeviceServices(`http://${host}:${API_PORT}`, phonePasskeys),
-    billing: fakeBilling,
+    ...deviceServices,
+    billing: createFakeBilling(deviceServices.apiUrl, deviceServices.tokenStore),
     push: fakePush,
   };
 }

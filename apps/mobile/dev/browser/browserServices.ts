@@ -1,6 +1,6 @@
 import type { Services } from '../../src/services/services';
 import { API_PORT } from '../apiPort';
-import { fakeBilling } from '../fakeBilling';
+import { createFakeBilling } from '../fakeBilling';
 import { fakePush } from '../fakePush';
 import { browserDatePicker } from './datePicker';
 import { browserFiles } from './files';
@@ -11,10 +11,12 @@ import { browserTokenStore } from './tokenStore';
 import { browserVideoSource } from './videoSource';
 
 export function createBrowserServices(): Services {
+  // End-to-end tests set this key to reach their own server.
+  const apiUrl =
+    localStorage.getItem('goodturn.apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
   return {
-    // End-to-end tests set this key to reach their own server.
-    apiUrl: localStorage.getItem('goodturn.apiUrl') ?? `http://${location.hostname}:${API_PORT}`,
-    billing: fakeBilling,
+    apiUrl,
+    billing: createFakeBilling(apiUrl, browserTokenStore),
     push: fakePush,
     datePicker: browserDatePicker,
     files: browserFiles,

@@ -11,7 +11,10 @@ export interface Billing {
   listProducts(): Promise<BillingProduct[]>;
   /** Resolves to the store's receipt, or to null if the user cancels. Rejects if the store fails. */
   purchase(productId: string): Promise<PurchaseInput | null>;
-  /** Resolves to the receipts that the store still holds, whether or not they were credited. */
+  /**
+   * Resolves to the signed-in account's receipts, including every one that is not credited yet. It
+   * runs at each sign-in, so it must not prompt the user.
+   */
   restore(): Promise<PurchaseInput[]>;
 }
 

@@ -5,6 +5,7 @@ import type { Contribution } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildTier, buildTierSubscription } from '../../testing/factories/tier';
+import { pressButton } from '../../testing/interactions';
 import { mockError, mockRoute, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -75,9 +76,23 @@ it('shows the feed row as unlocked after an unlock', async () => {
   await userEvent.press(await findUnlockButton());
   await screen.findByText(BODY);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Unlocked')).toBeVisible();
+});
+
+it('shows the tier in the feed row of an item that no longer has a price', async () => {
+  const tier = buildTier();
+  const contribution = mockLockedContribution({ access: 'tier', tier, coinPrice: undefined });
+  const staleRow = { ...contribution, access: 'coins', coinPrice: 5, tier: undefined };
+  mockSuccess('get', '/feed/following', { items: [staleRow] });
+  await renderTab(['Discover', { segment: 'following' }]);
+  await userEvent.press(await screen.findByText('Size a heat pump'));
+  await screen.findByRole('button', { name: 'Join membership' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(tier.name)).toBeVisible();
 });
 
 it('links "Not enough Coins" to Wallet with the shortfall', async () => {
@@ -123,8 +138,8 @@ it('returns to a members-only contribution after joining its tier', async () => 
   mockSpend('/tiers/:id/join', contribution, buildTierSubscription({ tier }));
   await renderDetail(contribution);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Join membership' }));
-  await userEvent.press(await screen.findByRole('button', { name: /^Join for 20 Coins/ }));
+  await pressButton('Join membership');
+  await pressButton(/^Join for 20 Coins/);
   await pressDialogButton('Join for 20 Coins');
 
   expect(await screen.findByText(BODY)).toBeVisible();

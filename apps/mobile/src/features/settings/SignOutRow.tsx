@@ -5,6 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { useSignOut } from '../auth/useSignOut';
 import { selectDraftCount } from '../create/draftsSlice';
 import { selectHasUnsentMessages } from '../messaging/messageQueueSlice';
+import { selectHasPendingPurchase } from '../wallet/pendingPurchasesSlice';
 import { ActionRow } from './ActionRow';
 
 export function SignOutRow() {
@@ -12,10 +13,12 @@ export function SignOutRow() {
   const isOffline = useIsOffline();
   const draftCount = useAppSelector(selectDraftCount);
   const hasUnsentMessages = useAppSelector(selectHasUnsentMessages);
+  const hasPendingPurchase = useAppSelector(selectHasPendingPurchase);
 
   const sentences = [
     draftCount > 0 && t('settings.signOut.drafts', { count: draftCount }),
     hasUnsentMessages && t('settings.signOut.unsentMessages'),
+    hasPendingPurchase && t('wallet.packs.pendingSignOut'),
     t(isOffline ? 'settings.signOut.offline' : 'settings.signOut.online'),
   ];
   const { confirmSignOut, isSigningOut } = useSignOut({

@@ -9,7 +9,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppSelector } from '../../store/hooks';
 import { CoinPackCard, PACK_CARD_HEIGHT } from './CoinPackCard';
-import { selectPendingReceipts } from './receipts';
+import { selectHasPendingPurchase } from './pendingPurchasesSlice';
 import { useCoinPacks } from './useCoinPacks';
 import { useCoinPurchase } from './useCoinPurchase';
 
@@ -19,7 +19,7 @@ export function CoinPacks() {
   const isOffline = useIsOffline();
   const { packs, hasFailed, refetchPacks } = useCoinPacks();
   const { operation, buyPack, restorePurchases } = useCoinPurchase();
-  const hasPendingReceipt = useAppSelector((state) => selectPendingReceipts(state).length > 0);
+  const hasPendingPurchase = useAppSelector(selectHasPendingPurchase);
   const activeProductId = operation?.kind === 'purchase' ? operation.productId : undefined;
 
   function renderPacks() {
@@ -54,7 +54,7 @@ export function CoinPacks() {
     <Column gap="md">
       <SectionTitle>{t('wallet.packs.title')}</SectionTitle>
       <Column gap="sm">
-        {hasPendingReceipt && activeProductId === undefined && (
+        {hasPendingPurchase && activeProductId === undefined && (
           <Notice
             icon="progress-clock"
             iconColor="coin"

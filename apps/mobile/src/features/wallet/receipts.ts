@@ -1,8 +1,7 @@
 import { api } from '../../api/api';
 import { hasErrorCode } from '../../api/errors';
 import type { ErrorCode, PurchaseInput } from '../../api/generated';
-import { selectAccount } from '../../store/sessionSlice';
-import type { AppThunk, RootState } from '../../store/types';
+import type { AppThunk } from '../../store/types';
 import { addPendingPurchase, removePendingPurchase } from './pendingPurchasesSlice';
 
 /** Refusals of the receipt itself. After any other failure, the same receipt can still succeed. */
@@ -12,15 +11,27 @@ export function isReceiptRefusal(error: unknown): boolean {
   return FINAL_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }
 
-/** Returns the signed-in account's unanswered receipts. */
-export function selectPendingReceipts(state: RootState): PurchaseInput[] {
-  return state.pendingPurchases.purchases
-    .filter(({ accountId }) => accountId === selectAccount(state)?.id)
-    .map(({ purchaseInput }) => purchaseInput);
+/**
+ * Persists a receipt, so that a lost request can be repeated. Returns false and stores nothing if
+ * `accountId` signed out before Billing returned the receipt.
+ */
+export function storeReceipt(accountId: string, purchaseInput: PurchaseInput): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const isCurrentAccount = getState().session.account?.id === accountId;
+    if (isCurrentAccount) dispatch(addPendingPurchase(purchaseInput));
+    return isCurrentAccount;
+  };
+}
+
+/** Persists the receipts that the store still holds for `accountId`. */
+export function restoreReceipts(accountId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { billing }) => {
+    for (const receipt of await billing.restore()) dispatch(storeReceipt(accountId, receipt));
+  };
 }
 
 /** Sends a pending receipt, and removes it once the server has credited or refused it. */
-function submitReceipt(purchaseInput: PurchaseInput): AppThunk<Promise<void>> {
+export function submitReceipt(purchaseInput: PurchaseInput): AppThunk<Promise<void>> {
   return async (dispatch) => {
     try {
       await dispatch(
@@ -34,22 +45,11 @@ function submitReceipt(purchaseInput: PurchaseInput): AppThunk<Promise<void>> {
   };
 }
 
-/** Persists a receipt before sending it, so that a lost request can be repeated. */
-export function creditReceipt(
-  accountId: string,
-  purchaseInput: PurchaseInput,
-): AppThunk<Promise<void>> {
-  return (dispatch) => {
-    dispatch(addPendingPurchase({ accountId, purchaseInput }));
-    return dispatch(submitReceipt(purchaseInput));
-  };
-}
-
 /** Sends every pending receipt. Resolves to the errors of those that were not credited. */
 export function submitPendingReceipts(): AppThunk<Promise<unknown[]>> {
   return async (dispatch, getState) => {
     const results = await Promise.allSettled(
-      selectPendingReceipts(getState()).map((receipt) => dispatch(submitReceipt(receipt))),
+      getState().pendingPurchases.purchases.map((receipt) => dispatch(submitReceipt(receipt))),
     );
     return results
       .filter((result) => result.status === 'rejected')

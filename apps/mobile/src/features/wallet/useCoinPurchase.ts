@@ -7,8 +7,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useServices } from '../../services/services';
 import { useAppDispatch } from '../../store/hooks';
-import { addPendingPurchase } from './pendingPurchasesSlice';
-import { creditReceipt, isReceiptRefusal, submitPendingReceipts } from './receipts';
+import {
+  isReceiptRefusal,
+  restoreReceipts,
+  storeReceipt,
+  submitPendingReceipts,
+  submitReceipt,
+} from './receipts';
 import type { PricedCoinPack } from './useCoinPacks';
 
 type BillingOperation = { kind: 'purchase'; productId: string } | { kind: 'restore' };
@@ -28,8 +33,9 @@ export function useCoinPurchase() {
       showToast(t('wallet.packs.cancelled'));
       return;
     }
+    if (!dispatch(storeReceipt(accountId, receipt))) return;
     try {
-      await dispatch(creditReceipt(accountId, receipt));
+      await dispatch(submitReceipt(receipt));
     } catch (error) {
       // After any other failure the receipt is pending, which CoinPacks shows.
       if (isReceiptRefusal(error)) showToast(describeError(error), 'error');
@@ -40,8 +46,7 @@ export function useCoinPurchase() {
   }
 
   async function creditRestoredReceipts() {
-    for (const purchaseInput of await billing.restore())
-      dispatch(addPendingPurchase({ accountId, purchaseInput }));
+    await dispatch(restoreReceipts(accountId));
     const errors = await dispatch(submitPendingReceipts());
     if (errors.length > 0) showToast(describeError(errors[0]), 'error');
     else showToast(t('wallet.packs.restored'));

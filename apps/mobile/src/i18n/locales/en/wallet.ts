@@ -37,6 +37,8 @@ export const wallet = {
     },
     pendingTitle: 'Your Coins are on their way',
     pendingDescription: "Your payment went through. We'll add the Coins as soon as we can.",
+    pendingSignOut:
+      "Coins you bought haven't arrived yet. We'll add them when you next sign in here.",
     restore: 'Restore purchases',
     restored: 'Your purchases are up to date',
   },

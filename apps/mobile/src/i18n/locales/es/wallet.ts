@@ -39,6 +39,8 @@ export const wallet: typeof english = {
     },
     pendingTitle: 'Tus Monedas están en camino',
     pendingDescription: 'El pago se completó. Añadiremos las Monedas en cuanto podamos.',
+    pendingSignOut:
+      'Las Monedas que compraste aún no han llegado. Las añadiremos cuando vuelvas a entrar aquí.',
     restore: 'Restaurar compras',
     restored: 'Tus compras están al día',
   },
