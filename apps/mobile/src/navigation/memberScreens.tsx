@@ -41,6 +41,7 @@ import { NotificationSettingsScreen } from '../features/settings/NotificationSet
 import { PasskeysScreen } from '../features/settings/PasskeysScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { EarningsScreen } from '../features/studio/EarningsScreen';
+import { EditAccessScreen } from '../features/studio/EditAccessScreen';
 import { LockedContentScreen } from '../features/studio/LockedContentScreen';
 import { PayoutsScreen } from '../features/studio/PayoutsScreen';
 import { ReviewCreatorsScreen } from '../features/studio/ReviewCreatorsScreen';
@@ -100,6 +101,7 @@ export const memberScreens = (
     <RootStack.Screen name="TierForm" component={TierFormScreen} />
     <RootStack.Screen name="Studio" component={StudioScreen} />
     <RootStack.Screen name="LockedContent" component={LockedContentScreen} />
+    <RootStack.Screen name="EditAccess" component={EditAccessScreen} />
     <RootStack.Screen name="Earnings" component={EarningsScreen} />
     <RootStack.Screen name="Payouts" component={PayoutsScreen} />
     <RootStack.Screen name="ReviewCreators" component={ReviewCreatorsScreen} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type {
   CommunitySummary,
+  Contribution,
   ContributionType,
   Media,
   ReportTargetType,
@@ -67,6 +68,7 @@ export type MemberRoutes = {
   TierForm: { tierId?: string } | undefined;
   Studio: undefined;
   LockedContent: undefined;
+  EditAccess: { contribution: Contribution };
   Earnings: undefined;
   Payouts: undefined;
   ReviewCreators: undefined;

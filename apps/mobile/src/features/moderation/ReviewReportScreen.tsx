@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { api } from '../../api/api';
 import type { ReportDecision, ReportState } from '../../api/generated';
 import { limits } from '../../api/limits.generated';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FormScreen } from '../../components/FormScreen';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { FormTextField } from '../../components/TextField';
@@ -27,7 +27,7 @@ export function ReviewReportScreen({ route: { params } }: ScreenProps<'ReviewRep
   const decisions = query.currentData && DECISIONS_BY_STATE[query.currentData.state];
 
   const footer = decisions && (
-    <Row gap="sm" wrap>
+    <ButtonRow>
       {decisions.map((decision) => (
         <Button
           key={decision}
@@ -35,10 +35,9 @@ export function ReviewReportScreen({ route: { params } }: ScreenProps<'ReviewRep
           label={t(`moderation.decision.${decision}.label`)}
           isLoading={pendingDecision === decision}
           onPress={() => submitDecision(decision)}
-          style={styles.button}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 
   return (
@@ -78,5 +77,3 @@ function ReportSkeleton() {
     </Skeleton>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

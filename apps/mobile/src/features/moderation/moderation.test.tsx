@@ -4,7 +4,7 @@ import type { Report, UserSummary } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildMedia } from '../../testing/factories/media';
 import { buildAuditEntry, buildReport } from '../../testing/factories/report';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
@@ -17,7 +17,7 @@ describe('Report', () => {
   async function submitReport(author?: UserSummary) {
     await renderScreen(['Report', { ...target, author }]);
     await userEvent.press(screen.getByRole('radio', { name: /Spam/ }));
-    fireEvent.changeText(screen.getByLabelText('Details'), 'Posted five times.');
+    fillField('Details', 'Posted five times.');
     await pressButton('Send report');
   }
 
@@ -191,7 +191,7 @@ describe('Staff review', () => {
     ['Overturn', 'upheld', { decision: 'overturn', note: 'The offer was real.' }],
   ] as const)('sends %s after a confirmation', async (label, state, expectedBody) => {
     const requests = await renderReport({ state });
-    fireEvent.changeText(screen.getByLabelText('Your note'), expectedBody.note);
+    fillField('Your note', expectedBody.note);
 
     await pressButton(label);
     await pressDialogButton(label);

@@ -13,13 +13,8 @@ import { GUTTER, spacing } from '../../theme/tokens';
 import { getHeadline } from '../contribution/contributionText';
 import { CONTRIBUTION_ICONS } from '../contribution/contributionTypes';
 
-interface LockedContentRowProps {
-  contribution: Contribution;
-  onEdit: () => void;
-}
-
 /** One of the creator's paid contributions, with its price and sales. */
-export function LockedContentRow({ contribution, onEdit }: LockedContentRowProps) {
+export function LockedContentRow({ contribution }: { contribution: Contribution }) {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const { id, type, tier, coinPrice = 0, buyerFeedback } = contribution;
@@ -56,7 +51,7 @@ export function LockedContentRow({ contribution, onEdit }: LockedContentRowProps
         color="textSecondary"
         size={22}
         label={t('studio.lockedContent.editLabel', { title: headline })}
-        onPress={onEdit}
+        onPress={() => openScreen('EditAccess', { contribution })}
       />
     </Row>
   );

@@ -1,28 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
-import type { Contribution } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
 import { Divider } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useNavigator } from '../../navigation/useNavigator';
-import { AccessSheet } from './AccessSheet';
 import { LockedContentRow } from './LockedContentRow';
 
 export function LockedContentScreen() {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const query = api.usePaidContributionsInfiniteQuery({});
-  const [editedContribution, setEditedContribution] = useState<Contribution | null>(null);
   return (
     <Screen title={t('studio.lockedContent.title')}>
       <PagedList
         query={query}
-        renderItem={({ item }) => (
-          <LockedContentRow contribution={item} onEdit={() => setEditedContribution(item)} />
-        )}
+        renderItem={({ item }) => <LockedContentRow contribution={item} />}
         ItemSeparatorComponent={Divider}
         empty={
           <EmptyState
@@ -34,12 +28,6 @@ export function LockedContentScreen() {
           />
         }
       />
-      {editedContribution && (
-        <AccessSheet
-          contribution={editedContribution}
-          onClose={() => setEditedContribution(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import type { PendingCreator } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Column, Divider, Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -9,18 +11,18 @@ import { UserLine } from '../../components/UserLine';
 import { useRequest } from '../../hooks/useRequest';
 import { useFormat } from '../../i18n/useFormat';
 import { ReviewCard } from './ReviewCard';
+import { StaffDecisionButton } from './StaffDecisionButton';
 
-interface PendingCreatorCardProps {
-  creator: PendingCreator;
-  onDecline: () => void;
-}
-
-export function PendingCreatorCard({ creator, onDecline }: PendingCreatorCardProps) {
+export function PendingCreatorCard({ creator }: { creator: PendingCreator }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const runRequest = useRequest();
-  const [decideCreator, { isLoading }] = api.useDecideCreatorMutation();
+  const [decideCreator, { isLoading, originalArgs }] = api.useDecideCreatorMutation();
   const { id, displayName: name } = creator.user;
+  const approveLabel = t('studio.decision.approve.action');
+
+  const declineCreator = (note: string) =>
+    decideCreator({ id, creatorDecisionInput: { decision: 'decline', note } }).unwrap();
 
   function approveCreator() {
     void runRequest(
@@ -29,7 +31,7 @@ export function PendingCreatorCard({ creator, onDecline }: PendingCreatorCardPro
         confirmation: {
           title: t('studio.decision.approve.title', { name }),
           description: t('studio.decision.approve.description'),
-          confirmLabel: t('studio.decision.approve.action'),
+          confirmLabel: approveLabel,
         },
         successMessage: t('studio.decision.approve.success', { name }),
       },
@@ -43,15 +45,22 @@ export function PendingCreatorCard({ creator, onDecline }: PendingCreatorCardPro
         days: creator.accountAgeDays,
         date: formatDate(creator.pendingSince),
       })}
-      actions={[
-        { label: t('studio.decision.decline.action'), variant: 'outline', onPress: onDecline },
-        {
-          label: t('studio.decision.approve.action'),
-          variant: 'primary',
-          isLoading,
-          onPress: approveCreator,
-        },
-      ]}
+      actions={
+        <ButtonRow>
+          <Button
+            size="pill"
+            label={approveLabel}
+            accessibilityLabel={`${approveLabel}: ${name}`}
+            isLoading={isLoading && originalArgs?.creatorDecisionInput.decision === 'approve'}
+            onPress={approveCreator}
+          />
+          <StaffDecisionButton
+            decision="decline"
+            subject={{ name }}
+            sendDecision={declineCreator}
+          />
+        </ButtonRow>
+      }
     >
       <Divider />
       <TopSupporters creator={creator} />

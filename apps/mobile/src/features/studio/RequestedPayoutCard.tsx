@@ -1,40 +1,33 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
+import { api } from '../../api/api';
 import type { Payout, PayoutOutcome } from '../../api/generated';
+import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useFormat } from '../../i18n/useFormat';
 import { ReviewCard } from './ReviewCard';
+import { StaffDecisionButton } from './StaffDecisionButton';
 
-export interface PayoutDecision {
-  payoutId: string;
-  outcome: PayoutOutcome;
-  subject: { name: string; amount: string };
-}
-
-interface RequestedPayoutCardProps {
-  payout: Payout;
-  onDecide: (decision: PayoutDecision) => void;
-}
+const OUTCOMES: PayoutOutcome[] = ['paid', 'failed'];
 
 /** A payout that staff make outside the app, with the creator's address for arranging it. */
-export function RequestedPayoutCard({ payout, onDecide }: RequestedPayoutCardProps) {
+export function RequestedPayoutCard({ payout }: { payout: Payout }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const showToast = useToast();
+  const [decidePayout] = api.useDecidePayoutMutation();
   const { creator, creatorEmail = '' } = payout;
   // The contract shares Payout with the creator's own list; the staff list always has `creator`.
   if (!creator) return null;
 
   const amount = formatMoney(payout.amountMinor, payout.currency);
-  const createAction = (outcome: PayoutOutcome) => ({
-    label: t(`studio.decision.${outcome}.action`),
-    onPress: () =>
-      onDecide({ payoutId: payout.id, outcome, subject: { name: creator.displayName, amount } }),
-  });
+
+  const recordOutcome = (state: PayoutOutcome, reference: string) =>
+    decidePayout({ id: payout.id, payoutDecisionInput: { state, reference } }).unwrap();
 
   function copyEmail() {
     setStringAsync(creatorEmail).then(
@@ -47,10 +40,18 @@ export function RequestedPayoutCard({ payout, onDecide }: RequestedPayoutCardPro
     <ReviewCard
       user={creator}
       caption={t('studio.payouts.detail.requested', { date: formatDate(payout.createdAt) })}
-      actions={[
-        { ...createAction('failed'), variant: 'outline' },
-        { ...createAction('paid'), variant: 'primary' },
-      ]}
+      actions={
+        <ButtonRow>
+          {OUTCOMES.map((outcome) => (
+            <StaffDecisionButton
+              key={outcome}
+              decision={outcome}
+              subject={{ name: creator.displayName, amount }}
+              sendDecision={(reference) => recordOutcome(outcome, reference)}
+            />
+          ))}
+        </ButtonRow>
+      }
     >
       <Column>
         <Text variant="numericDisplay" numberOfLines={1} adjustsFontSizeToFit>

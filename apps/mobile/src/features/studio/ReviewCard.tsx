@@ -1,25 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { UserSummary } from '../../api/generated';
-import { Button } from '../../components/Button';
-import { Card, Column, Row } from '../../components/Layout';
+import { Card, Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { UserLine } from '../../components/UserLine';
 import { useAccount } from '../../hooks/useAccount';
 
-interface ReviewAction {
-  label: string;
-  variant: 'primary' | 'outline';
-  onPress: () => void;
-  isLoading?: boolean;
-}
-
 interface ReviewCardProps {
   user: UserSummary;
   caption: string;
-  actions: ReviewAction[];
+  actions: ReactNode;
   children: ReactNode;
 }
 
@@ -32,24 +23,8 @@ export function ReviewCard({ user, caption, actions, children }: ReviewCardProps
       <Card>
         <UserLine user={user} caption={caption} />
         {children}
-        {isOwnCase ? (
-          <Text color="textSecondary">{t('errors.code.own_case')}</Text>
-        ) : (
-          <Row gap="sm" wrap>
-            {actions.map((action) => (
-              <Button
-                key={action.label}
-                {...action}
-                accessibilityLabel={`${action.label}: ${user.displayName}`}
-                size="pill"
-                style={styles.action}
-              />
-            ))}
-          </Row>
-        )}
+        {isOwnCase ? <Text color="textSecondary">{t('errors.code.own_case')}</Text> : actions}
       </Card>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

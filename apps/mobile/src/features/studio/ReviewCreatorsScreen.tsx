@@ -1,13 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
-import type { UserSummary } from '../../api/generated';
-import { limits } from '../../api/limits.generated';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedRows, usePagedItems } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { DecisionSheet } from './DecisionSheet';
 import { PendingCreatorCard } from './PendingCreatorCard';
 
 export function ReviewCreatorsScreen() {
@@ -18,18 +15,13 @@ export function ReviewCreatorsScreen() {
     () => creators.map((creator) => ({ id: creator.user.id, creator })),
     [creators],
   );
-  const [userToDecline, setUserToDecline] = useState<UserSummary | null>(null);
   return (
     <Screen title={t('studio.reviewCreators.title')}>
       <PagedRows
         query={query}
         rows={rows}
         renderItem={({ item: { id, creator } }) => (
-          <PendingCreatorCard
-            key={id}
-            creator={creator}
-            onDecline={() => setUserToDecline(creator.user)}
-          />
+          <PendingCreatorCard key={id} creator={creator} />
         )}
         empty={
           <EmptyState
@@ -40,24 +32,6 @@ export function ReviewCreatorsScreen() {
           />
         }
       />
-      {userToDecline && (
-        <DeclineSheet user={userToDecline} onClose={() => setUserToDecline(null)} />
-      )}
     </Screen>
-  );
-}
-
-function DeclineSheet({ user, onClose }: { user: UserSummary; onClose: () => void }) {
-  const [decideCreator] = api.useDecideCreatorMutation();
-  const declineCreator = (note: string) =>
-    decideCreator({ id: user.id, creatorDecisionInput: { decision: 'decline', note } }).unwrap();
-  return (
-    <DecisionSheet
-      decision="decline"
-      subject={{ name: user.displayName }}
-      noteLengthLimit={limits.DecisionNote.maxLength}
-      onSubmit={declineCreator}
-      onClose={onClose}
-    />
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Eligibility, Studio } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
@@ -12,7 +12,7 @@ import {
 } from '../../testing/factories/studio';
 import { buildTier } from '../../testing/factories/tier';
 import { buildAccount, viewer } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -171,7 +171,7 @@ describe('locked content', () => {
     preview,
   });
 
-  async function openAccessSheet() {
+  async function openAccessForm() {
     mockSuccess('get', '/studio/contributions', { items: [contribution] });
     const account = buildAccount({ isCreator: true, creatorStatus: 'eligible' });
     await renderScreen(['LockedContent'], { account });
@@ -182,10 +182,10 @@ describe('locked content', () => {
   it('shows an edited price in the list', async () => {
     const updatedContribution = { ...contribution, coinPrice: 8 };
     const requests = mockSuccess('patch', '/contributions/:id', updatedContribution);
-    await openAccessSheet();
+    await openAccessForm();
     mockSuccess('get', '/studio/contributions', { items: [updatedContribution] });
 
-    fireEvent.changeText(screen.getByLabelText('Price in Coins'), '8');
+    fillField('Price in Coins', '8');
     await pressButton('Save');
 
     expect(await screen.findByText('8 Coins')).toBeVisible();
@@ -193,17 +193,26 @@ describe('locked content', () => {
   });
 
   it('requires a preview for paid access', async () => {
-    await openAccessSheet();
+    await openAccessForm();
 
-    fireEvent.changeText(screen.getByLabelText('Free preview'), ' ');
+    fillField('Free preview', ' ');
     await pressButton('Save');
 
     expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
   });
 
+  it('asks before discarding an edited preview', async () => {
+    await openAccessForm();
+    fillField('Free preview', 'Check your quote in minutes.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('sends no price when an item becomes free', async () => {
     const requests = mockSuccess('patch', '/contributions/:id', buildContribution());
-    await openAccessSheet();
+    await openAccessForm();
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Free' }));
     await pressButton('Save');
@@ -216,7 +225,7 @@ describe('locked content', () => {
     const tier = buildTier();
     mockSuccess('get', '/users/:id/tiers', { items: [tier] });
     const requests = mockSuccess('patch', '/contributions/:id', { ...contribution, tier });
-    await openAccessSheet();
+    await openAccessForm();
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Members' }));
     await userEvent.press(await screen.findByRole('radio', { name: /Workshop Circle/ }));

@@ -64,6 +64,17 @@ describe('ReviewCreators', () => {
     expect(requests[0]?.body).toEqual({ decision: 'decline', note: 'One source of points' });
   });
 
+  it('keeps a typed reason when its sheet is closed', async () => {
+    await renderScreen(['ReviewCreators'], { account });
+    await pressButton('Decline: Joon Park');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'One source of points');
+
+    await pressButton('Close');
+    await pressButton('Decline: Joon Park');
+
+    expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('One source of points');
+  });
+
   it("offers no decision on the viewer's own case", async () => {
     mockSuccess('get', '/staff/creators', { items: [{ ...pendingCreator, user: viewer }] });
 
