@@ -7,6 +7,7 @@ const TAG_TYPES = [
   'Blocked',
   'Communities',
   'Community',
+  'CommunityList',
   'Contribution',
   'Followers',
   'Following',
@@ -53,6 +54,18 @@ const BLOCK_TAGS: TagType[] = [
   'Suggestions',
   'Thread',
   'ThreadList',
+  'Tier',
+];
+/** The queries that can hold a private community's content, which a former member cannot keep. */
+export const MEMBERSHIP_END_TAGS: TagType[] = [
+  'Communities',
+  'Community',
+  'Contribution',
+  'Following',
+  'ForYou',
+  'LiveList',
+  'Published',
+  'Saved',
 ];
 const OPPORTUNITY_TAGS: TagType[] = [
   'Contribution',
@@ -90,7 +103,7 @@ export const api = pagedApi.enhanceEndpoints({
       providesTags: (result) =>
         result?.pages[0]?.items.length ? ['ForYou'] : ['ForYou', 'Following', 'Communities'],
     },
-    searchResults: { providesTags: ['Blocked'] },
+    searchResults: { providesTags: ['Blocked', 'CommunityList'] },
     tagPeople: { providesTags: ['Blocked'] },
     followees: { providesTags: ['Blocked'] },
     suggestedPeople: { providesTags: ['Suggestions'] },
@@ -104,6 +117,8 @@ export const api = pagedApi.enhanceEndpoints({
     activity: { providesTags: ['Activity'] },
     getUnreadActivityCount: { providesTags: ['ActivityCount'] },
     ownCommunities: { providesTags: ['Communities'] },
+    communities: { providesTags: ['CommunityList'] },
+    suggestedCommunities: { providesTags: ['CommunityList', 'Suggestions'] },
     reports: { providesTags: ['Report'] },
     getReport: { providesTags: ['Report'] },
     communityReports: { providesTags: ['Report'] },
@@ -161,7 +176,7 @@ export const api = pagedApi.enhanceEndpoints({
     updateCommunity: { invalidatesTags: ['Community', 'Communities'] },
     updateMembership: { invalidatesTags: ['Community', 'Communities'] },
     joinCommunity: { invalidatesTags: ['Community', 'Communities', 'Contribution', 'Published'] },
-    leaveCommunity: { invalidatesTags: ['Community', 'Communities', 'Contribution', 'Published'] },
+    leaveCommunity: { invalidatesTags: MEMBERSHIP_END_TAGS },
     dismissCommunityReport: { invalidatesTags: ['Report', 'Community'] },
     removeCommunityContent: { invalidatesTags: ['Report', 'Community', 'Published', 'Reply'] },
     decideReport: { invalidatesTags: ['Report'] },

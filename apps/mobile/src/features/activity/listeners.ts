@@ -1,4 +1,5 @@
-import { api } from '../../api/api';
+import { api, MEMBERSHIP_END_TAGS } from '../../api/api';
+import type { ActivityKind } from '../../api/generated';
 import { receiveServerEvent } from '../../api/realtimeSlice';
 import type { StartListening } from '../../store/types';
 import { ACTIVITY_KINDS, type ActivityTopic } from './activityKinds';
@@ -22,6 +23,13 @@ const TAGS_BY_TOPIC: Record<ActivityTopic, Tags> = {
   opportunity: [...ACCOUNT_TAGS, 'Contribution', 'Response', 'Thread'],
 };
 
+/** Further stale data, for the kinds that change the viewer's own membership. */
+const TAGS_BY_KIND: Partial<Record<ActivityKind, Tags>> = {
+  join_approved: ['CommunityList'],
+  join_declined: ['CommunityList'],
+  member_removed: ['CommunityList', ...MEMBERSHIP_END_TAGS],
+};
+
 export function registerActivityListeners(startListening: StartListening) {
   startListening({
     actionCreator: receiveServerEvent,
@@ -30,7 +38,8 @@ export function registerActivityListeners(startListening: StartListening) {
         dispatch(api.util.invalidateTags([...ACTIVITY_TAGS, ...ACCOUNT_TAGS, 'Wallet', 'Tier']));
       } else if (event.type === 'activity' && event.kind in ACTIVITY_KINDS) {
         const { topic } = ACTIVITY_KINDS[event.kind];
-        dispatch(api.util.invalidateTags([...ACTIVITY_TAGS, ...TAGS_BY_TOPIC[topic]]));
+        const kindTags = TAGS_BY_KIND[event.kind] ?? [];
+        dispatch(api.util.invalidateTags([...ACTIVITY_TAGS, ...TAGS_BY_TOPIC[topic], ...kindTags]));
       }
     },
   });

@@ -5,6 +5,7 @@ import { api } from '../../api/api';
 import type { CommunityMember } from '../../api/generated';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card, Row } from '../../components/Layout';
 import { UserLine } from '../../components/UserLine';
 import { useRequest } from '../../hooks/useRequest';
@@ -25,10 +26,11 @@ export function JoinRequestCard({ communityId, request }: JoinRequestCardProps) 
   const { t } = useTranslation();
   const { formatAge } = useFormat();
   const runRequest = useRequest();
-  const [updateMembership, { isLoading, originalArgs }] = api.useUpdateMembershipMutation();
+  const [updateMembership, { isError, originalArgs }] = api.useUpdateMembershipMutation();
   const { user, wasRemoved, createdAt } = request;
   const name = user.displayName;
-  const submittedState = isLoading ? originalArgs?.membershipUpdate.state : undefined;
+  // The buttons stay inactive until the refetch, because Decline would remove an approved member.
+  const submittedState = isError ? undefined : originalArgs?.membershipUpdate.state;
 
   function decideRequest({ key, state }: (typeof DECISIONS)[number]) {
     void runRequest(
@@ -50,7 +52,7 @@ export function JoinRequestCard({ communityId, request }: JoinRequestCardProps) 
           <Badge color="danger" icon="history" label={t('community.requests.wasRemoved')} />
         </Row>
       )}
-      <Row gap="sm" wrap>
+      <ButtonRow>
         {DECISIONS.map((decision) => (
           <Button
             key={decision.key}
@@ -59,17 +61,15 @@ export function JoinRequestCard({ communityId, request }: JoinRequestCardProps) 
             label={t(`community.requests.${decision.key}.label`)}
             accessibilityLabel={t(`community.requests.${decision.key}.labelWithName`, { name })}
             isLoading={submittedState === decision.state}
-            isDisabled={isLoading && submittedState !== decision.state}
+            isDisabled={submittedState !== undefined && submittedState !== decision.state}
             onPress={() => decideRequest(decision)}
-            style={styles.button}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: GUTTER, marginTop: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,8 +1,10 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Community } from '../../api/generated';
 import { buildCommunity } from '../../testing/factories/community';
-import { pressButton } from '../../testing/interactions';
+import { buildContribution } from '../../testing/factories/contribution';
+import { emitServerEvent } from '../../testing/FakeSocket';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -52,6 +54,20 @@ describe('Communities tab', () => {
 
     expect(await screen.findByText('Your communities')).toBeOnTheScreen();
     expect(screen.queryByText('Suggested for you')).not.toBeOnTheScreen();
+  });
+
+  it('offers a new request for a suggestion whose request is declined', async () => {
+    const community = buildCommunity({ visibility: 'private' });
+    await renderCommunities(
+      [],
+      [{ ...community, membership: { role: 'member', state: 'requested' } }],
+    );
+    await screen.findByText('Cancel request');
+    mockSuccess('get', '/suggestions/communities', { items: [community] });
+
+    emitServerEvent({ type: 'activity', kind: 'join_declined', refId: community.id });
+
+    expect(await screen.findByText('Request')).toBeOnTheScreen();
   });
 
   it('explains that joining needs a connection while offline', async () => {
@@ -106,11 +122,22 @@ describe('Communities tab', () => {
   });
 });
 
+it("drops a private community's posts from For you when the viewer is removed", async () => {
+  mockSuccess('get', '/feed/for-you', { items: [buildContribution({ title: 'Members only' })] });
+  await renderTab(['Discover']);
+  await screen.findByText('Members only');
+  mockSuccess('get', '/feed/for-you', { items: [] });
+
+  emitServerEvent({ type: 'activity', kind: 'member_removed', refId: crypto.randomUUID() });
+
+  await waitFor(() => expect(screen.queryByText('Members only')).not.toBeOnTheScreen());
+});
+
 describe('Create community', () => {
   async function renderFilledForm() {
     await renderScreen(['CreateCommunity']);
-    fireEvent.changeText(screen.getByLabelText('Name'), ' Home Energy ');
-    fireEvent.changeText(screen.getByLabelText('Description'), 'Warmer homes.');
+    fillField('Name', ' Home Energy ');
+    fillField('Description', 'Warmer homes.');
   }
 
   it('sends the entered settings without blank rules', async () => {
@@ -120,7 +147,7 @@ describe('Create community', () => {
     await userEvent.press(screen.getByRole('radio', { name: /Private/ }));
     await pressButton('Add a rule');
     await pressButton('Add a rule');
-    fireEvent.changeText(screen.getByLabelText('Rule 2'), 'Share numbers.');
+    fillField('Rule 2', 'Share numbers.');
 
     await pressButton('Create community');
 
@@ -156,9 +183,23 @@ describe('Create community', () => {
     expect(requests[1]?.body).toEqual(requests[0]?.body);
   });
 
+  it('saves a visibility that was changed before a retry', async () => {
+    mockError('post', '/communities', 500, 'internal_error');
+    const updateRequests = mockPending('put', '/communities/:id');
+    await renderFilledForm();
+    await pressButton('Create community');
+    await screen.findByText(/Something went wrong on our side/);
+    mockSuccess('post', '/communities', buildCommunity({ visibility: 'public' }));
+
+    await userEvent.press(screen.getByRole('radio', { name: /Private/ }));
+    await pressButton('Create community');
+
+    await waitFor(() => expect(updateRequests[0]?.body).toMatchObject({ visibility: 'private' }));
+  });
+
   it('shows the limit beside a name that is too long', async () => {
     await renderFilledForm();
-    fireEvent.changeText(screen.getByLabelText('Name'), 'x'.repeat(61));
+    fillField('Name', 'x'.repeat(61));
 
     await pressButton('Create community');
 
@@ -171,7 +212,7 @@ describe('Create community', () => {
     });
     await renderFilledForm();
     await pressButton('Add a rule');
-    fireEvent.changeText(screen.getByLabelText('Rule 1'), 'Share numbers.');
+    fillField('Rule 1', 'Share numbers.');
 
     await pressButton('Create community');
 

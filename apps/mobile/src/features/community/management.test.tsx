@@ -5,7 +5,7 @@ import { pressDialogButton } from '../../testing/dialog';
 import { buildCommunity, buildCommunityMember } from '../../testing/factories/community';
 import { buildMedia } from '../../testing/factories/media';
 import { pressButton } from '../../testing/interactions';
-import { mockError, mockSuccess } from '../../testing/mockApi';
+import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
 const community = buildCommunity({ membership: { role: 'owner', state: 'active' } });
@@ -93,6 +93,17 @@ describe('Join requests', () => {
 
     expect(await screen.findByText('No one is waiting')).toBeOnTheScreen();
     expect(requests[0]?.body).toEqual({ state: expectedState });
+  });
+
+  it('disables Decline while an approved request is still listed', async () => {
+    await renderRequests();
+    mockSuccess('put', memberPath);
+    mockPending('get', `${path}/members`);
+
+    await pressButton('Approve Tomas Keller');
+
+    await screen.findByText('Tomas Keller is now a member');
+    expect(screen.getByRole('button', { name: 'Decline Tomas Keller' })).toBeDisabled();
   });
 
   it('keeps a request when its decision fails', async () => {

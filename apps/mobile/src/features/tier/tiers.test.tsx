@@ -4,7 +4,7 @@ import type { CreatorTiers } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildTier, buildTierSubscription } from '../../testing/factories/tier';
 import { buildAccount } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
@@ -125,9 +125,9 @@ describe('renewal', () => {
 
 describe("a creator's tiers", () => {
   function fillTierForm(monthlyCoins: string) {
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Workshop Circle');
-    fireEvent.changeText(screen.getByLabelText('Coins a month'), monthlyCoins);
-    fireEvent.changeText(screen.getByLabelText('Perks'), 'Case notes');
+    fillField('Name', 'Workshop Circle');
+    fillField('Coins a month', monthlyCoins);
+    fillField('Perks', 'Case notes');
   }
 
   it('creates a tier', async () => {
@@ -139,6 +139,22 @@ describe("a creator's tiers", () => {
 
     await waitForScreenClose();
     expect(requests[0]?.body).toMatchObject({ name: 'Workshop Circle', monthlyCoins: 20 });
+  });
+
+  it('saves a price that was edited before a retried create', async () => {
+    mockError('post', '/tiers', 500, 'internal_error');
+    const updateRequests = mockSuccess('put', '/tiers/:id', buildTier());
+    await renderScreen(['TierForm'], { account });
+    fillTierForm('20');
+    await pressButton('Create tier');
+    await screen.findByText(/Something went wrong on our side/);
+    mockSuccess('post', '/tiers', buildTier({ monthlyCoins: 20 }));
+
+    fillTierForm('30');
+    await pressButton('Create tier');
+
+    await waitForScreenClose();
+    expect(updateRequests[0]?.body).toMatchObject({ monthlyCoins: 30 });
   });
 
   it.each([

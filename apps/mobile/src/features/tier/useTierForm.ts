@@ -25,7 +25,7 @@ export function useTierForm(tier: Tier | undefined) {
   const { t } = useTranslation();
   const { goBack } = useNavigator();
   const showToast = useToast();
-  const [createTier] = api.useCreateTierMutation();
+  const [createTier, { isUninitialized: isFirstAttempt }] = api.useCreateTierMutation();
   const [updateTier] = api.useUpdateTierMutation();
   const [newTierId] = useState(randomUUID);
   const form = useForm({
@@ -40,8 +40,10 @@ export function useTierForm(tier: Tier | undefined) {
 
   const submitForm = useFormSubmit(form, async (values) => {
     const fields = { ...values, monthlyCoins: Number(values.monthlyCoins) };
-    if (tier) await updateTier({ id: tier.id, tierUpdate: fields }).unwrap();
-    else await createTier({ tierInput: { id: newTierId, ...fields } }).unwrap();
+    const id = tier?.id ?? newTierId;
+    if (!tier) await createTier({ tierInput: { id, ...fields } }).unwrap();
+    // After a lost response, a repeated create keeps the fields of the earlier attempt.
+    if (tier || !isFirstAttempt) await updateTier({ id, tierUpdate: fields }).unwrap();
     showToast(t(tier ? 'tier.form.updated' : 'tier.form.created'));
     releaseGuard();
     goBack();
