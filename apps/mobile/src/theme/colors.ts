@@ -30,7 +30,7 @@ const light: Colors = {
   link: '#235E96',
   reputation: '#226643',
   coin: '#78580A',
-  live: '#AB3720',
+  live: '#A7351E',
   danger: '#AE2D2C',
 };
 
