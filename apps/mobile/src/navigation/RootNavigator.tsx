@@ -50,7 +50,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const stage = useAppSelector(selectStage);
   const deepLinkProps = useDeepLinks(stage === 'member');
   // Keeps the stored account current; a session listener copies each response.
-  api.endpoints.getAccount.useQuerySubscription(undefined, { skip: !account });
+  api.useGetAccountQuery(undefined, { skip: !account });
 
   const theme = {
     ...DefaultTheme,

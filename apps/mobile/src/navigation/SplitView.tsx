@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +7,12 @@ import { CommunityScreen } from '../features/community/CommunityScreen';
 import { ContributionScreen } from '../features/detail/ContributionScreen';
 import { ThreadScreen } from '../features/messaging/ThreadScreen';
 import { UserProfileScreen } from '../features/profile/UserProfileScreen';
-import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/theme';
 import { sizes } from '../theme/tokens';
 import { TAB_ICONS } from './tabIcons';
 import { type ExitGuard, type Pane, PaneContext, type PaneRoute } from './useNavigator';
+import { useReturnToList } from './useReturnToList';
 
 const PANE_SCREENS = {
   Contribution: ContributionScreen,
@@ -35,17 +34,24 @@ export function SplitView({ tab, children }: SplitViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hasRail, hasTwoPanes } = useLayout();
-  const isFocused = useIsFocused();
   const [detailRoute, setDetailRoute] = useState<PaneRoute | null>(null);
   const isListCovered = detailRoute !== null && !hasTwoPanes;
 
   const exitGuard = useRef<ExitGuard | null>(null);
+  // A ref keeps changeDetail stable, so that opening an item does not render every row again.
+  const detailId = useRef<string>(undefined);
   const changeDetail = useCallback((route: PaneRoute | null) => {
-    if (exitGuard.current) void exitGuard.current(() => setDetailRoute(route));
-    else setDetailRoute(route);
+    const id = route?.[1].id;
+    if (id === detailId.current) return;
+    function applyChange() {
+      detailId.current = id;
+      setDetailRoute(route);
+    }
+    if (exitGuard.current) void exitGuard.current(applyChange);
+    else applyChange();
   }, []);
 
-  useAndroidBack(isFocused && isListCovered, () => changeDetail(null));
+  useReturnToList(isListCovered, () => changeDetail(null));
 
   const listPane = useMemo<Pane | null>(
     () => (hasRail ? { side: 'list', openDetail: changeDetail } : null),

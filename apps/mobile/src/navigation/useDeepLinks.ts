@@ -6,17 +6,12 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { Linking } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
+import { isCurrentRoute } from './currentRoute';
 import { type LinkedRoute, linking, parseSharedLink } from './linking';
 import type { RootRoutes } from './routes';
 
 type Navigation = NavigationContainerRef<RootRoutes>;
-
-function isCurrentRoute(navigation: Navigation, route: LinkedRoute | undefined): boolean {
-  const currentRoute = navigation.getCurrentRoute();
-  return currentRoute?.name === route?.name && shallowEqual(currentRoute?.params, route?.params);
-}
 
 /** React Navigation would navigate instead, which replaces an open screen of the same name. */
 function pushRoute(navigation: Navigation, route: LinkedRoute | undefined) {

@@ -4,6 +4,18 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function pressTab(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function pressCheckbox(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function pressText(text: string) {
+  await userEvent.press(await screen.findByText(text));
+}
+
 export function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
