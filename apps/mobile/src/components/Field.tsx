@@ -1,7 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type ViewProps } from 'react-native';
 
+import { createStyles } from '../theme/theme';
+import { radius } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -42,6 +44,22 @@ export function Field({ label, isOptional, hint, error, counter, children }: Fie
   );
 }
 
+interface FieldFrameProps extends ViewProps {
+  isFocused?: boolean;
+  isInvalid?: boolean;
+}
+
+/** The outlined box of an input or a picker. */
+export function FieldFrame({ isFocused, isInvalid, style, ...props }: FieldFrameProps) {
+  const styles = useStyles();
+  return (
+    <Row
+      {...props}
+      style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid, style]}
+    />
+  );
+}
+
 /** Shows and announces a validation message. Renders nothing without one. */
 export function FieldError({ message }: { message?: string }) {
   useEffect(() => {
@@ -58,3 +76,14 @@ export function FieldError({ message }: { message?: string }) {
     </Row>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+}));

@@ -7,6 +7,9 @@ import { useColors } from '../theme/theme';
 import { GUTTER, sizes, spacing } from '../theme/tokens';
 import { Screen, type ScreenLayoutProps } from './Screen';
 
+/** Room below the caret for a field's error or one row of suggestions. */
+const CARET_CLEARANCE = sizes.touchTarget + spacing.xxl;
+
 interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKeyboard'> {
   /** The submit button, pinned above the keyboard. */
   footer?: ReactNode;
@@ -20,7 +23,7 @@ export function FormScreen({ footer, children, ...screenProps }: FormScreenProps
   return (
     <Screen {...screenProps} maxWidth={sizes.formColumn} avoidsKeyboard={false}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxxl}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >

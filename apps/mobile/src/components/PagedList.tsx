@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { isServerError } from '../api/errors';
-import { useIsOffline } from '../hooks/useIsOffline';
 import { useColors } from '../theme/theme';
 import { ErrorState, InlineError } from './ErrorState';
 import type { QueryResult } from './QueryView';
 import { RowsSkeleton } from './Skeleton';
+import { useNextPage } from './useNextPage';
 import { useRefreshControl } from './useRefreshControl';
 
 /** The part of an infinite query hook's result that a list reads. */
 export interface PagedQuery<Item> extends QueryResult<{ pages: { items: Item[] }[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
+  isFetchNextPageError?: boolean;
   fetchNextPage: () => unknown;
 }
 
@@ -67,7 +68,7 @@ export function PagedRows<Row extends { id: string }>({
 }: PagedRowsProps<Row>) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isOffline = useIsOffline();
+  const handleEndReached = useNextPage(query);
   const ownRef = useRef<FlashListRef<Row>>(null);
   const ref = listRef ?? ownRef;
   useScrollToTop(ref);
@@ -77,13 +78,7 @@ export function PagedRows<Row extends { id: string }>({
 
   const hasFailed =
     query.currentData !== undefined && isServerError(query.error) && !query.isFetching;
-  const hasNextPageFailed =
-    hasFailed && 'isFetchNextPageError' in query && query.isFetchNextPageError === true;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !hasNextPageFailed && !isOffline)
-      query.fetchNextPage();
-  }
+  const hasNextPageFailed = hasFailed && query.isFetchNextPageError === true;
 
   function renderPlaceholder() {
     if (query.currentData) return empty;
@@ -98,10 +93,11 @@ export function PagedRows<Row extends { id: string }>({
     <FlashList
       {...listProps}
       ref={ref}
+      testID="paged-list"
       data={uniqueRows}
       keyExtractor={getRowKey}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       keyboardShouldPersistTaps="handled"

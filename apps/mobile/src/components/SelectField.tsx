@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/theme';
-import { controlText, radius, sizes, spacing } from '../theme/tokens';
-import { Field, type FieldProps } from './Field';
+import { controlText, sizes, spacing } from '../theme/tokens';
+import { Field, FieldFrame, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,18 +45,18 @@ export function SelectField({
   if (isReadOnly) {
     return (
       <Field {...fieldProps}>
-        <View style={[styles.frame, styles.readOnly]}>
+        <FieldFrame style={styles.readOnly}>
           <View style={styles.control}>
             {content}
             <Icon name="lock-outline" size={18} color="textTertiary" />
           </View>
-        </View>
+        </FieldFrame>
       </Field>
     );
   }
   return (
     <Field {...fieldProps}>
-      <View style={[styles.frame, fieldProps.error !== undefined && styles.invalid]}>
+      <FieldFrame isInvalid={fieldProps.error !== undefined}>
         <Touchable
           aria-label={`${fieldProps.label}: ${text}`}
           onPress={() => onPress()}
@@ -66,22 +66,13 @@ export function SelectField({
           {!trailing && <Icon name="chevron-down" />}
         </Touchable>
         {trailing}
-      </View>
+      </FieldFrame>
       {children}
     </Field>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  invalid: { borderColor: colors.danger },
   readOnly: { borderColor: colors.divider },
   control: {
     flex: 1,

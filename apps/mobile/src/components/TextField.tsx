@@ -5,12 +5,11 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { countCodePoints } from '../forms/schemas';
-import { createStyles } from '../theme/theme';
-import { radius, sizes, spacing, textVariants } from '../theme/tokens';
-import { Field, type FieldProps } from './Field';
+import { sizes, spacing, textVariants } from '../theme/tokens';
+import { Field, FieldFrame, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
 /** The counter appears when the text reaches this share of its limit. */
@@ -40,7 +39,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(inputProps.value ?? '');
   const counter =
@@ -50,9 +48,7 @@ export function TextField({
 
   return (
     <Field label={label} isOptional={isOptional} hint={hint} error={error} counter={counter}>
-      <View
-        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
-      >
+      <FieldFrame isFocused={isFocused} isInvalid={error !== undefined} style={styles.frame}>
         {leading}
         <Input
           aria-label={label}
@@ -73,7 +69,7 @@ export function TextField({
           ]}
         />
         {trailing}
-      </View>
+      </FieldFrame>
     </Field>
   );
 }
@@ -106,19 +102,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
+const styles = StyleSheet.create({
+  frame: { gap: spacing.xs, paddingHorizontal: spacing.md },
   input: {
     flex: 1,
     minHeight: sizes.button - 2,
@@ -126,4 +111,4 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.md,
   },
   multiline: { minHeight: 112 },
-}));
+});

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { Field, FieldError, type FieldProps } from '../../components/Field';
+import { Field, FieldError, FieldFrame, type FieldProps } from '../../components/Field';
 import { Input } from '../../components/Input';
-import { createStyles } from '../../theme/theme';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { TagSuggestions } from './TagSuggestions';
 import { type TagInputOptions, useTagInput } from './useTagInput';
 
@@ -28,7 +27,6 @@ export function TagsField({
   ...options
 }: TagsFieldProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const input = useTagInput(options);
   const tagCount = input.committedTags.length;
@@ -41,7 +39,11 @@ export function TagsField({
       hint={errorMessage ? undefined : hint}
       counter={tagCount > 0 ? `${tagCount}/${options.maxCount}` : undefined}
     >
-      <View style={[styles.tokens, isFocused && styles.focused, !!errorMessage && styles.invalid]}>
+      <FieldFrame
+        isFocused={isFocused}
+        isInvalid={errorMessage !== undefined}
+        style={styles.tokens}
+      >
         {input.committedTags.map((tag) => (
           <Chip
             key={tag}
@@ -67,7 +69,7 @@ export function TagsField({
           submitBehavior={input.text === '' ? 'blurAndSubmit' : 'submit'}
           style={styles.input}
         />
-      </View>
+      </FieldFrame>
       <FieldError message={errorMessage} />
       {tagCount < options.maxCount && !input.limitError && (
         <TagSuggestions
@@ -82,19 +84,12 @@ export function TagsField({
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   tokens: {
-    flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 2,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
   input: { flexGrow: 1, width: 120, minHeight: sizes.touchTarget, padding: 0 },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
-}));
+});
