@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -50,15 +50,20 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
 /** Applies the chosen appearance and language, or the device's. */
 function PreferencesProvider({ children }: { children: ReactNode }) {
   const preferences = useAppSelector((state) => state.preferences);
+  const { appearance } = preferences;
   const deviceColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const deviceLanguage = pickLanguage(useLocales().map((locale) => locale.languageCode));
-  const colorScheme =
-    preferences.appearance === 'system' ? deviceColorScheme : preferences.appearance;
+  const colorScheme = appearance === 'system' ? deviceColorScheme : appearance;
   const language = preferences.language === 'system' ? deviceLanguage : preferences.language;
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
+
+  // System pickers, share sheets and Android's navigation bar take their colors from this setting.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   // The root view shows during rotation and behind the keyboard's corners.
   useEffect(() => {

@@ -1,6 +1,6 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
-/** Fills the gaps between react-native-web and React Native that the app's libraries run into. */
+/** Fills the gaps between react-native-web and React Native that the app runs into. */
 export function patchBrowserGlobals() {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -12,6 +12,9 @@ export function patchBrowserGlobals() {
       window.addEventListener(eventType, () => connection.dispatchEvent(new Event('change')));
     }
   }
+
+  // A page has no system dialogs to recolor.
+  Object.assign(Appearance, { setColorScheme: () => undefined });
 
   // As on a phone: inputs have no focus ring, multiline inputs grow, and a switch's thumb is white.
   const style = document.createElement('style');

@@ -3,12 +3,19 @@ import { playToggleHaptic } from '../services/haptics';
 import { useAppDispatch } from '../store/hooks';
 import { useRequest } from './useRequest';
 
-/** The last request per entity id. Each waits for the previous one, so quick toggles arrive in order. */
-const pendingRequests = new Map<string, Promise<unknown>>();
+/** The pending updates of one entity. Each waits for the previous one, so they arrive in order. */
+interface UpdateQueue {
+  lastRequest?: Promise<unknown>;
+  /** The server's values of the fields that the queued updates change. */
+  confirmedValues?: object;
+  hasFailure?: boolean;
+}
+
+const queuesByEntityId = new Map<string, UpdateQueue>();
 
 /**
  * Returns a function that applies `changes` to every cached copy of `entity` at once, sends the
- * request, and restores the previous values with a toast if it fails.
+ * request, and restores the server's values with a toast if it fails.
  */
 export function useOptimisticUpdate() {
   const dispatch = useAppDispatch();
@@ -25,16 +32,23 @@ export function useOptimisticUpdate() {
     void runRequest(async () => {
       playToggleHaptic();
       dispatch(patchCachedEntity(entity, changes));
-      const request =
-        pendingRequests.get(entity.id)?.then(sendRequest, sendRequest) ?? sendRequest();
-      pendingRequests.set(entity.id, request);
+
+      const queue = queuesByEntityId.get(entity.id) ?? {};
+      const request = queue.lastRequest?.then(sendRequest, sendRequest) ?? sendRequest();
+      queue.lastRequest = request;
+      queue.confirmedValues = { ...previousValues, ...queue.confirmedValues };
+      queuesByEntityId.set(entity.id, queue);
       try {
         await request;
+        queue.confirmedValues = { ...queue.confirmedValues, ...changes };
       } catch (error) {
-        dispatch(patchCachedEntity(entity, previousValues));
+        queue.hasFailure = true;
         throw error;
       } finally {
-        if (pendingRequests.get(entity.id) === request) pendingRequests.delete(entity.id);
+        if (queue.lastRequest === request) {
+          queuesByEntityId.delete(entity.id);
+          if (queue.hasFailure) dispatch(patchCachedEntity(entity, queue.confirmedValues));
+        }
       }
     });
   };

@@ -1,10 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCommunity } from '../../testing/factories/community';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildLiveSession } from '../../testing/factories/live';
 import { buildPerson } from '../../testing/factories/profile';
 import { buildAccount } from '../../testing/factories/user';
+import { pressButton, pressCheckbox, pressTab } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -12,10 +13,6 @@ const SUGGESTIONS_TITLE = 'Follow a few people or join a community';
 
 function mockForYouItem(title: string) {
   mockSuccess('get', '/feed/for-you', { items: [buildContribution({ title })], hasSources: true });
-}
-
-async function pressControl(role: 'button' | 'tab' | 'checkbox', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 describe('For you', () => {
@@ -33,7 +30,7 @@ describe('For you', () => {
     await screen.findByText("This didn't load");
     mockForYouItem('Which boiler?');
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Which boiler?')).toBeOnTheScreen();
   });
@@ -89,7 +86,7 @@ describe('For you without follows or communities', () => {
     await renderSuggestions();
     mockSuccess('get', '/suggestions/people', { items: [] });
 
-    await pressControl('button', 'Follow Maya Okafor');
+    await pressButton('Follow Maya Okafor');
 
     await screen.findByRole('button', { name: 'Show my feed' });
     expect(screen.getByRole('button', { name: 'Following Maya Okafor' })).toBeOnTheScreen();
@@ -102,7 +99,7 @@ describe('For you without follows or communities', () => {
     mockSuccess('post', '/communities/:id/join', { ...community, membership });
     mockSuccess('get', '/suggestions/communities', { items: [] });
 
-    await pressControl('button', /^Join/);
+    await pressButton(/^Join/);
 
     await screen.findByRole('button', { name: 'Show my feed' });
     expect(screen.getByText('Home Energy')).toBeOnTheScreen();
@@ -110,23 +107,23 @@ describe('For you without follows or communities', () => {
 
   it('loads a feed that includes every pick on "Show my feed"', async () => {
     await renderSuggestions();
-    await pressControl('button', 'Follow Maya Okafor');
+    await pressButton('Follow Maya Okafor');
     await screen.findByRole('button', { name: 'Show my feed' });
-    await pressControl('button', 'Follow Joon Park');
+    await pressButton('Follow Joon Park');
     mockForYouItem('A post by Joon');
 
-    await pressControl('button', 'Show my feed');
+    await pressButton('Show my feed');
 
     expect(await screen.findByText('A post by Joon')).toBeOnTheScreen();
   });
 
   it('becomes the feed when the first follow happens elsewhere', async () => {
     await renderSuggestions();
-    await pressControl('tab', 'People');
+    await pressTab('People');
 
-    await pressControl('button', 'Follow Maya Okafor');
+    await pressButton('Follow Maya Okafor');
     await screen.findByText('Which boiler?', { includeHiddenElements: true });
-    await pressControl('tab', 'For you');
+    await pressTab('For you');
 
     expect(screen.getByText('Which boiler?')).toBeOnTheScreen();
     expect(screen.queryByText(SUGGESTIONS_TITLE)).toBeNull();
@@ -145,10 +142,10 @@ describe('segments', () => {
   it('selects People each time that an empty Following feed leads there', async () => {
     mockSuccess('get', '/feed/following', { items: [] });
     await renderTab(['Discover', { segment: 'following' }]);
-    await pressControl('button', 'Find people to follow');
-    await pressControl('tab', 'Following');
+    await pressButton('Find people to follow');
+    await pressTab('Following');
 
-    await pressControl('button', 'Find people to follow');
+    await pressButton('Find people to follow');
 
     expect(await screen.findByRole('tab', { name: 'People', selected: true })).toBeOnTheScreen();
   });
@@ -165,7 +162,7 @@ describe('Opportunities', () => {
   it('filters by kind', async () => {
     const requests = await renderOpportunities();
 
-    await pressControl('checkbox', 'Offers help');
+    await pressCheckbox('Offers help');
 
     await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?kind=offer'));
   });
@@ -173,18 +170,18 @@ describe('Opportunities', () => {
   it('filters by skill', async () => {
     const requests = await renderOpportunities();
 
-    await pressControl('button', 'Skill');
+    await pressButton('Skill');
     fireEvent.changeText(await screen.findByLabelText('Skill'), 'Surveying');
-    await pressControl('button', 'Show opportunities');
+    await pressButton('Show opportunities');
 
     await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?skill=surveying'));
   });
 
   it('clears filters that match nothing', async () => {
     await renderOpportunities();
-    await pressControl('checkbox', 'Needs help');
+    await pressCheckbox('Needs help');
 
-    await pressControl('button', 'Clear filters');
+    await pressButton('Clear filters');
 
     expect(screen.getByRole('checkbox', { name: 'Needs help' })).not.toBeChecked();
   });
@@ -193,7 +190,7 @@ describe('Opportunities', () => {
     const requests = mockSuccess('get', '/me/opportunities', { items: [] });
     await renderOpportunities();
 
-    await pressControl('button', /Your opportunities/);
+    await pressButton(/Your opportunities/);
 
     await waitFor(() => expect(requests).toHaveLength(1));
   });
@@ -205,7 +202,7 @@ describe('Tag', () => {
     await renderScreen(['Tag', { tag: 'c++' }]);
     await screen.findByText('Be the first to share something about c++.');
 
-    await pressControl('tab', 'Unanswered');
+    await pressTab('Unanswered');
 
     await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?tag=c%2B%2B&unanswered=true'));
   });
@@ -214,7 +211,7 @@ describe('Tag', () => {
     mockSuccess('get', '/tags/people', { items: [buildPerson({ tagPoints: 410 })] });
     await renderScreen(['Tag', { tag: 'retrofit' }]);
 
-    await pressControl('tab', 'Most helpful');
+    await pressTab('Most helpful');
 
     expect(await screen.findByText('410 points in this tag')).toBeOnTheScreen();
   });
@@ -226,7 +223,7 @@ describe('Tag', () => {
     const requests = mockSuccess('put', '/me/profile', { ...account, tags });
     await renderScreen(['Tag', { tag: 'solar' }], { account });
 
-    await pressControl('button', 'Add to your tags');
+    await pressButton('Add to your tags');
 
     expect(await screen.findByRole('button', { name: 'Added to your tags' })).toBeOnTheScreen();
     expect(requests[0]?.body).toMatchObject({ ...profileFields, tags });
@@ -235,7 +232,7 @@ describe('Tag', () => {
   it("refuses to remove the viewer's only tag", async () => {
     await renderScreen(['Tag', { tag: 'solar' }], { account: buildAccount({ tags: ['solar'] }) });
 
-    await pressControl('button', 'Added to your tags');
+    await pressButton('Added to your tags');
 
     expect(await screen.findByText(/This is your only tag/)).toBeOnTheScreen();
   });

@@ -1,9 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { api } from '../../api/api';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildPerson } from '../../testing/factories/profile';
 import { buildUser, viewer } from '../../testing/factories/user';
-import { mockSuccess } from '../../testing/mockApi';
+import { pressButton } from '../../testing/interactions';
+import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
 describe('Followers', () => {
@@ -13,7 +15,7 @@ describe('Followers', () => {
     const requests = mockSuccess('delete', `/me/followers/${follower.id}`);
     await renderScreen(['Followers', { userId: viewer.id }]);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Remove Tomas Keller' }));
+    await pressButton('Remove Tomas Keller');
     mockSuccess('get', '/users/:id/followers', { items: [] });
     await pressDialogButton('Remove follower');
 
@@ -46,9 +48,22 @@ describe('Following', () => {
     mockSuccess('delete', '/users/:id/follow');
     await renderScreen(['Following', { userId: viewer.id }]);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Following Tomas Keller' }));
+    await pressButton('Following Tomas Keller');
 
     expect(await screen.findByRole('button', { name: 'Follow Tomas Keller' })).toBeOnTheScreen();
+  });
+
+  it('rolls back to the initial state if two quick toggles both fail', async () => {
+    mockSuccess('get', '/users/:id/following', { items: [buildPerson({ isFollowed: true })] });
+    const requests = mockError('all', '/users/:id/follow', 500, 'internal_error');
+    const { store } = await renderScreen(['Following', { userId: viewer.id }]);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Following Tomas Keller' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Follow Tomas Keller' }));
+    await waitFor(() => expect(requests).toHaveLength(2));
+    await act(() => Promise.all(store.dispatch(api.util.getRunningMutationsThunk())));
+
+    expect(screen.getByRole('button', { name: 'Following Tomas Keller' })).toBeOnTheScreen();
   });
 
   it('offers to find people when the viewer follows nobody', async () => {
@@ -67,7 +82,7 @@ describe('Blocked people', () => {
     const requests = mockSuccess('delete', `/users/${blockedUser.id}/block`);
     await renderScreen(['BlockedPeople']);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Unblock Tomas Keller' }));
+    await pressButton('Unblock Tomas Keller');
     mockSuccess('get', '/me/blocked', { items: [] });
     await pressDialogButton('Unblock');
 
@@ -80,7 +95,7 @@ describe('Blocked people', () => {
     const requests = mockSuccess('delete', '/users/:id/block');
     await renderScreen(['BlockedPeople']);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Unblock Tomas Keller' }));
+    await pressButton('Unblock Tomas Keller');
     await pressDialogButton('Cancel');
 
     expect(requests).toHaveLength(0);

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Profile } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
@@ -6,6 +6,7 @@ import { buildContribution } from '../../testing/factories/contribution';
 import { buildProfile } from '../../testing/factories/profile';
 import { buildReply } from '../../testing/factories/reply';
 import { buildAccount, viewer } from '../../testing/factories/user';
+import { pressButton, pressTab } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -25,10 +26,6 @@ async function renderOwnProfile(account = buildAccount()) {
   mockSuccess('get', '/users/:id', buildProfile(viewer));
   await renderTab(['OwnProfile'], { account });
   await screen.findByRole('heading', { name: viewer.displayName });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('any profile', () => {
@@ -87,7 +84,7 @@ describe('any profile', () => {
     });
     await renderUserProfile();
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Replies' }));
+    await pressTab('Replies');
 
     expect(await screen.findByText('Do the loft first.')).toBeOnTheScreen();
   });
@@ -133,7 +130,7 @@ describe("the viewer's profile", () => {
     mockSuccess('get', '/me/saved', { items: [buildContribution({ title: 'Bleed a radiator' })] });
     await renderOwnProfile();
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Saved' }));
+    await pressTab('Saved');
 
     expect(await screen.findByText('Bleed a radiator')).toBeOnTheScreen();
   });

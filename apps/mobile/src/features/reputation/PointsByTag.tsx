@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { TagPoints } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
+import { ProgressBar } from '../../components/ProgressBar';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../i18n/useFormat';
 import { useNavigator } from '../../navigation/useNavigator';
-import { createStyles } from '../../theme/theme';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 
 const COLLAPSED_TAG_COUNT = 4;
 
@@ -20,7 +20,6 @@ export function PointsByTag({ tagPoints }: { tagPoints: TagPoints[] }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { openScreen } = useNavigator();
-  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   if (tagPoints.length === 0) return null;
 
@@ -42,9 +41,7 @@ export function PointsByTag({ tagPoints }: { tagPoints: TagPoints[] }) {
               {formatNumber(points)}
             </Text>
           </Row>
-          <View style={styles.track}>
-            <View style={[styles.fill, { width: `${(100 * points) / maxPoints}%` }]} />
-          </View>
+          <ProgressBar fraction={points / maxPoints} color="reputation" />
         </Touchable>
       ))}
       {visibleEntries.length < tagPoints.length && (
@@ -59,9 +56,7 @@ export function PointsByTag({ tagPoints }: { tagPoints: TagPoints[] }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, justifyContent: 'center', gap: spacing.xs },
   points: { flexShrink: 0 },
-  track: { borderRadius: radius.full, backgroundColor: colors.divider },
-  fill: { height: 4, borderRadius: radius.full, backgroundColor: colors.reputation },
-}));
+});

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ReputationEvent, ReputationSummary } from '../../api/generated';
 import { buildProfile } from '../../testing/factories/profile';
 import { viewer } from '../../testing/factories/user';
+import { pressButton } from '../../testing/interactions';
 import { mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -45,7 +46,7 @@ it('shows the points of every tag on request', async () => {
   const tags = ['retrofit', 'heating', 'solar', 'plumbing', 'insulation'];
   await renderReputation({ byTag: tags.map((tag) => ({ tag, points: 15 })) });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show all 5 tags' }));
+  await pressButton('Show all 5 tags');
 
   expect(screen.getByRole('button', { name: 'insulation, 15 points' })).toBeOnTheScreen();
 });
@@ -56,7 +57,7 @@ it("opens an event's source", async () => {
   const event = buildEvent({ contribution: { id, type: 'question', excerpt: 'Which boiler?' } });
   await renderReputation({}, [event]);
 
-  await userEvent.press(await screen.findByRole('button', { name: /Which boiler\?/ }));
+  await pressButton(/Which boiler\?/);
 
   await waitFor(() => expect(requests).toHaveLength(1));
 });

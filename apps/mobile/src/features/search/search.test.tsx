@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SearchResult } from '../../api/generated';
 import { PagedRows } from '../../components/PagedList';
@@ -6,6 +6,7 @@ import { buildCommunity } from '../../testing/factories/community';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildLiveSession } from '../../testing/factories/live';
 import { buildPerson } from '../../testing/factories/profile';
+import { pressButton, pressCheckbox, pressTab, pressText } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { addRecentSearch, selectRecentSearches } from './recentSearchesSlice';
@@ -53,7 +54,7 @@ describe('results', () => {
   it('searches one kind on "See all"', async () => {
     const { requests } = await renderResults([personResult]);
 
-    await userEvent.press(screen.getByRole('button', { name: 'See all: People' }));
+    await pressButton('See all: People');
 
     await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?query=heat&kind=people'));
   });
@@ -61,8 +62,8 @@ describe('results', () => {
   it('filters contributions by type', async () => {
     const { requests } = await renderResults([personResult]);
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Contributions' }));
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Guide' }));
+    await pressTab('Contributions');
+    await pressCheckbox('Guide');
 
     await waitFor(() => expect(requests.at(-1)?.url.searchParams.get('type')).toBe('guide'));
   });
@@ -75,9 +76,9 @@ describe('results', () => {
 
   it('offers to search everything when one kind has no match', async () => {
     await renderResults([]);
-    await userEvent.press(screen.getByRole('tab', { name: 'Live' }));
+    await pressTab('Live');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Search everything' }));
+    await pressButton('Search everything');
 
     expect(screen.getByRole('tab', { name: 'All' })).toBeSelected();
   });
@@ -149,7 +150,7 @@ describe('recent searches', () => {
   it('records the term when a result is opened', async () => {
     const { store } = await renderResults([personResult]);
 
-    await userEvent.press(screen.getByText('Heather Lund'));
+    await pressText('Heather Lund');
 
     await waitFor(() => expect(selectRecentSearches(store.getState())).toEqual(['heat']));
   });
@@ -164,7 +165,7 @@ describe('recent searches', () => {
     mockSuccess('get', '/search', { items: [personResult] });
     await renderSearch(['heat']);
 
-    await userEvent.press(screen.getByRole('button', { name: 'heat' }));
+    await pressButton('heat');
 
     expect(await screen.findByText('Heather Lund')).toBeOnTheScreen();
   });
@@ -172,7 +173,7 @@ describe('recent searches', () => {
   it('removes one term', async () => {
     await renderSearch(['heat', 'solar']);
 
-    await userEvent.press(screen.getByRole('button', { name: /Remove “heat”/ }));
+    await pressButton(/Remove “heat”/);
 
     expect(screen.queryByText('heat')).toBeNull();
     expect(screen.getByText('solar')).toBeOnTheScreen();
@@ -181,7 +182,7 @@ describe('recent searches', () => {
   it('clears every term', async () => {
     await renderSearch(['heat', 'solar']);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Clear all' }));
+    await pressButton('Clear all');
 
     expect(screen.queryByText('Recent searches')).toBeNull();
   });

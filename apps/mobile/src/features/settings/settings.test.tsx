@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import { storeOfflineEntries } from '../../api/offlineCacheSlice';
 import type { AppStore } from '../../store/types';
@@ -27,6 +28,24 @@ describe('Settings', () => {
     expect(await screen.findByRole('heading', { name: 'Settings' })).toHaveStyle({
       color: palettes.light.textPrimary,
     });
+  });
+
+  it("applies the chosen appearance to the system's dialogs", async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    await renderScreen(['Settings']);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
+  it('keeps the account current after the cache is cleared', async () => {
+    await renderScreen(['Settings']);
+    await pressButton(/Clear cache/);
+    mockSuccess('get', '/me', buildAccount({ displayName: 'Ana R.' }));
+
+    await pressDialogButton('Clear cache');
+
+    expect(await screen.findByText('Ana R.')).toBeVisible();
   });
 
   it('applies the chosen language', async () => {
