@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useScreenInsets } from '../hooks/useLayout';
-import { useColors } from '../theme/theme';
+import { createStyles } from '../theme/theme';
 import { GUTTER, sizes, spacing } from '../theme/tokens';
 import { Screen, type ScreenLayoutProps } from './Screen';
 
@@ -17,7 +17,7 @@ interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKe
 
 /** A screen of fields that scrolls the focused one above the keyboard and the footer. */
 export function FormScreen({ footer, children, ...screenProps }: FormScreenProps) {
-  const colors = useColors();
+  const styles = useStyles();
   const insets = useScreenInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -33,7 +33,7 @@ export function FormScreen({ footer, children, ...screenProps }: FormScreenProps
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor: colors.background }]}
+            style={styles.footer}
           >
             {footer}
           </View>
@@ -43,7 +43,14 @@ export function FormScreen({ footer, children, ...screenProps }: FormScreenProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   fields: { flexGrow: 1, gap: spacing.xl, padding: GUTTER },
-  footer: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.md },
-});
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, fixedColors } from '../theme/colors';
 import { useColors } from '../theme/theme';
@@ -10,6 +10,9 @@ import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Multiplied by the font scale, up to 2. With less room for the text, a trailing control wraps. */
+const MIN_TEXT_WIDTH = 96;
+
 interface RowContentProps {
   title: string;
   subtitle?: string;
@@ -18,11 +21,18 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
-function RowContent({ title, subtitle, icon, iconColor, isDestructive }: RowContentProps) {
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  isDestructive,
+  minTextWidth,
+}: RowContentProps & { minTextWidth?: number }) {
   return (
     <>
       {icon && <IconDisc icon={icon} color={isDestructive ? 'danger' : iconColor} />}
-      <Column flex={1}>
+      <Column flex={1} style={{ minWidth: minTextWidth }}>
         <Text isBold color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={2}>
           {title}
         </Text>
@@ -45,10 +55,11 @@ interface ListRowProps extends RowContentProps {
 
 /** A row of a menu or a history. Its parent supplies the horizontal padding. */
 export function ListRow({ onPress, trailing, isDisabled, ...content }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
   if (!onPress) {
     return (
-      <View style={styles.row}>
-        <RowContent {...content} />
+      <View style={[styles.row, styles.wrapping]}>
+        <RowContent {...content} minTextWidth={MIN_TEXT_WIDTH * Math.min(fontScale, 2)} />
         {trailing}
       </View>
     );
@@ -116,4 +127,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
 });

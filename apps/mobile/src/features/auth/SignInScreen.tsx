@@ -53,5 +53,5 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.xxl },
-  main: { flexGrow: 1, paddingBottom: spacing.xxl },
+  main: { flexGrow: 1, paddingBottom: spacing.sm },
 });
