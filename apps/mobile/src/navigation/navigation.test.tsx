@@ -7,7 +7,7 @@ import { buildContribution } from '../testing/factories/contribution';
 import { buildProfile } from '../testing/factories/profile';
 import { buildAccount, viewer } from '../testing/factories/user';
 import { pressButton, pressTab, pressText } from '../testing/interactions';
-import { mockRoute, mockSuccess } from '../testing/mockApi';
+import { mockDelayed, mockSuccess } from '../testing/mockApi';
 import { renderScreen, renderTab } from '../testing/renderScreen';
 
 describe('stack', () => {
@@ -23,15 +23,15 @@ describe('stack', () => {
   });
 
   it('closes no other screen if a save finishes after its form was closed', async () => {
-    let sendResponse: ((response: Response) => void) | undefined;
-    const response = new Promise<Response>((resolve) => (sendResponse = resolve));
-    mockRoute('put', '/me/profile', () => response);
+    const { releaseResponses } = mockDelayed('put', '/me/profile', () =>
+      HttpResponse.json(buildAccount()),
+    );
     await renderScreen(['Settings']);
     await pressButton(/Edit profile/);
     await pressButton('Save');
     await pressButton('Back');
 
-    sendResponse?.(HttpResponse.json(buildAccount()));
+    releaseResponses();
     await screen.findByText('Profile saved');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();

@@ -79,3 +79,11 @@ export function mockNetworkError(method: Method, path: string) {
 export function mockPending(method: Method, path: string) {
   return mockRoute(method, path, () => new Promise(() => undefined));
 }
+
+/** Holds each response until the test calls `releaseResponses`. */
+export function mockDelayed(method: Method, path: string, createResponse: () => Response) {
+  let resolveRelease: (() => void) | undefined;
+  const release = new Promise<void>((resolve) => (resolveRelease = resolve));
+  const requests = mockRoute(method, path, () => release.then(createResponse));
+  return { requests, releaseResponses: () => resolveRelease?.() };
+}

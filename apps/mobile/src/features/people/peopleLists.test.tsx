@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { api } from '../../api/api';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildPerson } from '../../testing/factories/profile';
 import { buildUser, viewer } from '../../testing/factories/user';
 import { pressButton } from '../../testing/interactions';
-import { mockError, mockSuccess } from '../../testing/mockApi';
+import { createErrorResponse, mockDelayed, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
 describe('Followers', () => {
@@ -55,11 +55,14 @@ describe('Following', () => {
 
   it('rolls back to the initial state if two quick toggles both fail', async () => {
     mockSuccess('get', '/users/:id/following', { items: [buildPerson({ isFollowed: true })] });
-    const requests = mockError('all', '/users/:id/follow', 500, 'internal_error');
+    const { requests, releaseResponses } = mockDelayed('all', '/users/:id/follow', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
     const { store } = await renderScreen(['Following', { userId: viewer.id }]);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Following Tomas Keller' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Follow Tomas Keller' }));
+    await pressButton('Following Tomas Keller');
+    await pressButton('Follow Tomas Keller');
+    releaseResponses();
     await waitFor(() => expect(requests).toHaveLength(2));
     await act(() => Promise.all(store.dispatch(api.util.getRunningMutationsThunk())));
 
