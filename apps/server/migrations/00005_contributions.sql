@@ -34,11 +34,14 @@ CREATE TABLE contributions (
     CHECK ((access = 'tier') = (tier_id IS NOT NULL)),
     CHECK ((state = 'removed') = (removed_by IS NOT NULL))
 );
-CREATE INDEX contributions_author_idx ON contributions (author_id, created_at DESC, id DESC);
+-- The included columns let a feed apply the visibility rule without reading the table.
+CREATE INDEX contributions_author_idx ON contributions (author_id, created_at DESC, id DESC)
+    INCLUDE (state, audience, community_id);
 CREATE INDEX contributions_community_idx ON contributions (community_id, created_at DESC, id DESC)
-    WHERE community_id IS NOT NULL;
+    INCLUDE (state, audience, author_id) WHERE community_id IS NOT NULL;
+CREATE INDEX contributions_paid_idx ON contributions (author_id, created_at DESC, id DESC)
+    INCLUDE (state, audience, community_id) WHERE access <> 'free';
 CREATE INDEX contributions_recent_idx ON contributions (created_at DESC, id DESC);
-CREATE INDEX contributions_tags_idx ON contributions USING gin (tags);
 CREATE INDEX contributions_tier_idx ON contributions (tier_id) WHERE tier_id IS NOT NULL;
 
 CREATE TABLE poll_options (

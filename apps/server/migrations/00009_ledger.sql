@@ -64,6 +64,8 @@ CREATE TABLE earnings (
     payout_id uuid REFERENCES payouts DEFERRABLE INITIALLY DEFERRED,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX earnings_creator_idx ON earnings (creator_id, created_at DESC, id DESC);
+-- Also serves Studio's totals without reading the table.
+CREATE INDEX earnings_creator_idx ON earnings (creator_id, created_at DESC, id DESC)
+    INCLUDE (source_type, state, payout_id, amount_minor);
 CREATE INDEX earnings_pending_idx ON earnings (created_at) WHERE state = 'pending';
 CREATE INDEX earnings_payout_idx ON earnings (payout_id) WHERE payout_id IS NOT NULL;

@@ -42,7 +42,7 @@ CREATE TABLE tag_scores (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     tag text NOT NULL,
     points integer NOT NULL,
-    PRIMARY KEY (user_id, tag)
+    PRIMARY KEY (user_id, tag) INCLUDE (points)
 );
 CREATE INDEX tag_scores_tag_idx ON tag_scores (tag, points DESC, user_id DESC);
 

@@ -28,6 +28,7 @@ CREATE INDEX reports_state_idx ON reports (state, created_at, id);
 CREATE INDEX reports_decided_idx ON reports (state, decided_at, id);
 CREATE INDEX reports_target_idx ON reports (target_id);
 CREATE INDEX reports_target_user_idx ON reports (target_user_id, state);
+CREATE INDEX reports_open_idx ON reports (target_user_id) WHERE state = 'open';
 CREATE INDEX reports_contribution_idx ON reports (contribution_id);
 CREATE INDEX reports_community_idx ON reports (community_id, state, created_at, id);
 

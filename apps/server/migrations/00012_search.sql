@@ -2,27 +2,45 @@
 -- PostgreSQL's text search parser drops punctuation, so documents and queries use this tokenizer. A
 -- token ends at white space, after a run of punctuation, and after a Chinese or Japanese character:
 -- "C/C++ (50%)" gives "c/", "c++", "(" and "50%)". The two lengths keep a tsvector within its limits.
+-- Unlike a SQL function, a PL/pgSQL function keeps its plan between statements.
+-- +goose StatementBegin
 CREATE FUNCTION split_search_tokens(input text) RETURNS text[]
-LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-RETURN ARRAY(
-    SELECT left(token, 40)
-    FROM regexp_split_to_table(
-        regexp_replace(
-            left(normalize_search_text(input), 200000), '[[:punct:]]+|[\u3040-\u30ff\u4e00-\u9fff]', '\& ', 'g'),
-        '\s+') AS token
-    WHERE token <> '');
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT AS $$
+BEGIN
+    RETURN ARRAY(
+        SELECT left(token, 40)
+        FROM regexp_split_to_table(
+            regexp_replace(
+                left(public.normalize_search_text(input), 200000), '[[:punct:]]+|[\u3040-\u30ff\u4e00-\u9fff]', '\& ', 'g'),
+            '\s+') AS token
+        WHERE token <> '');
+END
+$$;
+-- +goose StatementEnd
 
 -- The high costs stop the planner from choosing a plan that calls these functions for every row.
-CREATE FUNCTION build_search_document(fields text[]) RETURNS tsvector
+CREATE FUNCTION build_search_document(fields text[], key_prefix text DEFAULT '') RETURNS tsvector
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT COST 10000
-RETURN array_to_tsvector(split_search_tokens(array_to_string(fields, ' ')));
+RETURN array_to_tsvector(ARRAY(SELECT key_prefix || unnest(split_search_tokens(array_to_string(fields, ' ')))));
 
--- Matches a document in which every token of input starts a token. The cast to text quotes a token.
-CREATE FUNCTION build_search_query(input text) RETURNS tsquery
-LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT COST 10000
-RETURN (
-    SELECT string_agg(array_to_tsvector(ARRAY[token])::text || ':*', ' & ')::tsquery
-    FROM unnest(split_search_tokens(input)) AS token);
+-- Matches a document with the same key_prefix in which each of tokens starts a token. The cast to text
+-- quotes a token.
+-- +goose StatementBegin
+CREATE FUNCTION build_search_query(tokens text[], key_prefix text DEFAULT '') RETURNS tsquery
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT COST 10000 AS $$
+BEGIN
+    RETURN (
+        SELECT string_agg(array_to_tsvector(ARRAY[key_prefix || token])::text || ':*', ' & ')::tsquery
+        FROM unnest(tokens) AS token);
+END
+$$;
+-- +goose StatementEnd
+
+-- The key_prefix of a contribution's document: its ISO year and week. A GIN index returns matches
+-- in no order, so a search reads it one week at a time and stops when its page is full.
+CREATE FUNCTION build_week_prefix(created_at timestamptz) RETURNS text
+LANGUAGE sql STABLE PARALLEL SAFE STRICT
+RETURN to_char(created_at AT TIME ZONE 'UTC', 'IYIW');
 
 CREATE INDEX users_search_idx ON users
     USING gin (build_search_document(ARRAY[handle, display_name, bio] || tags)) WITH (fastupdate = off);
@@ -34,7 +52,7 @@ CREATE INDEX live_sessions_search_idx ON live_sessions
     USING gin (build_search_document(ARRAY[title])) WITH (fastupdate = off);
 
 -- Only index_contribution writes the next two tables. Each copies the contribution's created_at, so
--- that one index scan returns matches newest first.
+-- that matches are sorted without reading contributions.
 CREATE TABLE contribution_documents (
     contribution_id uuid PRIMARY KEY REFERENCES contributions ON DELETE CASCADE,
     created_at timestamptz NOT NULL,
@@ -42,7 +60,6 @@ CREATE TABLE contribution_documents (
 );
 CREATE INDEX contribution_documents_search_idx ON contribution_documents
     USING gin (document) WITH (fastupdate = off);
-CREATE INDEX contribution_documents_recent_idx ON contribution_documents (created_at DESC, contribution_id DESC);
 
 -- A contribution's tags and, for an opportunity, its skills.
 CREATE TABLE contribution_tags (
@@ -69,7 +86,8 @@ BEGIN
             || ARRAY(SELECT label FROM poll_options WHERE contribution_id = NEW.id);
     END IF;
 
-    INSERT INTO contribution_documents VALUES (NEW.id, NEW.created_at, build_search_document(fields))
+    INSERT INTO contribution_documents
+    VALUES (NEW.id, NEW.created_at, build_search_document(fields, build_week_prefix(NEW.created_at)))
     ON CONFLICT (contribution_id) DO UPDATE SET created_at = excluded.created_at, document = excluded.document;
     DELETE FROM contribution_tags WHERE contribution_id = NEW.id;
     INSERT INTO contribution_tags SELECT DISTINCT NEW.id, NEW.created_at, unnest(all_tags);

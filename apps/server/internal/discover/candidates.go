@@ -96,7 +96,7 @@ func buildCandidateQuery() string {
 // loadCandidates returns up to limit candidates after the cursor's position in each source, newest first.
 func loadCandidates(db *gorm.DB, viewerID uuid.UUID, cursor *forYouCursor, limit int) ([]candidate, error) {
 	arguments := []any{
-		visibility.BindViewer(viewerID), sql.Named("limit", limit), sql.Named("started_at", cursor.StartedAt),
+		visibility.BindViewer(viewerID), bindLimit(limit), sql.Named("started_at", cursor.StartedAt),
 	}
 	for index, source := range forYouSources {
 		arguments = append(arguments, source.bindPosition(cursor.Positions[index])...)

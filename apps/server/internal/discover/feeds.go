@@ -40,7 +40,7 @@ func (s *Service) ListFollowingFeed(
 		return api.ContributionPage{}, err
 	}
 	arguments := append(followingSource.bindPosition(lo.FromPtrOr(position, initialPosition)),
-		visibility.BindViewer(viewerID), sql.Named("limit", request.Limit+1))
+		visibility.BindViewer(viewerID), bindLimit(request.Limit+1))
 	query := s.db.WithContext(ctx).Table("contributions").
 		Where("contributions.id = ANY (ARRAY(SELECT id FROM ("+followingSource.buildQuery()+") AS page))", arguments...)
 	return contribution.FetchPage(query, viewerID, pagination.Request{Limit: request.Limit}, contribution.NewestFirst)

@@ -8,7 +8,6 @@ import (
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/community"
-	"goodturn/server/internal/contribution"
 	"goodturn/server/internal/live"
 	"goodturn/server/internal/pagination"
 	"goodturn/server/internal/textinput"
@@ -20,16 +19,13 @@ const (
 	personDocument      = "build_search_document(ARRAY[users.handle, users.display_name, users.bio] || users.tags)"
 	communityDocument   = "build_search_document(ARRAY[communities.name, communities.description] || communities.tags)"
 	liveSessionDocument = "build_search_document(ARRAY[live_sessions.title])"
-	matchOperation      = " @@ build_search_query(?)"
+	matchOperation      = " @@ build_search_query(split_search_tokens(?))"
 )
 
 // handleFragmentPattern matches the text that can be part of a handle and that yields a trigram.
 var handleFragmentPattern = regexp.MustCompile(`^\w*[a-z0-9]{3}\w*$`)
 
 var (
-	documentOrder = pagination.Order{
-		TimeColumn: "contribution_documents.created_at", IDColumn: "contribution_documents.contribution_id",
-	}
 	personMatchOrder = pagination.Order{
 		RankColumn: buildTieredRank(`CASE
 			WHEN users.handle = search.text THEN 2
@@ -47,29 +43,6 @@ var (
 		IDColumn:   "live_sessions.id",
 	}
 )
-
-// searchContributions omits opportunities, which are a kind of their own, unless that type is requested.
-func searchContributions(db *gorm.DB, request searchRequest) (api.SearchResultPage, error) {
-	query := db.Where("contributions.type <> 'opportunity'")
-	if request.contributionType != nil {
-		query = db.Where("contributions.type = ?", *request.contributionType)
-	}
-	return searchDocuments(query, request, api.SearchKindContributions)
-}
-
-func searchOpportunities(db *gorm.DB, request searchRequest) (api.SearchResultPage, error) {
-	return searchDocuments(db.Where("contributions.type = 'opportunity'"), request, api.SearchKindOpportunities)
-}
-
-func searchDocuments(query *gorm.DB, request searchRequest, kind api.SearchKind) (api.SearchResultPage, error) {
-	query = query.Table("contributions").
-		Joins("JOIN contribution_documents ON contribution_documents.contribution_id = contributions.id").
-		Where("contribution_documents.document"+matchOperation, request.text)
-	page, err := contribution.FetchPage(query, request.viewerID, request.page, documentOrder)
-	return buildResultPage(page.Items, page.NextCursor, func(item *api.Contribution) api.SearchResult {
-		return api.SearchResult{Kind: kind, Contribution: item}
-	}), err
-}
 
 // searchPeople also matches inside handles, which often join several words. An exact handle sorts
 // first, then names, then bios and tags.

@@ -2,7 +2,10 @@ package discover
 
 import (
 	"database/sql"
+	"strconv"
 	"time"
+
+	"gorm.io/gorm"
 
 	"goodturn/server/internal/pagination"
 	"goodturn/server/internal/visibility"
@@ -26,7 +29,7 @@ type feedSource struct {
 }
 
 // buildQuery returns a statement that selects id and created_at of the source's newest listed
-// contributions. Its parameters are @viewer, @limit and those of bindPosition.
+// contributions. Its parameters are @viewer and those of bindLimit and bindPosition.
 //
 // It first reads one row per key. Only the keys with the newest @limit of those rows can contribute,
 // and nothing older than the last of them, so the cost does not grow with the keys' history.
@@ -51,4 +54,9 @@ func (s feedSource) buildQuery() string {
 // bindPosition restricts the statement of buildQuery to the rows that sort after position.
 func (s feedSource) bindPosition(position pagination.Key) []any {
 	return []any{sql.Named(s.name+"_time", position.Time), sql.Named(s.name+"_id", position.ID)}
+}
+
+// bindLimit writes @limit as a literal, because PostgreSQL plans a parameter limit as a tenth of the rows.
+func bindLimit(limit int) sql.NamedArg {
+	return sql.Named("limit", gorm.Expr(strconv.Itoa(limit)))
 }
