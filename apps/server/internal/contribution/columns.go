@@ -67,10 +67,11 @@ const (
 		mediaSelection + ` WHERE parent_type = 'contribution' AND parent_id = contributions.id
 	) END AS media`
 
+	// OFFSET 0 stops PostgreSQL from hashing all of the viewer's marks and saves for each page.
 	viewerStateColumns = `
-		EXISTS (SELECT FROM helpful_marks WHERE contribution_id = contributions.id AND user_id = @viewer)
+		EXISTS (SELECT FROM helpful_marks WHERE contribution_id = contributions.id AND user_id = @viewer OFFSET 0)
 			AS is_marked_helpful,
-		EXISTS (SELECT FROM saves WHERE contribution_id = contributions.id AND user_id = @viewer) AS is_saved`
+		EXISTS (SELECT FROM saves WHERE contribution_id = contributions.id AND user_id = @viewer OFFSET 0) AS is_saved`
 
 	canModerateColumn = visibility.ModeratorCondition + " AS can_moderate"
 

@@ -26,7 +26,7 @@ type replyRow struct {
 
 // replyColumns takes author_tag_points from the contribution's tag in which the author has the most points.
 var replyColumns = `replies.*, ` + user.BuildSummaryColumns("author") + `,
-	EXISTS (SELECT FROM helpful_marks WHERE reply_id = replies.id AND user_id = @viewer) AS is_marked_helpful,
+	EXISTS (SELECT FROM helpful_marks WHERE reply_id = replies.id AND user_id = @viewer OFFSET 0) AS is_marked_helpful,
 	(
 		SELECT json_build_object('tag', tag, 'points', points) FROM tag_scores
 		WHERE user_id = replies.author_id AND tag = ANY (contributions.tags) AND points > 0

@@ -14,6 +14,16 @@ const (
 	tagSampleSize = 1000
 )
 
+var tagSuggestionQuery = fmt.Sprintf(`
+	SELECT tag FROM (SELECT unnest(tags) AS tag FROM (
+		(SELECT tags FROM users ORDER BY id LIMIT %[1]d)
+		UNION ALL
+		(SELECT tags FROM contributions WHERE audience = 'public' AND state = 'published'
+			ORDER BY created_at DESC LIMIT %[1]d)
+	) AS sampled_rows) AS sampled_tags
+	WHERE starts_with(tag, ?)
+	GROUP BY tag ORDER BY count(*) DESC, tag LIMIT %[2]d`, tagSampleSize, tagSuggestionCount)
+
 // ViewerTags is the SQL expression of the bound viewer's profile tags.
 const ViewerTags = "CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[])"
 
@@ -26,16 +36,7 @@ func BuildSharedTagsColumn(table string) string {
 // public contributions only, so that a suggestion never reveals restricted content.
 func (s *Service) GetTagSuggestions(ctx context.Context, prefix string) (api.TagSuggestions, error) {
 	tags := []string{}
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT tag FROM (
-			(SELECT tags FROM users ORDER BY id LIMIT ?)
-			UNION ALL
-			(SELECT tags FROM contributions WHERE audience = 'public' AND state = 'published'
-				ORDER BY created_at DESC LIMIT ?)
-		) AS sample, unnest(sample.tags) AS tag
-		WHERE starts_with(tag, ?)
-		GROUP BY tag ORDER BY count(*) DESC, tag LIMIT ?`,
-		tagSampleSize, tagSampleSize, textinput.NormalizeTag(prefix), tagSuggestionCount).Scan(&tags).Error
+	err := s.db.WithContext(ctx).Raw(tagSuggestionQuery, textinput.NormalizeTag(prefix)).Scan(&tags).Error
 	if err != nil {
 		return api.TagSuggestions{}, fmt.Errorf("select tag suggestions: %w", err)
 	}

@@ -2,17 +2,10 @@
 //
 // The builders take SQL expressions, never user input. Pass Viewer and bind it with BindViewer, or
 // pass a column to evaluate the rule for many users in one statement.
+//
+// OFFSET 0 keeps an EXISTS to one index lookup per row. Without it PostgreSQL may hash every community,
+// or all of the viewer's follows or purchases, in each statement.
 package visibility
-
-import (
-	"database/sql"
-
-	"github.com/google/uuid"
-)
-
-// Viewer is the named parameter that BindViewer binds. GORM ends a name at a space, a comma, a
-// closing parenthesis or a newline, so a cast must be written as CAST(@viewer AS uuid).
-const Viewer = "@viewer"
 
 // ModeratorCondition holds if the bound viewer owns or moderates the community of a row of contributions.
 const ModeratorCondition = `EXISTS (
@@ -41,11 +34,6 @@ var (
 	// UserCondition holds for onboarded users with no block to or from the viewer.
 	UserCondition = "(users.handle <> '' AND " + BuildUnblockedCondition(Viewer, "users.id") + ")"
 )
-
-// BindViewer binds Viewer. uuid.Nil stands for an anonymous visitor, who sees public items only.
-func BindViewer(viewerID uuid.UUID) sql.NamedArg {
-	return sql.Named("viewer", viewerID)
-}
 
 // BuildUnblockedCondition holds if neither user has blocked the other, or if otherUser is NULL.
 func BuildUnblockedCondition(viewer, otherUser string) string {
@@ -86,7 +74,7 @@ func BuildLiveSessionCondition(viewer string) string {
 // BuildCommunityContentCondition holds if staff have not removed the community, and it is public or
 // viewer is an active member.
 func BuildCommunityContentCondition(viewer, communityID string) string {
-	return "EXISTS (" + buildOpenCommunityQuery(viewer, communityID) + " AND NOT open_community.is_removed)"
+	return "EXISTS (" + buildOpenCommunityQuery(viewer, communityID) + " AND NOT open_community.is_removed OFFSET 0)"
 }
 
 // BuildMemberCondition holds if viewer is an active member of the community.
@@ -101,7 +89,7 @@ func BuildMemberCondition(viewer, communityID string) string {
 func BuildFollowerCondition(viewer, followee string) string {
 	return `EXISTS (
 		SELECT FROM follows AS viewer_follow
-		WHERE viewer_follow.follower_id = ` + viewer + ` AND viewer_follow.followee_id = ` + followee + `)`
+		WHERE viewer_follow.follower_id = ` + viewer + ` AND viewer_follow.followee_id = ` + followee + ` OFFSET 0)`
 }
 
 func buildAccessCondition(viewer string) string {
@@ -109,7 +97,7 @@ func buildAccessCondition(viewer string) string {
 		OR (contributions.removed_by IS DISTINCT FROM 'staff'
 			AND ` + buildPurchaseCondition(viewer) + `
 			AND (contributions.community_id IS NULL
-				OR EXISTS (` + buildOpenCommunityQuery(viewer, "contributions.community_id") + `))))`
+				OR EXISTS (` + buildOpenCommunityQuery(viewer, "contributions.community_id") + ` OFFSET 0))))`
 }
 
 func buildPublishedCondition(viewer string) string {
@@ -134,5 +122,5 @@ func buildOpenCommunityQuery(viewer, communityID string) string {
 func buildPurchaseCondition(viewer string) string {
 	return `EXISTS (
 		SELECT FROM unlocks AS viewer_unlock
-		WHERE viewer_unlock.contribution_id = contributions.id AND viewer_unlock.user_id = ` + viewer + `)`
+		WHERE viewer_unlock.contribution_id = contributions.id AND viewer_unlock.user_id = ` + viewer + ` OFFSET 0)`
 }
