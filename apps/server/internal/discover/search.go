@@ -2,7 +2,6 @@ package discover
 
 import (
 	"context"
-	"regexp"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,9 +12,6 @@ import (
 
 // overviewLimit is the number of results of each kind in a search without a kind.
 const overviewLimit = 3
-
-// sigilPattern matches the "#" or "@" that starts a word. Stored tags and handles lack it.
-var sigilPattern = regexp.MustCompile(`(^|\s)[#@]+`)
 
 var (
 	overviewKinds = []api.SearchKind{
@@ -50,7 +46,7 @@ func (s *Service) ListSearchResults(
 	db := s.db.WithContext(ctx)
 	request := searchRequest{
 		viewerID:         viewerID,
-		text:             sigilPattern.ReplaceAllString(params.Query, " "),
+		text:             normalizeSearchQuery(params.Query),
 		contributionType: params.Type,
 		page:             pagination.NewRequest(params.Cursor, params.Limit),
 	}

@@ -63,6 +63,31 @@ func TestSearchTreatsPunctuationAsText(t *testing.T) {
 	}
 }
 
+func TestSearchIgnoresSentencePunctuation(t *testing.T) {
+	t.Parallel()
+	author := apptest.NewServer(t).CreateUser()
+	item := author.PublishText(apptest.WithBody("Sizing a heat pump for a flat"))
+
+	for _, query := range []string{
+		"heat pump?", `"heat pump"`, "“heat pump”", "'heat pump'", "¿heat pump?", "(heat pump)", "heat, pump.",
+		"heat pump?!", "heat pump…", "heat pump ?", "heat pump - sizing", `"#heat" pump`,
+	} {
+		assertMatches(t, author, query, item)
+	}
+}
+
+func TestSearchKeepsWordPunctuationInsideSentencePunctuation(t *testing.T) {
+	t.Parallel()
+	author := apptest.NewServer(t).CreateUser()
+	author.PublishText(apptest.WithBody("Cook 500 g of rice"))
+
+	for _, word := range []string{"c++", "c#", "50%"} {
+		item := author.PublishText(apptest.WithBody("About " + word))
+
+		assertMatches(t, author, `"`+word+`"?`, item)
+	}
+}
+
 func TestSearchMatchesOtherScripts(t *testing.T) {
 	t.Parallel()
 	author := apptest.NewServer(t).CreateUser()
