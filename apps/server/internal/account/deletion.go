@@ -18,6 +18,7 @@ import (
 	"goodturn/server/internal/ledger"
 	"goodturn/server/internal/live"
 	"goodturn/server/internal/messaging"
+	"goodturn/server/internal/opportunity"
 	"goodturn/server/internal/realtime"
 	"goodturn/server/internal/reply"
 )
@@ -37,6 +38,7 @@ var deletionSteps = []func(tx *database.Tx, userID uuid.UUID) error{
 	helpfulmark.ReleaseUser,
 	reply.ReleaseUser,
 	contribution.ReleaseUser,
+	opportunity.NotifyCollaboratorsOfDeletion,
 	live.CloseHostedSessions,
 	community.ReleaseUser,
 	messaging.RemoveUserFromThreads,

@@ -141,6 +141,38 @@ func TestOwnedCommunityWithoutOtherMembersIsDeleted(t *testing.T) {
 	assert.Zero(t, server.QueryInt("SELECT count(*) FROM communities"))
 }
 
+func TestDeletedCommunityRefundsPendingUnlocksExceptToItsOwner(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	owner, buyer, creator := server.CreateBuyer(5), server.CreateBuyer(15), server.CreateCreator()
+	communityID := owner.CreateCommunity().ID
+	creator.JoinCommunity(communityID)
+	postID := creator.PublishText(apptest.WithCommunity(communityID), apptest.WithCoinPrice(5)).ID
+	owner.Unlock(postID)
+	buyer.Unlock(postID)
+	buyer.Unlock(creator.PublishText(apptest.WithCoinPrice(10)).ID)
+	creator.LeaveCommunity(communityID)
+
+	deleteAccount(t, owner)
+
+	assert.Equal(t, 5, buyer.GetBalance())
+	assert.Equal(t, 35+70, creator.GetStudio().Earnings.PendingMinor)
+}
+
+func TestDeletionNotifiesCollaboratorOfOpportunityInProgress(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	poster, collaborator := server.CreateUser(), server.CreateUser()
+	poster.SetOpportunityState(poster.StartCollaboration(collaborator), api.OpportunityStateCompleted)
+	opportunityID := poster.StartCollaboration(collaborator)
+
+	deleteAccount(t, poster)
+
+	items := collaborator.ListActivity(api.ActivityKindCollabCancelled)
+	require.Len(t, items, 1)
+	assert.Equal(t, opportunityID, items[0].RefID)
+}
+
 func TestPeerKeepsOnlyOwnMessages(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"goodturn/server/internal/database"
+	"goodturn/server/internal/ledger"
 	"goodturn/server/internal/media"
 	"goodturn/server/internal/model"
 )
@@ -32,6 +33,9 @@ func writeRemoval(tx *database.Tx, communityID uuid.UUID, isRemoved bool) error 
 
 // deleteCommunity deletes the row, which cascades to its posts, and detaches the media of both.
 func deleteCommunity(tx *database.Tx, communityID uuid.UUID) error {
+	if err := refundPosts(tx, communityID); err != nil {
+		return err
+	}
 	var contributionIDs []uuid.UUID
 	err := tx.Table("contributions").Where("community_id = ?", communityID).
 		Where("EXISTS (SELECT FROM media WHERE media.parent_type = 'contribution' AND media.parent_id = contributions.id)").
@@ -51,4 +55,13 @@ func deleteCommunity(tx *database.Tx, communityID uuid.UUID) error {
 		return err
 	}
 	return tx.Where("id = ?", communityID).Delete(&model.Community{}).Error
+}
+
+// refundPosts locks the posts first, so that no unlock commits between the refund and their deletion.
+func refundPosts(tx *database.Tx, communityID uuid.UUID) error {
+	err := tx.Exec("SELECT FROM contributions WHERE community_id = ? ORDER BY id FOR NO KEY UPDATE", communityID).Error
+	if err != nil {
+		return fmt.Errorf("lock posts of community %s: %w", communityID, err)
+	}
+	return ledger.RefundCommunityPosts(tx, communityID)
 }

@@ -30,6 +30,15 @@ func RefundContribution(tx *database.Tx, contributionID uuid.UUID) error {
 		AND debit.reason = 'unlock' AND debit.ref_id = ?`, contributionID, contributionID)
 }
 
+// RefundCommunityPosts refunds the pending unlocks of the posts in a community that is about to be
+// deleted with its owner's account. It skips the owner, who would forfeit the Coins. The caller holds
+// the locks on the posts' rows.
+func RefundCommunityPosts(tx *database.Tx, communityID uuid.UUID) error {
+	return refundPayments(tx, `debit.reason = 'unlock'
+		AND (earnings.creator_id, debit.ref_id) IN (SELECT author_id, id FROM contributions WHERE community_id = ?)
+		AND debit.user_id <> (SELECT owner_id FROM communities WHERE id = ?)`, communityID, communityID)
+}
+
 // RefundBlockedBuyer refunds the pending unlocks and membership payments of a buyer whom the creator
 // blocked. It does nothing if there are none, so every block can call it.
 func RefundBlockedBuyer(tx *database.Tx, creatorID, buyerID uuid.UUID) error {
