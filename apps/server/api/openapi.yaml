@@ -1766,6 +1766,27 @@ paths:
           description: No Content
         default:
           $ref: "#/components/responses/Error"
+  /communities/{id}/moderated-contributions:
+    get:
+      operationId: listModeratedContributions
+      summary: List all of a community's published posts for a moderator, newest first
+      description: Ignores blocks. Each item has its whole body and its steps, unless
+        it is locked.
+      tags:
+        - moderation
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ContributionPage"
+        default:
+          $ref: "#/components/responses/Error"
   /communities/{id}/removals:
     post:
       operationId: removeCommunityContent
@@ -5327,6 +5348,16 @@ components:
           type: string
           enum:
             - ready
+    PongEvent:
+      type: object
+      description: The reply to a PingCommand.
+      required:
+        - type
+      properties:
+        type:
+          type: string
+          enum:
+            - pong
     MessageEvent:
       type: object
       description: Omits the summary of a shared contribution, which depends on the viewer.
@@ -5554,6 +5585,7 @@ components:
     ServerEvent:
       oneOf:
         - $ref: "#/components/schemas/ReadyEvent"
+        - $ref: "#/components/schemas/PongEvent"
         - $ref: "#/components/schemas/MessageEvent"
         - $ref: "#/components/schemas/ReadEvent"
         - $ref: "#/components/schemas/ThreadEvent"
@@ -5572,6 +5604,7 @@ components:
         propertyName: type
         mapping:
           ready: "#/components/schemas/ReadyEvent"
+          pong: "#/components/schemas/PongEvent"
           message: "#/components/schemas/MessageEvent"
           read: "#/components/schemas/ReadEvent"
           thread: "#/components/schemas/ThreadEvent"
@@ -5599,6 +5632,17 @@ components:
             - authenticate
         token:
           type: string
+    PingCommand:
+      type: object
+      description: Lets a client that cannot observe protocol pings detect a half-open
+        socket.
+      required:
+        - type
+      properties:
+        type:
+          type: string
+          enum:
+            - ping
     JoinRoomCommand:
       type: object
       description: A socket is in at most one room; joining leaves the previous one.
@@ -5629,12 +5673,14 @@ components:
     ClientCommand:
       oneOf:
         - $ref: "#/components/schemas/AuthenticateCommand"
+        - $ref: "#/components/schemas/PingCommand"
         - $ref: "#/components/schemas/JoinRoomCommand"
         - $ref: "#/components/schemas/LeaveRoomCommand"
       discriminator:
         propertyName: type
         mapping:
           authenticate: "#/components/schemas/AuthenticateCommand"
+          ping: "#/components/schemas/PingCommand"
           live.join: "#/components/schemas/JoinRoomCommand"
           live.leave: "#/components/schemas/LeaveRoomCommand"
     ReplyBody:

@@ -676,6 +676,18 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listModeratedContributions: build.query<
+      ListModeratedContributionsApiResponse,
+      ListModeratedContributionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/communities/${encodeURIComponent(String(queryArg.id))}/moderated-contributions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     removeCommunityContent: build.mutation<
       RemoveCommunityContentApiResponse,
       RemoveCommunityContentApiArg
@@ -1550,6 +1562,14 @@ export type DismissCommunityReportApiResponse = unknown;
 export type DismissCommunityReportApiArg = {
   id: string;
   reportId: string;
+};
+export type ListModeratedContributionsApiResponse = /** status 200 OK */ ContributionPage;
+export type ListModeratedContributionsApiArg = {
+  id: string;
+  /** The nextCursor of the previous page, which the last page omits. */
+  cursor?: string;
+  /** Page size; 20 if absent. */
+  limit?: number;
 };
 export type RemoveCommunityContentApiResponse = unknown;
 export type RemoveCommunityContentApiArg = {
@@ -2789,6 +2809,9 @@ export type UserSummaryPage = {
 export type ReadyEvent = {
   type: 'ready';
 };
+export type PongEvent = {
+  type: 'pong';
+};
 export type MessageEvent = {
   type: 'message';
   message: Message;
@@ -2861,6 +2884,9 @@ export type ServerEvent =
       type: 'ready';
     } & ReadyEvent)
   | ({
+      type: 'pong';
+    } & PongEvent)
+  | ({
       type: 'message';
     } & MessageEvent)
   | ({
@@ -2906,6 +2932,9 @@ export type AuthenticateCommand = {
   type: 'authenticate';
   token: string;
 };
+export type PingCommand = {
+  type: 'ping';
+};
 export type JoinRoomCommand = {
   type: 'live.join';
   sessionId: string;
@@ -2918,6 +2947,9 @@ export type ClientCommand =
   | ({
       type: 'authenticate';
     } & AuthenticateCommand)
+  | ({
+      type: 'ping';
+    } & PingCommand)
   | ({
       type: 'live.join';
     } & JoinRoomCommand)

@@ -39,6 +39,22 @@ paths:
       responses:
         '204': { description: No Content }
         default: { $ref: '#/components/responses/Error' }
+  /communities/{id}/moderated-contributions:
+    get:
+      operationId: listModeratedContributions
+      summary: List all of a community's published posts for a moderator, newest first
+      description: Ignores blocks. Each item has its whole body and its steps, unless it is locked.
+      tags: [moderation]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ContributionPage' } }
+        default: { $ref: '#/components/responses/Error' }
   /communities/{id}/removals:
     post:
       operationId: removeCommunityContent

@@ -22,6 +22,11 @@ components:
       description: The socket is authenticated. The client refetches what it may have missed.
       required: [type]
       properties: { type: { type: string, enum: [ready] } }
+    PongEvent:
+      type: object
+      description: The reply to a PingCommand.
+      required: [type]
+      properties: { type: { type: string, enum: [pong] } }
     MessageEvent:
       type: object
       description: Omits the summary of a shared contribution, which depends on the viewer.
@@ -127,6 +132,7 @@ components:
     ServerEvent:
       oneOf:
         - { $ref: '#/components/schemas/ReadyEvent' }
+        - { $ref: '#/components/schemas/PongEvent' }
         - { $ref: '#/components/schemas/MessageEvent' }
         - { $ref: '#/components/schemas/ReadEvent' }
         - { $ref: '#/components/schemas/ThreadEvent' }
@@ -145,6 +151,7 @@ components:
         propertyName: type
         mapping:
           ready: '#/components/schemas/ReadyEvent'
+          pong: '#/components/schemas/PongEvent'
           message: '#/components/schemas/MessageEvent'
           read: '#/components/schemas/ReadEvent'
           thread: '#/components/schemas/ThreadEvent'
@@ -164,6 +171,11 @@ components:
       description: The first frame on a socket.
       required: [type, token]
       properties: { type: { type: string, enum: [authenticate] }, token: { type: string } }
+    PingCommand:
+      type: object
+      description: Lets a client that cannot observe protocol pings detect a half-open socket.
+      required: [type]
+      properties: { type: { type: string, enum: [ping] } }
     JoinRoomCommand:
       type: object
       description: A socket is in at most one room; joining leaves the previous one.
@@ -180,11 +192,13 @@ components:
     ClientCommand:
       oneOf:
         - { $ref: '#/components/schemas/AuthenticateCommand' }
+        - { $ref: '#/components/schemas/PingCommand' }
         - { $ref: '#/components/schemas/JoinRoomCommand' }
         - { $ref: '#/components/schemas/LeaveRoomCommand' }
       discriminator:
         propertyName: type
         mapping:
           authenticate: '#/components/schemas/AuthenticateCommand'
+          ping: '#/components/schemas/PingCommand'
           live.join: '#/components/schemas/JoinRoomCommand'
           live.leave: '#/components/schemas/LeaveRoomCommand'

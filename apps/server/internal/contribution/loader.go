@@ -18,7 +18,12 @@ import (
 // NewestFirst sorts contributions by publication time.
 var NewestFirst = pagination.Order{TimeColumn: "contributions.created_at", IDColumn: "contributions.id"}
 
-var pageColumns = joinColumns(listColumns, "key__rank", "key__time", "key__id")
+const keyColumns = "key__rank, key__time, key__id"
+
+var (
+	listPageColumns   = joinColumns(listColumns, keyColumns)
+	detailPageColumns = joinColumns(detailColumns, keyColumns)
+)
 
 // FetchPage runs query, which reads the unaliased contributions table and may add joins and filters,
 // for one page of the items that pass visibility.ListedCondition. It costs one statement.
@@ -26,7 +31,7 @@ func FetchPage(
 	query *gorm.DB, viewerID uuid.UUID, request pagination.Request, order pagination.Order,
 ) (api.ContributionPage, error) {
 	query = query.Where(visibility.ListedCondition, visibility.BindViewer(viewerID))
-	return fetchFilteredPage(query, viewerID, request, order)
+	return fetchFilteredPage(query, viewerID, request, order, listPageColumns)
 }
 
 // FetchAccessiblePage is FetchPage with visibility.ContributionCondition, so it also returns the items
@@ -35,7 +40,14 @@ func FetchAccessiblePage(
 	query *gorm.DB, viewerID uuid.UUID, request pagination.Request, order pagination.Order,
 ) (api.ContributionPage, error) {
 	query = query.Where(visibility.ContributionCondition, visibility.BindViewer(viewerID))
-	return fetchFilteredPage(query, viewerID, request, order)
+	return fetchFilteredPage(query, viewerID, request, order, listPageColumns)
+}
+
+// FetchModeratedPage returns one page of a community's published posts regardless of blocks; the caller
+// has checked that the viewer moderates it. Items have the full form, because a block hides their detail.
+func FetchModeratedPage(db *gorm.DB, viewerID, communityID uuid.UUID, request pagination.Request) (api.ContributionPage, error) {
+	query := db.Table("contributions").Where("contributions.community_id = ? AND contributions.state = 'published'", communityID)
+	return fetchFilteredPage(query, viewerID, request, NewestFirst, detailPageColumns)
 }
 
 // LoadByIDs returns the list form of the contributions in the order of contributionIDs, without the
@@ -71,7 +83,7 @@ func LoadDetail(db *gorm.DB, viewerID, contributionID uuid.UUID) (api.Contributi
 // fetchFilteredPage sorts and limits query in a subquery, so that PostgreSQL evaluates the author
 // join and the select list for the page only, however many candidates it has to sort.
 func fetchFilteredPage(
-	query *gorm.DB, viewerID uuid.UUID, request pagination.Request, order pagination.Order,
+	query *gorm.DB, viewerID uuid.UUID, request pagination.Request, order pagination.Order, columns string,
 ) (api.ContributionPage, error) {
 	after, err := pagination.DecodeCursor[pagination.Key](request.Cursor)
 	if err != nil {
@@ -83,7 +95,7 @@ func fetchFilteredPage(
 		RankColumn: "key__rank", TimeColumn: "key__time", IDColumn: "key__id", IsAscending: order.IsAscending,
 	}
 	rows, nextCursor, err := pagination.FetchPage(
-		selectRows(source, viewerID, pageColumns), pagination.Request{Limit: request.Limit}, keyOrder,
+		selectRows(source, viewerID, columns), pagination.Request{Limit: request.Limit}, keyOrder,
 		func(row contributionRow) pagination.Key { return row.Key })
 	return api.ContributionPage{Items: convertRows(rows, viewerID, query.NowFunc()), NextCursor: nextCursor}, err
 }

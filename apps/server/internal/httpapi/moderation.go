@@ -17,6 +17,12 @@ func (h *handler) ListCommunityReports(ctx context.Context, request api.ListComm
 	return api.ListCommunityReports200JSONResponse(page), err
 }
 
+func (h *handler) ListModeratedContributions(ctx context.Context, request api.ListModeratedContributionsRequestObject) (api.ListModeratedContributionsResponseObject, error) {
+	page, err := h.Moderation.ListModeratedContributions(ctx, getViewerID(ctx), request.ID,
+		pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+	return api.ListModeratedContributions200JSONResponse(page), err
+}
+
 func (h *handler) DismissCommunityReport(ctx context.Context, request api.DismissCommunityReportRequestObject) (api.DismissCommunityReportResponseObject, error) {
 	return api.DismissCommunityReport204Response{}, h.Moderation.DismissCommunityReport(ctx, getViewerID(ctx), request.ID, request.ReportID)
 }

@@ -57,10 +57,12 @@ const (
 	// staffCondition opens a reported parent's media regardless of blocks, audience, removal and price.
 	staffCondition = "(" + reportedCondition + `
 		AND EXISTS (SELECT FROM users AS reviewer WHERE reviewer.id = @viewer AND reviewer.is_staff))`
-
-	// moderatorCondition holds for a reported contribution in a community that the viewer moderates.
-	moderatorCondition = "(" + reportedCondition + " AND " + visibility.ModeratorCondition + ")"
 )
+
+// moderatorCondition holds for a reported or published contribution in a community that the viewer moderates.
+var moderatorCondition = "(" + visibility.ModeratorCondition + " AND (" + reportedCondition + `
+	OR (contributions.state = 'published'
+		AND ` + visibility.BuildCommunityContentCondition(visibility.Viewer, "contributions.community_id") + ")))"
 
 type mediaAccess struct {
 	IsPublic  bool

@@ -12,6 +12,7 @@ import (
 	"goodturn/server/internal/apperror"
 	"goodturn/server/internal/audit"
 	"goodturn/server/internal/community"
+	"goodturn/server/internal/contribution"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/pagination"
@@ -48,6 +49,17 @@ func (s *Service) ListCommunityReports(
 		}
 	}
 	return page, err
+}
+
+// ListModeratedContributions returns a community's published posts, newest first, regardless of blocks.
+func (s *Service) ListModeratedContributions(
+	ctx context.Context, viewerID, communityID uuid.UUID, request pagination.Request,
+) (api.ContributionPage, error) {
+	db := s.db.WithContext(ctx)
+	if err := visibility.RequireModerator(db, viewerID, communityID); err != nil {
+		return api.ContributionPage{}, err
+	}
+	return contribution.FetchModeratedPage(db, viewerID, communityID, request)
 }
 
 // DismissCommunityReport takes every report of one item off the queue. They stay open for staff.

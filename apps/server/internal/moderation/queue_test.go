@@ -128,6 +128,7 @@ func TestMemberCannotModerate(t *testing.T) {
 
 	for _, response := range []apptest.Response{
 		lo.Must(client.ListCommunityReportsWithResponse(t.Context(), f.communityID, nil)),
+		lo.Must(client.ListModeratedContributionsWithResponse(t.Context(), f.communityID, nil)),
 		lo.Must(client.DismissCommunityReportWithResponse(t.Context(), f.communityID, reportID)),
 		lo.Must(client.RemoveCommunityContentWithResponse(t.Context(), f.communityID, newRemoval(postID))),
 		lo.Must(client.ListCommunityAuditEntriesWithResponse(t.Context(), f.communityID, nil)),

@@ -81,12 +81,14 @@ func (h *Hub) authenticateSocket(ctx context.Context, s *socket, first command, 
 	})
 }
 
-func (h *Hub) runRoomCommand(ctx context.Context, s *socket, roomCommand command) error {
-	switch roomCommand.Type {
+func (h *Hub) runAuthenticatedCommand(ctx context.Context, s *socket, received command) error {
+	switch received.Type {
+	case string(api.PingCommandTypePing):
+		return s.sendEvent(api.PongEvent{Type: api.PongEventTypePong})
 	case string(api.JoinRoomCommandTypeLiveJoin):
-		return h.joinRoom(ctx, s, roomCommand.SessionID)
+		return h.joinRoom(ctx, s, received.SessionID)
 	case string(api.LeaveRoomCommandTypeLiveLeave):
-		h.leaveRoom(s, roomCommand.SessionID)
+		h.leaveRoom(s, received.SessionID)
 		return nil
 	default:
 		return errInvalidCommand

@@ -89,7 +89,7 @@ func (h *Hub) readCommands(s *socket, authenticate Authenticator) error {
 	extendDeadline := func(string) error { return s.websocket.SetReadDeadline(time.Now().Add(pongTimeout)) }
 	s.websocket.SetPongHandler(extendDeadline)
 	for err = extendDeadline(""); err == nil; {
-		err = h.readCommand(s, h.runRoomCommand)
+		err = h.readCommand(s, h.runAuthenticatedCommand)
 	}
 	return err
 }

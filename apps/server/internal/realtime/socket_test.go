@@ -32,6 +32,16 @@ func TestEventReachesSocketOnAnotherInstance(t *testing.T) {
 	assert.Equal(t, follower.ID, apptest.WaitForEvent[api.ActivityEvent](socket, "activity").RefID)
 }
 
+func TestPingIsAnsweredWithPong(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	socket := server.OpenSocket(server.CreateUser())
+
+	socket.SendCommand(api.PingCommand{Type: api.PingCommandTypePing})
+
+	assert.Equal(t, api.PongEventTypePong, apptest.WaitForEvent[api.PongEvent](socket, "pong").Type)
+}
+
 func TestRequestWithoutUpgradeIsRefused(t *testing.T) {
 	t.Parallel()
 	apptest.AssertFieldError(t, apptest.NewServer(t).FetchPath("/ws"), "request", api.FieldErrorCodeInvalid)
@@ -53,7 +63,7 @@ func TestFirstFrameMustAuthenticate(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 
-	for _, command := range []any{"text", api.JoinRoomCommand{Type: "live.join", SessionID: uuid.New()}} {
+	for _, command := range []any{"text", api.PingCommand{Type: "ping"}, api.JoinRoomCommand{Type: "live.join", SessionID: uuid.New()}} {
 		socket := apptest.DialSocket(t, server.URL)
 		socket.SendCommand(command)
 

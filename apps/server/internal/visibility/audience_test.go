@@ -44,6 +44,7 @@ func TestEveryPathAppliesAudienceAndBlocks(t *testing.T) {
 			visibleRoles := lo.Without(testCase.audienceRoles, blockedRoles...)
 
 			assertReads(t, f, slices.Concat(f.listContributionReadPaths(), liveReadPaths, collaborationReadPaths), visibleRoles)
+			assertModeratorReads(t, f, testCase.audience == api.AudienceCommunity && !testCase.isCommunityRemoved)
 			assertTagPeople(t, f, testCase.audience != api.AudienceFollowers && !testCase.isCommunityPrivate)
 			assertAnonymousReads(t, f, testCase.isPublic)
 			assertPurchaseReads(t, f, lo.Without(testCase.buyerRoles, blockedRoles...))
@@ -58,14 +59,22 @@ func assertReads(t *testing.T, f *fixture, paths []readPath, visibleRoles []role
 		for _, viewerRole := range allRoles {
 			response := f.fetchPath(path.template, f.viewers[viewerRole])
 
+			effectiveRole := viewerRole
+			if viewerRole == blockedModerator && path.isUsedInModeration && f.audience == api.AudienceCommunity {
+				effectiveRole = moderator
+			}
 			switch {
-			case !slices.Contains(visibleRoles, viewerRole):
+			case !slices.Contains(visibleRoles, effectiveRole):
 				assert.False(t, path.exposesAny(response, titleMarker, contentMarker), "GET %s leaks to %s", path.template, viewerRole)
 			case path.isSourceOf(viewerRole):
 				assert.True(t, path.exposesAny(response, path.marker), "GET %s omits the item for %s", path.template, viewerRole)
 			}
 		}
 	}
+}
+
+func assertModeratorReads(t *testing.T, f *fixture, isModerated bool) {
+	assertReads(t, f, []readPath{moderatorReadPath}, lo.Ternary(isModerated, []role{moderator}, nil))
 }
 
 // assertTagPeople checks that peer's accepted answer lists them under the question's tag only if the

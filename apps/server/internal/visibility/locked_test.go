@@ -31,6 +31,9 @@ func TestEveryPathKeepsLockedContentFromNonBuyers(t *testing.T) {
 
 			assertLockedReads(t, f)
 			assertLockedSearch(t, f)
+			if testCase.audience == api.AudienceCommunity {
+				assertLockedModeratorReads(t, f)
+			}
 			assertLockedWrites(t, f)
 		})
 	}
@@ -67,6 +70,16 @@ func assertLockedReads(t *testing.T, f *fixture) {
 	}
 	for _, path := range anonymousReadPaths {
 		assert.False(t, path.exposesAny(f.fetchPath(path.template, nil), contentMarker), "anonymous GET %s leaks", path.template)
+	}
+}
+
+func assertLockedModeratorReads(t *testing.T, f *fixture) {
+	path := moderatorReadPath
+	for _, viewerRole := range []role{moderator, blockedModerator} {
+		response := f.fetchPath(path.template, f.viewers[viewerRole])
+
+		assert.True(t, path.exposesAny(response, titleMarker), "GET %s omits the title for %s", path.template, viewerRole)
+		assert.False(t, path.exposesAny(response, contentMarker, f.image.ID.String()), "GET %s leaks to %s", path.template, viewerRole)
 	}
 }
 

@@ -19,6 +19,8 @@ type readPath struct {
 	// sourceRoles, if set, are the only roles whose feed must draw from the author. The others are
 	// checked only for leaks.
 	sourceRoles []role
+	// isUsedInModeration is set if a block does not hide a community's post from its moderators.
+	isUsedInModeration bool
 }
 
 var contributionReadPaths = []readPath{
@@ -26,8 +28,8 @@ var contributionReadPaths = []readPath{
 	{template: "/contributions/{poll}", marker: contentMarker},
 	{template: "/contributions/{question}/replies", marker: contentMarker},
 	{template: "/contributions/{challenge}/participants"},
-	{template: "/media/{image}/full"},
-	{template: "/media/{image}/thumbnail"},
+	{template: "/media/{image}/full", isUsedInModeration: true},
+	{template: "/media/{image}/thumbnail", isUsedInModeration: true},
 	{template: "/feed/following", marker: contentMarker, sourceRoles: []role{follower}},
 	{template: "/feed/for-you", marker: contentMarker, sourceRoles: []role{follower}},
 	{template: "/tags/contributions?tag=" + itemTag, marker: contentMarker},
@@ -50,6 +52,10 @@ var contributionReadPaths = []readPath{
 var communityReadPaths = []readPath{
 	{template: "/communities/{community}/contributions", marker: contentMarker},
 	{template: "/communities/{community}/contributions?unanswered=true", marker: contentMarker},
+}
+
+var moderatorReadPath = readPath{
+	template: "/communities/{community}/moderated-contributions?limit=50", marker: contentMarker, isUsedInModeration: true,
 }
 
 var liveReadPaths = []readPath{
