@@ -7,6 +7,7 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useScreenInsets } from '../../hooks/useLayout';
 import { fixedColors, palettes, tintColor } from '../../theme/colors';
+import { ColorSchemeContext } from '../../theme/theme';
 import { sizes, spacing } from '../../theme/tokens';
 import { CommunityBanner } from '../communityList/CommunityBanner';
 import { describeCommunity } from '../communityList/communityText';
@@ -14,8 +15,6 @@ import { MembershipButton } from '../communityList/MembershipButton';
 
 export const HERO_MIN_HEIGHT = 264;
 
-/** The button wraps to its own line when it would leave the title less than this. */
-const MIN_TITLE_WIDTH = 200;
 /** A longer name uses the smaller title style. */
 const MAX_DISPLAY_NAME_LENGTH = 30;
 
@@ -45,7 +44,10 @@ export function CommunityHero({ community, onLayout }: CommunityHeroProps) {
               {describeCommunity(t, community)}
             </Text>
           </Column>
-          <MembershipButton community={community} />
+          {/* The scrim is dark in both themes. */}
+          <ColorSchemeContext value="dark">
+            <MembershipButton community={community} />
+          </ColorSchemeContext>
         </Row>
       </LinearGradient>
     </View>
@@ -55,6 +57,7 @@ export function CommunityHero({ community, onLayout }: CommunityHeroProps) {
 const styles = StyleSheet.create({
   hero: { minHeight: HERO_MIN_HEIGHT, justifyContent: 'flex-end' },
   scrim: { paddingTop: spacing.xxxl },
-  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+  // The button moves to its own line before the name wraps.
+  title: { flexGrow: 1, maxWidth: '100%' },
   text: { color: fixedColors.onImage },
 });
