@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import type { ContributionPage } from '../../apps/mobile/src/api/generated';
+import type { Contribution, ContributionPage } from '../../apps/mobile/src/api/generated';
 import { captureScreen } from '../support/capture';
 import {
   createResponse,
@@ -68,6 +68,23 @@ test('cancelled opportunity', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByText('This was cancelled')).toBeVisible();
   await captureScreen(page, 'opportunity-cancelled');
+});
+
+test('past deadline', async ({ openApp }) => {
+  const poster = await createMember();
+  const endsAt = new Date(Date.now() + 3000).toISOString();
+  const { id } = await publishOpportunity(poster, { audience: 'followers', endsAt });
+  await expect
+    .poll(() => poster.sendRequest<Contribution>('GET', `/contributions/${id}`))
+    .toMatchObject({ state: 'closed' });
+
+  const page = await openApp(poster, `/c/${id}`);
+  await expect(page.getByRole('button', { name: 'Extend deadline' })).toBeVisible();
+  await captureScreen(page, 'opportunity-past-deadline');
+
+  await pressButton(page, 'Share');
+  await expect(page.getByText('Only people who follow')).toBeInViewport();
+  await captureScreen(page, 'share-restricted');
 });
 
 test('own opportunities', async ({ openApp }) => {

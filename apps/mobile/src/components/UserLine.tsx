@@ -38,7 +38,7 @@ export function UserLine({
       >
         <Avatar user={user} size={avatarSize} />
         <Column flex={1}>
-          <Row style={styles.name}>
+          <Row wrap style={styles.name}>
             <Text variant="label" numberOfLines={1}>
               {user.displayName}
             </Text>
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  name: { gap: 6 },
+  name: { columnGap: 6 },
 });

@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
+    // Leaves room for Join and Joined at 320 points wide, so that toggling moves nothing.
+    flexBasis: '55%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ContributionForm } from './ContributionForm';
 import { useDraftForm } from './useDraftForm';
 
+/** The indicator shares the header with the title. */
+const MAX_INDICATOR_SCALE = 1.2;
+
 export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const { t } = useTranslation();
   const { form, isSaved, submitForm } = useDraftForm(route.params);
@@ -29,7 +32,12 @@ function SavedIndicator() {
   return (
     <Row flex={1} gap="xs" justify="flex-end" paddingHorizontal="md">
       <Icon name="check" size={16} color="textTertiary" />
-      <Text variant="caption" color="textTertiary" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="textTertiary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_INDICATOR_SCALE}
+      >
         {t('create.draft.saved')}
       </Text>
     </Row>

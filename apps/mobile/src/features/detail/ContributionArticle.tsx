@@ -78,7 +78,7 @@ function renderStep({ body, media }: GuideStep) {
   return (
     <>
       <MarkdownText>{body}</MarkdownText>
-      {media && <MediaCarousel media={[media]} variant="row" />}
+      {media && <MediaCarousel media={[media]} variant="step" />}
     </>
   );
 }

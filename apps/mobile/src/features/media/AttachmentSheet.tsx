@@ -68,10 +68,10 @@ export function AttachmentSheet({
   return (
     <Sheet title={getMediaName(t, attachment.kind, index, total)} onClose={onClose}>
       <Column gap="lg">
-        <Column gap="sm">
+        <Row gap="md" justify="center" wrap>
           <AttachmentImage attachment={attachment} style={styles.preview} />
           {total > 1 && (
-            <Row justify="space-between" wrap>
+            <Column gap="xs">
               <Button
                 size="pill"
                 variant="outline"
@@ -88,9 +88,9 @@ export function AttachmentSheet({
                 isDisabled={index === total - 1}
                 onPress={() => onMove(index + 1)}
               />
-            </Row>
+            </Column>
           )}
-        </Column>
+        </Row>
         <AltTextField initialText={attachment.altText ?? ''} onChange={onAltTextChange} />
         <Button label={t('common.done')} onPress={onClose} />
       </Column>
@@ -98,4 +98,7 @@ export function AttachmentSheet({
   );
 }
 
-const styles = StyleSheet.create({ preview: { aspectRatio: 16 / 9, borderRadius: radius.card } });
+// A small preview keeps the input and Done above the keyboard.
+const styles = StyleSheet.create({
+  preview: { width: 128, height: 112, borderRadius: radius.card },
+});

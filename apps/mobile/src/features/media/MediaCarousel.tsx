@@ -16,11 +16,15 @@ import { createStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 
 /** Bounds of width ÷ height. A row crops more, so that the feed stays dense. */
-const ASPECT_RATIOS = { row: { min: 3 / 2, max: 2 }, hero: { min: 1, max: 4 / 3 } };
+const ASPECT_RATIOS = {
+  row: { min: 3 / 2, max: 2 },
+  step: { min: 1, max: 2 },
+  hero: { min: 1, max: 4 / 3 },
+};
 
 interface MediaCarouselProps {
   media: Media[];
-  /** `row` has rounded corners; `hero` is full-bleed. Both fill their parent's width. */
+  /** `hero` is full-bleed, and the others have rounded corners. All fill their parent's width. */
   variant: keyof typeof ASPECT_RATIOS;
 }
 
@@ -31,10 +35,10 @@ export function MediaCarousel({ media, variant }: MediaCarouselProps) {
   const [firstItem] = media;
   if (!firstItem) return null;
   // On a tablet, a square hero would push the text off the screen.
-  const { min, max } = ASPECT_RATIOS[hasRail ? 'row' : variant];
+  const { min, max } = ASPECT_RATIOS[hasRail && variant === 'hero' ? 'row' : variant];
   const aspectRatio = Math.min(max, Math.max(min, firstItem.width / firstItem.height));
   return (
-    <View style={[styles.frame, variant === 'row' && styles.rounded, { aspectRatio }]}>
+    <View style={[styles.frame, variant !== 'hero' && styles.rounded, { aspectRatio }]}>
       {media.length === 1 ? (
         <CarouselPage media={media} item={firstItem} index={0} hasImage />
       ) : (

@@ -196,6 +196,20 @@ describe('composer', () => {
     expect(getInput()).toHaveProp('value', 'Ask @tomas_k ');
   });
 
+  it('suggests people by name, not by bio', async () => {
+    const people = [
+      buildUser({ displayName: 'Tomás Ruiz', handle: 'ruiz' }),
+      buildUser({ displayName: 'Maya Okafor', handle: 'maya_o' }),
+    ];
+    mockSuccess('get', '/search', { items: people.map((person) => ({ kind: 'people', person })) });
+    await renderConversation([]);
+
+    fireEvent.changeText(getInput(), 'Ask @tomas');
+
+    expect(await screen.findByText('Tomás Ruiz')).toBeVisible();
+    expect(screen.queryByText('Maya Okafor')).toBeNull();
+  });
+
   it("sends a participant's reply as their entry", async () => {
     const requests = mockSuccess('post', REPLIES_PATH, { ...ownReply, isEntry: true });
     await renderConversation([], {

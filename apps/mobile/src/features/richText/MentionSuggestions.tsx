@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { api } from '../../api/api';
+import type { Person } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -11,6 +12,12 @@ import { createStyles } from '../../theme/theme';
 import { radius, sizes, spacing } from '../../theme/tokens';
 
 const MAX_SUGGESTION_COUNT = 8;
+
+/** Search also matches bios and tags. NFD separates accents from their letters. */
+function isNameMatch({ handle, displayName }: Person, prefix: string): boolean {
+  const names = `${handle} ${displayName}`.normalize('NFD').replace(/\p{M}/gu, '');
+  return names.toLowerCase().includes(prefix.toLowerCase());
+}
 
 interface MentionSuggestionsProps {
   prefix: string;
@@ -26,7 +33,9 @@ export function MentionSuggestions({ prefix, onSelect }: MentionSuggestionsProps
     kind: 'people',
     limit: MAX_SUGGESTION_COUNT,
   });
-  const people = data?.items.flatMap((result) => result.person ?? []) ?? [];
+  const people = (data?.items ?? [])
+    .flatMap((result) => result.person ?? [])
+    .filter((person) => isNameMatch(person, prefix));
   if (people.length === 0) return null;
 
   return (
