@@ -26,11 +26,6 @@ test('wallet', async ({ openApp }) => {
   await captureScreen(page, 'wallet-memberships');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Unlocked', exact: true }).click();
-  await page.getByText('Nothing unlocked yet').waitFor();
-  await captureScreen(page, 'wallet-unlocked-items-empty');
-
-  await page.getByRole('button', { name: 'Back' }).click();
   await page.context().setOffline(true);
   await page.getByText('Buying needs a connection').waitFor();
   await captureScreen(page, 'wallet-balance-offline');
@@ -40,6 +35,16 @@ test('unlocked items', async ({ openApp }) => {
   const page = await openApp(await signInMember('priya@example.com'), '/wallet/unlocked');
   await page.getByText('found it helpful').filter({ visible: true }).first().waitFor();
   await captureScreen(page, 'wallet-unlocked-items');
+});
+
+test('no unlocked items and no memberships', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/wallet/unlocked');
+  await page.getByText('Nothing unlocked yet').waitFor();
+  await captureScreen(page, 'wallet-unlocked-items-empty');
+
+  await page.goto('/wallet/memberships');
+  await page.getByText('No memberships yet').waitFor();
+  await captureScreen(page, 'wallet-memberships-empty');
 });
 
 test('wallet while loading', async ({ openApp }) => {

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { api } from '../../api/api';
 import type { CreatorTiers } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildTier, buildTierSubscription } from '../../testing/factories/tier';
@@ -111,6 +112,18 @@ describe('renewal', () => {
 
     expect(await screen.findByText('Renews on 4 Feb 2099.')).toBeVisible();
     expect(requests[0]?.body).toEqual({ isCancelled: false });
+  });
+
+  it('shows the end date after the viewer blocks the creator', async () => {
+    mockSuccess('get', '/me/tier-subscriptions', { items: [renewing] });
+    mockSuccess('put', '/users/:id/block');
+    const { store } = await renderScreen(['Memberships']);
+    await screen.findByText(/^Renews on/);
+    mockSuccess('get', '/me/tier-subscriptions', { items: [{ ...renewing, willRenew: false }] });
+
+    await act(() => store.dispatch(api.endpoints.blockUser.initiate({ id: renewing.creator.id })));
+
+    expect(await screen.findByText(/You keep access until 4 Feb 2099/)).toBeVisible();
   });
 
   it('offers only Join again for a lapsed membership', async () => {
