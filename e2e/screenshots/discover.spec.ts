@@ -45,6 +45,12 @@ test('Discover segments', async ({ openApp }) => {
   await captureLoadedScreen(page, 'Clear filters', 'discover-opportunities-no-matches');
 });
 
+test('Discover with an open item', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'));
+  await page.getByText('Is a heat pump worth it in a 1930s house?').click();
+  await captureLoadedScreen(page, 'Accepted', 'discover-open-item');
+});
+
 test('Discover while offline', async ({ openApp }) => {
   const page = await openApp(await signInMember('ana@example.com'), '/?segment=following');
   await page.getByText('Helpful').first().waitFor();

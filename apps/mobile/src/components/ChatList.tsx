@@ -102,7 +102,7 @@ export function ChatList<Row extends { id: string }>({
         ListHeaderComponent={
           query?.hasNextPage ? (
             <Button
-              label={t('messaging.showEarlier')}
+              label={t('common.showEarlier')}
               variant="text"
               size="pill"
               isLoading={query.isFetchingNextPage}
@@ -116,7 +116,7 @@ export function ChatList<Row extends { id: string }>({
         <View style={styles.jumpButton}>
           <IconButton
             icon="chevron-double-down"
-            label={t('messaging.jumpToLatest')}
+            label={t('common.jumpToLatest')}
             onPress={scrollToBottom}
           />
         </View>

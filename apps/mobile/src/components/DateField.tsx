@@ -43,7 +43,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
       <SelectField
         {...fieldProps}
         icon="calendar-clock-outline"
-        text={value === null ? t('create.date.placeholder') : formatDateTime(value)}
+        text={value === null ? t('common.date.placeholder') : formatDateTime(value)}
         isPlaceholder={value === null}
         onPress={openPicker}
         trailing={
@@ -53,7 +53,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
               icon="close-circle"
               size={18}
               color="textTertiary"
-              label={t('create.date.clear', { label })}
+              label={t('common.date.clear', { label })}
               onPress={() => onChange(null)}
             />
           )

@@ -94,6 +94,8 @@ export function PagedRows<Row extends { id: string }>({
       {...listProps}
       ref={ref}
       testID="paged-list"
+      // tabIndex lets a hardware keyboard scroll rows that have no controls.
+      tabIndex={0}
       data={uniqueRows}
       keyExtractor={getRowKey}
       refreshControl={refreshControl}

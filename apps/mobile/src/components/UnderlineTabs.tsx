@@ -29,17 +29,19 @@ export function UnderlineTabs<Key extends string>({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const [stripWidth, setStripWidth] = useState(0);
   const selectedOffset = offsets[selectedKey] ?? 0;
 
+  // A rotation changes stripWidth and can leave the selected tab out of view.
   useEffect(() => {
     scrollRef.current?.scrollTo({
       x: Math.max(0, selectedOffset - SCROLL_MARGIN),
       animated: !isMotionReduced,
     });
-  }, [selectedOffset, isMotionReduced]);
+  }, [selectedOffset, stripWidth, isMotionReduced]);
 
   return (
-    <View style={styles.strip}>
+    <View style={styles.strip} onLayout={(event) => setStripWidth(event.nativeEvent.layout.width)}>
       <ScrollView
         ref={scrollRef}
         role="tablist"

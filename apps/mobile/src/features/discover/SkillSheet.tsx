@@ -21,6 +21,7 @@ export function SkillSheet({ onSelect, onClose }: SkillSheetProps) {
     <Sheet title={t('discover.opportunities.skill.title')} onClose={onClose}>
       <TagsField
         label={t('discover.opportunities.skill.label')}
+        placeholder={t('discover.opportunities.skill.placeholder')}
         value={skills}
         onChange={setSkills}
         maxCount={1}

@@ -12,6 +12,7 @@ import { type TagInputOptions, useTagInput } from './useTagInput';
 const DEFAULT_SUGGESTION_COUNT = 5;
 
 interface TagsFieldProps extends TagInputOptions, Omit<FieldProps, 'children' | 'counter'> {
+  placeholder?: string;
   suggestionCount?: number;
   /** Suggested after the tags in use, of which a new server has none. */
   fallbackSuggestions?: string[];
@@ -22,6 +23,7 @@ export function TagsField({
   hint,
   error,
   isOptional,
+  placeholder,
   suggestionCount = DEFAULT_SUGGESTION_COUNT,
   fallbackSuggestions = [],
   ...options
@@ -55,7 +57,7 @@ export function TagsField({
         ))}
         <Input
           aria-label={label}
-          placeholder={t('tags.placeholder')}
+          placeholder={placeholder ?? t('tags.placeholder')}
           value={input.text}
           onChangeText={input.changeText}
           onSubmitEditing={input.commitText}

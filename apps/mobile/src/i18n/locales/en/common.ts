@@ -20,6 +20,12 @@ export const common = {
   showMore: 'Show more',
   reputationPoints: 'Reputation {{value, number}}',
   withUnread: '{{label}}, {{value, number}} unread',
+  showEarlier: 'Show earlier messages',
+  jumpToLatest: 'Jump to the latest message',
+  date: {
+    placeholder: 'Choose a date and time',
+    clear: 'Clear: {{label}}',
+  },
   offline: {
     banner: 'Offline',
     title: "You're offline",

@@ -155,8 +155,4 @@ export const create = {
     showMore: 'Show more communities',
     readOnly: "The audience can't change after publishing.",
   },
-  date: {
-    placeholder: 'Choose a date and time',
-    clear: 'Clear: {{label}}',
-  },
 };

@@ -30,7 +30,12 @@ export const discover = {
   opportunities: {
     own: { title: 'Your opportunities', subtitle: 'What you posted and responded to' },
     kind: { need: 'Needs help', offer: 'Offers help' },
-    skill: { label: 'Skill', title: 'Filter by skill', submit: 'Show opportunities' },
+    skill: {
+      label: 'Skill',
+      placeholder: 'Type or pick a skill',
+      title: 'Filter by skill',
+      submit: 'Show opportunities',
+    },
     empty: {
       title: 'No open opportunities',
       description: 'Ask for a hand, or offer a skill that someone may need.',

@@ -1,8 +1,6 @@
 export const messaging = {
   segments: { messages: 'Messages', activity: 'Activity', requests: 'Requests' },
   newMessage: 'New message',
-  showEarlier: 'Show earlier messages',
-  jumpToLatest: 'Jump to the latest message',
   loadFailed: "Some messages didn't load.",
   deletedAccount: 'Deleted account',
   cannotSend: "You can't send messages in this conversation.",

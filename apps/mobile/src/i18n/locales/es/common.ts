@@ -22,6 +22,12 @@ export const common: typeof english = {
   showMore: 'Ver más',
   reputationPoints: 'Reputación {{value, number}}',
   withUnread: '{{label}}, {{value, number}} sin leer',
+  showEarlier: 'Ver mensajes anteriores',
+  jumpToLatest: 'Ir al último mensaje',
+  date: {
+    placeholder: 'Elige fecha y hora',
+    clear: 'Borrar: {{label}}',
+  },
   offline: {
     banner: 'Sin conexión',
     title: 'No tienes conexión',

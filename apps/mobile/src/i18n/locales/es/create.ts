@@ -158,8 +158,4 @@ export const create: typeof english = {
     showMore: 'Ver más comunidades',
     readOnly: 'La audiencia no se puede cambiar después de publicar.',
   },
-  date: {
-    placeholder: 'Elige fecha y hora',
-    clear: 'Borrar: {{label}}',
-  },
 };

@@ -34,6 +34,7 @@ export const discover: typeof english = {
     kind: { need: 'Necesita ayuda', offer: 'Ofrece ayuda' },
     skill: {
       label: 'Habilidad',
+      placeholder: 'Escribe o elige una',
       title: 'Filtrar por habilidad',
       submit: 'Ver oportunidades',
     },

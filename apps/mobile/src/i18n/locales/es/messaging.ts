@@ -3,8 +3,6 @@ import type { messaging as english } from '../en/messaging';
 export const messaging: typeof english = {
   segments: { messages: 'Mensajes', activity: 'Actividad', requests: 'Solicitudes' },
   newMessage: 'Nuevo mensaje',
-  showEarlier: 'Ver mensajes anteriores',
-  jumpToLatest: 'Ir al último mensaje',
   loadFailed: 'Algunos mensajes no se cargaron.',
   deletedAccount: 'Cuenta eliminada',
   cannotSend: 'No puedes enviar mensajes en esta conversación.',
