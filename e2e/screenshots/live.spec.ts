@@ -49,6 +49,7 @@ test('room as a viewer', async ({ openApp }) => {
   await captureScreen(page, 'live-room-host-reconnecting');
 
   await page.context().setOffline(true);
+  await expect(page.getByText('New messages appear when you reconnect.')).toBeVisible();
   await captureScreen(page, 'live-room-offline');
 
   await host.sendRequest('PUT', `${path}/participants/${viewer.account.id}`, { role: 'removed' });
@@ -67,6 +68,12 @@ test('room as the host', async ({ openApp }) => {
   await captureScreen(page, 'live-room-raised-hands');
   await page.getByRole('button', { name: 'Decline Priya Nair' }).click();
 
+  await page.getByText('And get the scaffolding in writing.').click();
+  const sheet = page.getByRole('dialog', { name: 'Tomas Keller' });
+  await expect(sheet).toBeVisible();
+  await captureScreen(page, 'live-room-participant');
+  await sheet.getByRole('button', { name: 'Close' }).click();
+
   await host.sendRequest('POST', `${path}/end`);
   await expect(page.getByText('Peak viewers')).toBeVisible();
   await captureScreen(page, 'live-room-ended');
@@ -84,6 +91,10 @@ test('scheduled room', async ({ openApp }) => {
   const page = await openApp(follower, path);
   await expect(page.getByRole('button', { name: 'Remind me' })).toBeVisible();
   await captureScreen(page, 'live-room-scheduled');
+
+  const hostPage = await openApp(host, path);
+  await expect(hostPage.getByRole('button', { name: 'Go Live now' })).toBeVisible();
+  await captureScreen(hostPage, 'live-room-scheduled-host');
 
   await host.sendRequest('POST', `${path}/cancel`);
   await expect(page.getByText('This Live was cancelled')).toBeVisible();

@@ -40,7 +40,7 @@ export const ActivityRow = memo(function ActivityRow({ item }: { item: Activity 
   const time = formatters[getActivitySection(item)](item.createdAt);
 
   return (
-    <Row gap="sm" paddingHorizontal="lg">
+    <Row justify="flex-end" paddingHorizontal="lg" wrap style={styles.row}>
       <Touchable
         onPress={() => openScreen(...getActivityRoute(item, account.id))}
         style={styles.item}
@@ -96,8 +96,11 @@ function Sentence({ item }: { item: Activity }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  row: { columnGap: spacing.sm },
   item: {
-    flex: 1,
+    flexGrow: 1,
+    // The Follow button wraps to its own line if it would leave less than this width.
+    flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

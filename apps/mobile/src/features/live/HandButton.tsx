@@ -8,6 +8,7 @@ import { CountBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { UserLine } from '../../components/UserLine';
 import { useRequest } from '../../hooks/useRequest';
@@ -78,20 +79,26 @@ export function RaisedHandsButton({ room: { session, raisedHands } }: { room: Li
             />
           )}
           {raisedHands.map((user) => (
-            <UserLine key={user.id} user={user}>
-              <Button
-                size="pill"
-                label={t('live.hand.approve')}
-                accessibilityLabel={t('live.hand.approveName', { name: user.displayName })}
-                onPress={() => void setRole(user.id, 'speaker')}
-              />
-              <IconButton
-                icon="close"
-                color="textSecondary"
-                label={t('live.hand.declineName', { name: user.displayName })}
-                onPress={() => void setRole(user.id, 'viewer')}
-              />
-            </UserLine>
+            <Column key={user.id} gap="xs" paddingVertical="xs">
+              <UserLine user={user} />
+              <Row gap="sm" wrap>
+                <Button
+                  size="pill"
+                  label={t('live.hand.approve')}
+                  accessibilityLabel={t('live.hand.approveName', { name: user.displayName })}
+                  onPress={() => void setRole(user.id, 'speaker')}
+                  style={styles.decision}
+                />
+                <Button
+                  size="pill"
+                  variant="outline"
+                  label={t('live.hand.decline')}
+                  accessibilityLabel={t('live.hand.declineName', { name: user.displayName })}
+                  onPress={() => void setRole(user.id, 'viewer')}
+                  style={styles.decision}
+                />
+              </Row>
+            </Column>
           ))}
         </Sheet>
       )}
@@ -101,4 +108,5 @@ export function RaisedHandsButton({ room: { session, raisedHands } }: { room: Li
 
 const styles = StyleSheet.create({
   badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+  decision: { flexGrow: 1 },
 });

@@ -94,6 +94,14 @@ describe('room states', () => {
     expect(await screen.findByText(/host is reconnecting/)).toBeOnTheScreen();
   });
 
+  it('tells an offline host when the room ends', async () => {
+    const { setOffline } = await renderRoom({ role: 'host' });
+
+    setOffline(true);
+
+    expect(screen.getByText(/Reconnect within 2 minutes/)).toBeOnTheScreen();
+  });
+
   it('closes the room for a removed viewer', async () => {
     await renderRoom();
     mockError('get', '/live/:id', 403, 'removed_from_room');

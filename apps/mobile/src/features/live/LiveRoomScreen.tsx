@@ -5,6 +5,7 @@ import type { LiveRoom } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigator } from '../../navigation/useNavigator';
@@ -50,14 +51,16 @@ function ClosedRoom({ reason }: { reason: 'cancelled' | 'removed' }) {
   const { t } = useTranslation();
   const { openTab } = useNavigator();
   return (
-    <EmptyState
-      icon={reason === 'cancelled' ? 'calendar-remove-outline' : 'account-remove-outline'}
-      title={t(`live.${reason}.title`)}
-      description={t(`live.${reason}.description`)}
-      action={{
-        label: t('live.findOthers'),
-        onPress: () => openTab('Discover', { segment: 'live' }),
-      }}
-    />
+    <ScrollContent>
+      <EmptyState
+        icon={reason === 'cancelled' ? 'calendar-remove-outline' : 'account-remove-outline'}
+        title={t(`live.${reason}.title`)}
+        description={t(`live.${reason}.description`)}
+        action={{
+          label: t('live.findOthers'),
+          onPress: () => openTab('Discover', { segment: 'live' }),
+        }}
+      />
+    </ScrollContent>
   );
 }

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { LiveRoom } from '../../api/generated';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { createStyles } from '../../theme/theme';
 import { GUTTER, radius, spacing } from '../../theme/tokens';
+import { ConnectionNotice } from './ConnectionNotice';
 import { HostSummary } from './HostSummary';
 import { MessageStream } from './MessageStream';
 import { SpeakerStrip } from './SpeakerStrip';
@@ -18,12 +17,9 @@ export const FULL_LAYOUT_MIN_HEIGHT = 360;
 
 /** The body of a room that is live, and the transcript of one that has ended. */
 export function RoomStreams({ room }: { room: LiveRoom }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { hasTwoPanes } = useLayout();
   const [isCompact, setIsCompact] = useState(false);
-  const isHostAbsent =
-    room.session.state === 'live' && !room.isHostConnected && room.role !== 'host';
 
   return (
     <Column
@@ -51,14 +47,7 @@ export function RoomStreams({ room }: { room: LiveRoom }) {
           <SpeakerStrip room={room} />
         </ScrollView>
       )}
-      {isHostAbsent && (
-        <Row role="status" aria-live="polite" gap="sm" paddingHorizontal="lg">
-          <Icon name="timer-sand" size={18} color="live" />
-          <Text variant="caption" color="live">
-            {t('live.hostReconnecting')}
-          </Text>
-        </Row>
-      )}
+      {room.session.state === 'live' && <ConnectionNotice room={room} />}
       <View style={[styles.streams, hasTwoPanes && styles.sideBySide]}>
         <View style={styles.stage}>
           <MessageStream room={room} stream="stage" hasTitle={!isCompact} />

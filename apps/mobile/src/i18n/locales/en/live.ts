@@ -10,7 +10,11 @@ export const live = {
   leaveStage: 'Leave the stage',
   findOthers: 'Find other Lives',
   becameSpeaker: '{{name}} joined the stage',
-  hostReconnecting: 'The host is reconnecting. The room stays open for 2 minutes.',
+  connection: {
+    hostReconnecting: 'The host is reconnecting. The room stays open for 2 minutes.',
+    offlineAsHost: 'Reconnect within 2 minutes, or your Live ends.',
+    offlineAsViewer: 'New messages appear when you reconnect.',
+  },
   state: {
     live: 'LIVE',
     scheduled: 'Scheduled',
@@ -97,6 +101,7 @@ export const live = {
     listWithCount: 'Raised hands: {{value, number}}',
     approve: 'Approve',
     approveName: 'Approve {{name}}',
+    decline: 'Decline',
     declineName: 'Decline {{name}}',
     emptyTitle: 'No raised hands',
     emptyDescription: 'People who ask to speak appear here.',

@@ -13,7 +13,11 @@ export const live: typeof english = {
   leaveStage: 'Bajar del escenario',
   findOthers: 'Buscar otros Directos',
   becameSpeaker: '{{name}} subió al escenario',
-  hostReconnecting: 'Quien organiza se está reconectando. La sala sigue abierta 2 minutos.',
+  connection: {
+    hostReconnecting: 'Quien organiza se está reconectando. La sala sigue abierta 2 minutos.',
+    offlineAsHost: 'Si no te reconectas en 2 minutos, tu Directo termina.',
+    offlineAsViewer: 'Verás los mensajes nuevos cuando te reconectes.',
+  },
   state: {
     live: 'DIRECTO',
     scheduled: 'Programado',
@@ -100,6 +104,7 @@ export const live: typeof english = {
     listWithCount: 'Manos levantadas: {{value, number}}',
     approve: 'Aprobar',
     approveName: 'Aprobar a {{name}}',
+    decline: 'Rechazar',
     declineName: 'Rechazar a {{name}}',
     emptyTitle: 'Nadie ha levantado la mano',
     emptyDescription: 'Aquí aparece quien pide la palabra.',
