@@ -200,6 +200,16 @@ describe('guide editor', () => {
     expect(await screen.findByText('ten minutes')).toBeOnTheScreen();
   });
 
+  it('disables Publish while a picked photo is being converted', async () => {
+    const { services } = await renderForm({ type: 'guide', steps: buildSteps('Open the valve') });
+    services.files.storeImage.mockReturnValue(new Promise(jest.fn()));
+
+    await pressButton('Add a photo to step 1');
+    await pressButton('Choose from library');
+
+    expect(await screen.findByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
   it('moves a step with its image', async () => {
     const attachment = buildAttachment();
     const steps = [...buildSteps('Open the valve'), { body: 'Cool it', attachments: [attachment] }];

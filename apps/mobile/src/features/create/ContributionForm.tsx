@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useReducer, useState } from 'react';
 import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
 import { Column, Row } from '../../components/Layout';
+import { PendingPickContext } from '../media/useAttachmentPicker';
 import type { ContributionValues } from './contributionValues';
 import { ContentField } from './fields/ContentField';
 import { PublicationFields } from './fields/PublicationFields';
@@ -20,10 +21,12 @@ interface FormActionsProps {
   form: UseFormReturn<ContributionValues>;
   type: ContributionType;
   submitLabel: string;
+  /** Submitting would omit the picked files that are still being converted. */
+  hasPendingPick: boolean;
   onSubmit: () => void;
 }
 
-interface ContributionFormProps extends FormActionsProps {
+interface ContributionFormProps extends Omit<FormActionsProps, 'hasPendingPick'> {
   title: string;
   trailing?: ReactNode;
   /** The contribution that the form edits. It is absent for a draft. */
@@ -43,19 +46,29 @@ export function ContributionForm({
   const { form, type } = props;
   const fieldProps = { control: form.control, setFocus: form.setFocus, type, published };
   const { fields, requiredFields } = FORM_LAYOUTS[type];
+  const [pendingPickCount, changePendingPickCount] = useReducer(
+    (count, countChange: number) => count + countChange,
+    0,
+  );
   return (
     <InputAccessoryProvider>
-      <FormScreen title={title} trailing={trailing} footer={<FormActions {...props} />}>
+      <FormScreen
+        title={title}
+        trailing={trailing}
+        footer={<FormActions {...props} hasPendingPick={pendingPickCount > 0} />}
+      >
         <InputAccessoryScope>
           <Column gap="xl" style={form.formState.isSubmitting && styles.submitting}>
-            {fields.map((name) => (
-              <ContentField
-                key={name}
-                name={name}
-                autoFocus={autoFocus && name === requiredFields[0]}
-                {...fieldProps}
-              />
-            ))}
+            <PendingPickContext value={changePendingPickCount}>
+              {fields.map((name) => (
+                <ContentField
+                  key={name}
+                  name={name}
+                  autoFocus={autoFocus && name === requiredFields[0]}
+                  {...fieldProps}
+                />
+              ))}
+            </PendingPickContext>
             <PublicationFields {...fieldProps} />
           </Column>
         </InputAccessoryScope>
@@ -64,7 +77,7 @@ export function ContributionForm({
   );
 }
 
-function FormActions({ form, type, submitLabel, onSubmit }: FormActionsProps) {
+function FormActions({ form, type, submitLabel, hasPendingPick, onSubmit }: FormActionsProps) {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -86,6 +99,7 @@ function FormActions({ form, type, submitLabel, onSubmit }: FormActionsProps) {
         <Button
           label={submitLabel}
           isLoading={isSubmitting}
+          isDisabled={hasPendingPick}
           onPress={onSubmit}
           style={styles.action}
         />

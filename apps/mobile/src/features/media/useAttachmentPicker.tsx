@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Attachment } from './attachment';
@@ -12,6 +12,9 @@ import { useServices } from '../../services/services';
 import type { MediaPermission } from '../../services/systemSettings';
 import { useAppDispatch } from '../../store/hooks';
 
+/** Lets a form count the picks whose files are not yet in its values. */
+export const PendingPickContext = createContext<((countChange: 1 | -1) => void) | null>(null);
+
 interface AttachmentPickerOptions extends PickerOptions {
   /** Receives at least one attachment, stored on the device and not yet uploaded. */
   onPick: (attachments: Attachment[]) => void;
@@ -23,6 +26,7 @@ export function useAttachmentPicker({ onPick, ...options }: AttachmentPickerOpti
   const dispatch = useAppDispatch();
   const { files, systemSettings } = useServices();
   const showToast = useToast();
+  const changePendingPickCount = use(PendingPickContext);
   const [sheet, setSheet] = useState<'source' | MediaPermission | null>(null);
   const [isPreparing, setIsPreparing] = useState(false);
   const closeSheet = () => setSheet(null);
@@ -52,9 +56,13 @@ export function useAttachmentPicker({ onPick, ...options }: AttachmentPickerOpti
 
   function selectSource(source: PickerSource) {
     setIsPreparing(true);
+    changePendingPickCount?.(1);
     pickAttachments(source)
       .catch(() => showToast(t('media.picker.failed'), 'error'))
-      .finally(() => setIsPreparing(false));
+      .finally(() => {
+        setIsPreparing(false);
+        changePendingPickCount?.(-1);
+      });
   }
 
   const title = options.allowVideo

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Contribution } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
@@ -30,10 +31,12 @@ export function OwnOpportunityRow({ contribution }: { contribution: Contribution
           </Text>
           {viewerResponseState ? (
             <Row gap="sm" wrap>
-              <Avatar user={author} size={22} />
-              <Text variant="caption" color="textTertiary">
-                {t('opportunity.own.responseTo', { name: author.displayName })}
-              </Text>
+              <Row gap="sm" style={styles.poster}>
+                <Avatar user={author} size={22} />
+                <Text variant="caption" color="textTertiary">
+                  {t('opportunity.own.responseTo', { name: author.displayName })}
+                </Text>
+              </Row>
               <ResponseStateBadge state={viewerResponseState} />
             </Row>
           ) : (
@@ -48,3 +51,5 @@ export function OwnOpportunityRow({ contribution }: { contribution: Contribution
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ poster: { maxWidth: '100%' } });
