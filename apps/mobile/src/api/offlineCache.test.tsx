@@ -260,7 +260,7 @@ describe('change of user', () => {
       email: 'joon@example.com',
     });
 
-    await act(async () => void (await closeSession(app.store)));
+    await act(() => closeSession(app.store));
     await act(() => app.store.dispatch(startSession({ token: 'second-token', account })));
 
     await waitForStoredText(account.email);

@@ -110,8 +110,9 @@ export function registerOfflineCacheListeners(startListening: StartListening) {
   // A saved item is readable offline even if neither it nor Profile, which lists it, has been opened.
   startListening({
     matcher: api.endpoints.saveContribution.matchFulfilled,
-    effect: async ({ meta }, { dispatch, getState }) => {
-      const account = selectAccount(getState());
+    effect: async ({ meta }, listener) => {
+      const { dispatch } = listener;
+      const account = selectAccount(listener.getState());
       if (!account) return;
       const options = { subscribe: false, forceRefetch: false };
       await Promise.all([

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ export function useLayout() {
 /** Returns the safe-area insets that the tab bar or the rail does not already cover. */
 export function useScreenInsets() {
   const insets = useSafeAreaInsets();
-  const isInTabs = use(BottomTabBarHeightContext) !== undefined;
+  const isInTabs = use(TabBarLayoutContext) !== undefined;
   const { hasRail } = useLayout();
   if (!isInTabs) return insets;
   return hasRail ? { ...insets, left: 0 } : { ...insets, bottom: 0 };

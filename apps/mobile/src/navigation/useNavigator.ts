@@ -82,6 +82,6 @@ export function useNavigator() {
         else if (navigation.isFocused()) navigation.goBack();
       },
     }),
-    [navigation, pane],
+    [container, navigation, pane],
   );
 }

@@ -51,9 +51,10 @@ function getRetryDelayMs(error: unknown, retryCount: number): number {
 /** Retries `message` until it is sent, is marked as failed, or is no longer next in its thread. */
 async function deliverMessage(
   message: QueuedMessage,
-  { dispatch, getState, condition }: ListenerEffectAPI<RootState, AppDispatch>,
+  listener: ListenerEffectAPI<RootState, AppDispatch>,
 ) {
-  const isNext = () => selectNextMessage(getState(), message.threadId) === message;
+  const { dispatch, condition } = listener;
+  const isNext = () => selectNextMessage(listener.getState(), message.threadId) === message;
   let failureCount = 0;
   for (let retryCount = 0; isNext(); retryCount++) {
     try {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PendingCreator } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
