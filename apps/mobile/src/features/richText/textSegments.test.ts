@@ -23,6 +23,8 @@ it.each([
 it.each([
   ['Ask @tomas_k, or (@Joon).', ['@tomas_k', '@Joon']],
   ['josé@example.com', []],
+  ['Ask @josé, @jose\u0301 or @maría', []],
+  ['@tomas_kさん', ['@tomas_k']],
   ['https://example.com/?by=@tomas_k', []],
   [`@ab @${'a'.repeat(21)}`, []],
 ])('finds the mentions in %j', (text, expectedMentions) => {

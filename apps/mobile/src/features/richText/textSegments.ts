@@ -6,8 +6,8 @@ export interface TextSegment {
 // A link keeps balanced parentheses and excludes the punctuation that ends its sentence.
 const LINK_PATTERN =
   /(\b(?:https?:\/\/|www\.)(?:[^\s<>"()]|\([^\s<>"()]*\))*(?:[^\s<>"().,;:!?'’”\]]|\([^\s<>"()]*\)))/i;
-// Matches what the server notifies, which excludes e-mail addresses and URL paths.
-const MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])(@\w{3,20})\b/u;
+// Matches what the server notifies, which excludes e-mail addresses, URL paths and "@jos" in "@josé".
+const MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])(@\w{3,20})(?![\w\p{Script=Latin}\p{M}])/u;
 const PARTIAL_MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])@(\w{1,20})$/u;
 
 /** `pattern` has one capture group, so `split` puts the matches at odd indexes. */
