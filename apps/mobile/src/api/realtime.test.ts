@@ -1,7 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 
+import { PING_INTERVAL_MS, PONG_TIMEOUT_MS } from './realtime';
 import { setInForeground } from '../store/connectivitySlice';
-import { acceptSocket, FakeSocket } from '../testing/FakeSocket';
+import { acceptSocket, emitServerEvent, FakeSocket } from '../testing/FakeSocket';
 import { mockError } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
 
@@ -37,5 +38,58 @@ describe('realtime connection', () => {
     socket.close();
 
     await waitFor(async () => expect(await services.tokenStore.readToken()).toBeNull());
+  });
+});
+
+describe('realtime heartbeat', () => {
+  beforeEach(() => {
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
+  });
+  afterEach(() => jest.useRealTimers());
+
+  function advanceTime(durationMs: number) {
+    return act(() => jest.advanceTimersByTimeAsync(durationMs));
+  }
+
+  async function openIdleSocket() {
+    await renderScreen(['Guidelines']);
+    const socket = acceptSocket();
+    await advanceTime(PING_INTERVAL_MS);
+    return socket;
+  }
+
+  it('pings an idle socket', async () => {
+    const socket = await openIdleSocket();
+
+    expect(socket.sentCommands).toContainEqual({ type: 'ping' });
+  });
+
+  it('keeps the socket when the pong arrives', async () => {
+    const socket = await openIdleSocket();
+
+    emitServerEvent({ type: 'pong' });
+    await advanceTime(PONG_TIMEOUT_MS);
+
+    expect(socket.readyState).toBe(FakeSocket.OPEN);
+  });
+
+  it('reconnects when neither a pong nor a close event arrives', async () => {
+    const socket = await openIdleSocket();
+    socket.onclose = undefined;
+
+    await advanceTime(PONG_TIMEOUT_MS);
+
+    await waitFor(() => expect(FakeSocket.instances).toHaveLength(2));
+  });
+
+  it('reconnects when the handshake stalls', async () => {
+    await renderScreen(['Guidelines']);
+
+    await advanceTime(PING_INTERVAL_MS + PONG_TIMEOUT_MS);
+
+    await waitFor(() => expect(FakeSocket.instances).toHaveLength(2));
   });
 });

@@ -10,6 +10,9 @@ import {
   sendClientCommand,
 } from './realtimeSlice';
 
+export const PING_INTERVAL_MS = 20_000;
+export const PONG_TIMEOUT_MS = 10_000;
+
 /** Returns the token to connect with, or null while there should be no socket. */
 function selectSocketToken(state: RootState): string | null {
   const shouldConnect =
@@ -24,14 +27,33 @@ function openSocket(apiUrl: string, token: string, dispatch: AppDispatch) {
   const sendCommand = (command: ClientCommand) => {
     if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(command));
   };
-  socket.onopen = () => sendCommand({ type: 'authenticate', token });
-  // The contract defines every frame as a ServerEvent.
-  socket.onmessage = ({ data }) =>
-    dispatch(receiveServerEvent(JSON.parse(String(data)) as ServerEvent));
+  let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** A half-open socket fires no close event, so only a ping without a reply reveals it. */
+  function restartHeartbeat(onTimeout: () => void) {
+    clearTimeout(heartbeatTimer);
+    heartbeatTimer = setTimeout(() => {
+      sendCommand({ type: 'ping' });
+      heartbeatTimer = setTimeout(onTimeout, PONG_TIMEOUT_MS);
+    }, PING_INTERVAL_MS);
+  }
+
+  const disconnection = new Promise<void>((resolve) => {
+    // Starting before the socket opens also bounds a stalled handshake.
+    restartHeartbeat(resolve);
+    socket.onopen = () => sendCommand({ type: 'authenticate', token });
+    socket.onclose = () => resolve();
+    socket.onmessage = ({ data }) => {
+      restartHeartbeat(resolve);
+      // The contract defines every frame as a ServerEvent.
+      dispatch(receiveServerEvent(JSON.parse(String(data)) as ServerEvent));
+    };
+  });
   return {
     sendCommand,
-    closed: new Promise((resolve) => (socket.onclose = resolve)),
+    disconnection,
     close() {
+      clearTimeout(heartbeatTimer);
       socket.onmessage = null;
       socket.close();
     },
@@ -54,7 +76,7 @@ export function registerRealtimeListeners(startListening: StartListening) {
         const socket = openSocket(listener.extra.apiUrl, token, listener.dispatch);
         currentSocket = socket;
         try {
-          await listener.pause(socket.closed);
+          await listener.pause(socket.disconnection);
         } finally {
           socket.close();
         }
