@@ -70,6 +70,18 @@ test('Moderation queue and action log', async ({ openApp }) => {
   await captureScreen(page, 'moderation-log');
 });
 
+test('All posts of a community', async ({ openApp }) => {
+  const { owner, reporter, community } = await createReportedPost();
+  await joinCommunity(reporter, community);
+  await publishInCommunity(reporter, community, { body: 'Cheap glue in bulk. Message me.' });
+  await reporter.sendRequest('PUT', `/users/${owner.account.id}/block`);
+  const page = await openApp(owner, `/communities/${community.id}/manage`);
+  await page.getByRole('button', { name: 'Moderation queue' }).click();
+  await page.getByRole('tab', { name: 'All posts' }).click();
+  await expect(page.getByText('Cheap glue in bulk')).toBeVisible();
+  await captureScreen(page, 'moderation-all-posts');
+});
+
 test('Staff review', async ({ openApp }) => {
   const { reportId } = await createReportedPost();
   const page = await openApp(await signInMember('sam@example.com'), '/review');

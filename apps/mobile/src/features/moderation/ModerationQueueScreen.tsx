@@ -1,38 +1,27 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '../../api/api';
-import { EmptyState } from '../../components/EmptyState';
-import { Column, Divider } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
 import type { ScreenProps } from '../../navigation/routes';
-import { QueueActions } from './QueueActions';
-import { ReportContent } from './ReportContent';
+import { ModeratedPostList } from './ModeratedPostList';
+import { QueuedReportList } from './QueuedReportList';
+
+const TAB_KEYS = ['queue', 'posts'] as const;
 
 export function ModerationQueueScreen({ route }: ScreenProps<'ModerationQueue'>) {
   const { t } = useTranslation();
   const { communityId } = route.params;
-  const query = api.useCommunityReportsInfiniteQuery({ id: communityId });
+  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('queue');
+  const tabs = TAB_KEYS.map((key) => ({ key, label: t(`moderation.${key}.tab`) }));
   return (
     <Screen title={t('moderation.queue.title')}>
-      <PagedList
-        query={query}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item: report }) => (
-          // The key resets the row's state when the list recycles it.
-          <Column key={report.id} gap="md" padding="lg">
-            <ReportContent report={report} />
-            <QueueActions communityId={communityId} report={report} />
-          </Column>
-        )}
-        empty={
-          <EmptyState
-            icon="shield-check-outline"
-            title={t('moderation.queue.emptyTitle')}
-            description={t('moderation.queue.emptyDescription')}
-          />
-        }
-      />
+      <UnderlineTabs tabs={tabs} selectedKey={tabKey} onSelect={setTabKey} />
+      {tabKey === 'queue' ? (
+        <QueuedReportList communityId={communityId} />
+      ) : (
+        <ModeratedPostList communityId={communityId} />
+      )}
     </Screen>
   );
 }

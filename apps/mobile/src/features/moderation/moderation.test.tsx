@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import type { Report, UserSummary } from '../../api/generated';
+import type { Contribution, Report, UserSummary } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
+import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
 import { buildAuditEntry, buildReport } from '../../testing/factories/report';
 import { fillField, pressButton } from '../../testing/interactions';
@@ -106,6 +107,39 @@ describe('Moderation queue', () => {
     await renderScreen(['ModerationQueue', { communityId }]);
 
     expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
+  });
+});
+
+describe('All posts', () => {
+  async function renderPostList(post: Contribution) {
+    mockSuccess('get', `${communityPath}/reports`, { items: [] });
+    mockSuccess('get', `${communityPath}/moderated-contributions`, { items: [post] });
+    await renderScreen(['ModerationQueue', { communityId }]);
+    await userEvent.press(screen.getByRole('tab', { name: 'All posts' }));
+  }
+
+  it('shows the steps of a guide', async () => {
+    await renderPostList(buildContribution({ type: 'guide', steps: [{ body: 'Pay a deposit.' }] }));
+
+    expect(await screen.findByText('Pay a deposit.')).toBeOnTheScreen();
+  });
+
+  it('says that a locked post shows only its title and preview', async () => {
+    await renderPostList(buildContribution({ access: 'coins', coinPrice: 5, isLocked: true }));
+
+    expect(await screen.findByText(/only the title and preview/)).toBeOnTheScreen();
+  });
+
+  it('removes an unreported post', async () => {
+    const post = buildContribution();
+    const requests = mockSuccess('post', `${communityPath}/removals`);
+    await renderPostList(post);
+
+    await pressButton('Remove');
+    await pressButton('Remove from community');
+
+    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+    expect(requests[0]?.body).toMatchObject({ targetType: 'contribution', targetId: post.id });
   });
 });
 

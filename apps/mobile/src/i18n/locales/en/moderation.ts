@@ -46,6 +46,7 @@ export const moderation = {
   },
   queue: {
     title: 'Moderation queue',
+    tab: 'Reported',
     emptyTitle: 'Nothing to review',
     emptyDescription: 'Posts and replies that people report in this community show up here.',
     keep: 'Keep',
@@ -57,6 +58,13 @@ export const moderation = {
     notePlaceholder: 'Which rule did it break?',
     removeConfirm: 'Remove from community',
     removed: 'Removed from the community',
+  },
+  posts: {
+    tab: 'All posts',
+    emptyTitle: 'No posts yet',
+    emptyDescription: 'Everything posted in this community shows up here, reported or not.',
+    lockedHint: "You see only the title and preview of a paid post that you haven't unlocked.",
+    removeDescription: "We'll tell the author, without naming you. They keep their reputation.",
   },
   review: {
     title: 'Review',

@@ -52,6 +52,7 @@ export const moderation: typeof english = {
   },
   queue: {
     title: 'Cola de moderación',
+    tab: 'Denuncias',
     emptyTitle: 'Nada que revisar',
     emptyDescription: 'Aquí aparecen las publicaciones y respuestas denunciadas en esta comunidad.',
     keep: 'Mantener',
@@ -63,6 +64,15 @@ export const moderation: typeof english = {
     notePlaceholder: '¿Qué regla incumple?',
     removeConfirm: 'Quitar de la comunidad',
     removed: 'Se quitó de la comunidad',
+  },
+  posts: {
+    tab: 'Todas las publicaciones',
+    emptyTitle: 'Aún no hay publicaciones',
+    emptyDescription:
+      'Aquí aparece todo lo que se publica en esta comunidad, con denuncia o sin ella.',
+    lockedHint:
+      'Solo ves el título y el avance de una publicación de pago que no has desbloqueado.',
+    removeDescription: 'Avisaremos a quien lo escribió, sin nombrarte. Conserva su reputación.',
   },
   review: {
     title: 'Revisión',
