@@ -42,6 +42,8 @@ test('photo field', async ({ openApp }) => {
   await getButton(page, 'Add photos or a video').click();
   await pickImages(page, 3);
   await getButton(page, 'Edit: Photo 2 of 3').click();
+  // Focusing the input while the sheet slides in makes the browser scroll the sheet's container.
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
   await page.getByRole('textbox', { name: 'Alt text' }).fill(ALT_TEXT);
   await captureScreen(page, 'media-alt-text');
   await getButton(page, 'Done').click();

@@ -42,8 +42,13 @@ export function ContributionDetail({ contribution, query }: ContributionDetailPr
     return query.refetch();
   }
 
+  function closeDetail() {
+    composerRef.current?.releaseGuard();
+    goBack();
+  }
+
   const renderMenu = (color: IconColor) => (
-    <ContributionMenu contribution={contribution} color={color} onRemoved={goBack} />
+    <ContributionMenu contribution={contribution} color={color} onRemoved={closeDetail} />
   );
   const article = (
     <QueryView query={query}>

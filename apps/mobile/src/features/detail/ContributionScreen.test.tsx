@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Contribution } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
+import { viewer } from '../../testing/factories/user';
 import { pressButton } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
@@ -120,6 +121,18 @@ describe('menu', () => {
     expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Block/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Edit|Delete|Remove/ })).toBeNull();
+  });
+
+  it('closes after a deletion without asking about a typed reply', async () => {
+    mockSuccess('delete', '/contributions/:id');
+    await renderDetail({ author: viewer });
+    fireEvent.changeText(screen.getByPlaceholderText('Write an answer'), 'Unsent reply');
+
+    await pressButton('More options');
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+
+    expect(await waitForScreenClose()).toBeOnTheScreen();
   });
 
   it('lets a moderator remove the contribution', async () => {

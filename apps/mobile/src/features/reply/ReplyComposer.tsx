@@ -20,6 +20,8 @@ export interface ReplyComposerHandle {
   editReply: (reply: Reply) => void;
   /** Discards the edit of `replyId`, if there is one, without a confirmation. */
   closeEdit: (replyId: string) => void;
+  /** Lets the next navigation discard the typed text without a confirmation. */
+  releaseGuard: () => void;
 }
 
 interface ReplyComposerProps {
@@ -32,8 +34,16 @@ interface ReplyComposerProps {
 export function ReplyComposer({ contribution, onCreated, ref }: ReplyComposerProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  const { text, setText, isEditing, isSaving, selectEditedReply, closeEdit, submitText } =
-    useReplyInput(contribution, onCreated);
+  const {
+    text,
+    setText,
+    isEditing,
+    isSaving,
+    selectEditedReply,
+    closeEdit,
+    releaseGuard,
+    submitText,
+  } = useReplyInput(contribution, onCreated);
   const { inputProps, suggestionStrip } = useMentionAutocomplete({
     value: text,
     onChangeText: setText,
@@ -49,6 +59,7 @@ export function ReplyComposer({ contribution, onCreated, ref }: ReplyComposerPro
     return {
       focusInput,
       closeEdit,
+      releaseGuard,
       editReply: (reply) => void selectEditedReply(reply).then(focusInput),
     };
   });

@@ -20,7 +20,7 @@ export function useReplyInput(contribution: Contribution, onCreated: (replyId: s
   const [draftText, setDraftText] = useState('');
   const [edit, setEdit] = useState<{ reply: Reply; text: string } | null>(null);
   const hasUnsavedEdit = edit !== null && edit.text.trim() !== edit.reply.body;
-  useDiscardGuard(hasUnsavedEdit || draftText.trim() !== '');
+  const releaseGuard = useDiscardGuard(hasUnsavedEdit || draftText.trim() !== '');
 
   const confirmDiscard = () =>
     confirmAction({
@@ -55,6 +55,7 @@ export function useReplyInput(contribution: Contribution, onCreated: (replyId: s
     setText: (text: string) => (edit ? setEdit({ ...edit, text }) : setDraftText(text)),
     isEditing: edit !== null,
     isSaving,
+    releaseGuard,
     selectEditedReply,
     closeEdit: (replyId: string) =>
       setEdit((currentEdit) => (currentEdit?.reply.id === replyId ? null : currentEdit)),

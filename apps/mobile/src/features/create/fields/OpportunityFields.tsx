@@ -65,6 +65,7 @@ export function SkillsField({ control, published }: ContributionFieldProps) {
   return (
     <TagsField
       label={label}
+      placeholder={t('create.opportunity.skillsPlaceholder')}
       hint={t('create.opportunity.skillsHint')}
       value={field.value}
       onChange={field.onChange}

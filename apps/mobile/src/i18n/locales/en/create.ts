@@ -110,6 +110,7 @@ export const create = {
     need: 'I need help',
     offer: 'I can help',
     skills: 'Skills',
+    skillsPlaceholder: 'Add a skill',
     skillsHint: 'People with these skills see it first.',
     skillsReadOnly: 'Skills can change only while an opportunity is open.',
     tagsHint: 'Leave this empty to use the skills as tags.',

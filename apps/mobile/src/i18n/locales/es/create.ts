@@ -113,6 +113,7 @@ export const create: typeof english = {
     need: 'Necesito ayuda',
     offer: 'Puedo ayudar',
     skills: 'Habilidades',
+    skillsPlaceholder: 'Añade una habilidad',
     skillsHint: 'Las personas con estas habilidades lo verán primero.',
     skillsReadOnly: 'Las habilidades solo se pueden cambiar mientras la oportunidad está abierta.',
     tagsHint: 'Déjalo vacío para usar las habilidades como etiquetas.',
