@@ -260,7 +260,9 @@ describe('change of user', () => {
       email: 'joon@example.com',
     });
 
-    await act(() => closeSession(app.store));
+    await act(async () => {
+      await closeSession(app.store);
+    });
     await act(() => app.store.dispatch(startSession({ token: 'second-token', account })));
 
     await waitForStoredText(account.email);
