@@ -62,12 +62,14 @@ describe('Communities tab', () => {
       [],
       [{ ...community, membership: { role: 'member', state: 'requested' } }],
     );
-    await screen.findByText('Cancel request');
+    await screen.findByRole('button', { name: 'Cancel request to join Home Energy' });
     mockSuccess('get', '/suggestions/communities', { items: [community] });
 
     emitServerEvent({ type: 'activity', kind: 'join_declined', refId: community.id });
 
-    expect(await screen.findByText('Request')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Request to join Home Energy' }),
+    ).toBeOnTheScreen();
   });
 
   it('explains that joining needs a connection while offline', async () => {
