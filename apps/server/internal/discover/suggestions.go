@@ -19,8 +19,7 @@ const (
 	// rankTierSize exceeds any reputation, so reputation orders only the rows within one tier of a rank.
 	rankTierSize = 10_000_000
 
-	viewerTagsExpression = "(SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer)"
-	viewerJoin           = "JOIN users AS ranking_viewer ON ranking_viewer.id = ?"
+	viewerJoin = "JOIN users AS ranking_viewer ON ranking_viewer.id = ?"
 )
 
 var (
@@ -62,7 +61,7 @@ func buildPoolCondition(table, eligibleRows string) string {
 		(SELECT %[1]s.id FROM %[2]s AND %[1]s.tags && %[3]s ORDER BY users.reputation DESC, %[1]s.id DESC LIMIT %[4]d)
 		UNION ALL
 		(SELECT %[1]s.id FROM %[2]s ORDER BY users.reputation DESC, %[1]s.id DESC LIMIT %[4]d)))`,
-		table, eligibleRows, viewerTagsExpression, suggestionPoolSize)
+		table, eligibleRows, user.ViewerTags, suggestionPoolSize)
 }
 
 func buildSuggestionOrder(table string) pagination.Order {

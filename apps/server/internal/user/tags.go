@@ -14,15 +14,17 @@ const (
 	tagSampleSize = 1000
 )
 
+// tagSuggestionQuery counts before it filters, so PostgreSQL groups by hashing and not by sorting.
 var tagSuggestionQuery = fmt.Sprintf(`
-	SELECT tag FROM (SELECT unnest(tags) AS tag FROM (
-		(SELECT tags FROM users ORDER BY id LIMIT %[1]d)
-		UNION ALL
-		(SELECT tags FROM contributions WHERE audience = 'public' AND state = 'published'
-			ORDER BY created_at DESC LIMIT %[1]d)
-	) AS sampled_rows) AS sampled_tags
-	WHERE starts_with(tag, ?)
-	GROUP BY tag ORDER BY count(*) DESC, tag LIMIT %[2]d`, tagSampleSize, tagSuggestionCount)
+	WITH tag_counts AS MATERIALIZED (
+		SELECT unnest(tags) AS tag, count(*) AS use_count FROM (
+			(SELECT tags FROM users ORDER BY id LIMIT %[1]d)
+			UNION ALL
+			(SELECT tags FROM contributions WHERE audience = 'public' AND state = 'published'
+				ORDER BY created_at DESC LIMIT %[1]d)
+		) AS sample GROUP BY tag)
+	SELECT tag FROM tag_counts WHERE starts_with(tag, ?) ORDER BY use_count DESC, tag LIMIT %[2]d`,
+	tagSampleSize, tagSuggestionCount)
 
 // ViewerTags is the SQL expression of the bound viewer's profile tags.
 const ViewerTags = "CAST((SELECT viewer.tags FROM users AS viewer WHERE viewer.id = @viewer) AS text[])"
