@@ -130,6 +130,10 @@ test('extreme content in Spanish', async ({ openApp }) => {
   await pressButton(page, 'Language');
   await page.getByRole('radio', { name: 'Español' }).click();
   await captureWithText(page, 'Preferencias', 'settings-home-extreme');
+
+  await pressButton(page, 'Atrás');
+  await page.getByRole('tab', { name: 'Perfil' }).click();
+  await captureWithText(page, 'Aún no hay aportaciones', 'profile-own-spanish');
 });
 
 test('deletion summary states', async ({ openApp }) => {

@@ -103,7 +103,7 @@ export const api = pagedApi.enhanceEndpoints({
       providesTags: (result) =>
         result?.pages[0]?.items.length ? ['ForYou'] : ['ForYou', 'Following', 'Communities'],
     },
-    searchResults: { providesTags: ['Blocked', 'CommunityList'] },
+    searchResults: { providesTags: ['Blocked', 'CommunityList', 'Published'] },
     tagPeople: { providesTags: ['Blocked'] },
     followees: { providesTags: ['Blocked'] },
     suggestedPeople: { providesTags: ['Suggestions'] },

@@ -17,7 +17,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, iconColor, title, description, action }: EmptyStateProps) {
   return (
-    <Column align="center" gap="lg" paddingHorizontal="xxl" paddingVertical="xxxl">
+    <Column align="center" gap="md" padding="xxl">
       <IconDisc icon={icon} color={iconColor} size={64} />
       <Column gap="xs" style={styles.text}>
         <Text role="heading" variant="title" isCentered>

@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         </View>
         <Text
           color={color}
-          style={controlText.tabBar}
+          style={styles.label}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
         >
@@ -110,10 +110,10 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   // The negative margin lets a long label use its neighbors' spare width on a 320-point screen.
+  label: { ...controlText.tabBar, maxWidth: RAIL_WIDTH, marginHorizontal: -spacing.sm },
   barTab: {
     flex: 1,
     height: 54,
-    marginHorizontal: -spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
@@ -143,5 +143,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.background,
     backgroundColor: colors.accent,
   },
-  raised: { marginTop: -spacing.xl },
+  raised: { marginTop: -spacing.xl, marginHorizontal: -spacing.sm, zIndex: 1 },
 }));

@@ -30,27 +30,29 @@ export function ProfileIdentity({ profile }: { profile: Profile }) {
       </Row>
       <Column gap="xs">
         <Row wrap justify="center" style={styles.name}>
-          <Text role="heading" variant="title" isCentered>
+          <Text role="heading" variant="title" isCentered style={styles.displayName}>
             {profile.displayName}
           </Text>
           {profile.isFollower && <Badge label={t('profile.followsYou')} color="textSecondary" />}
         </Row>
-        <Row wrap justify="center" gap="xs" style={styles.counts}>
+        <Row wrap justify="center" style={styles.details}>
           <Text variant="caption" color="textTertiary">{`@${profile.handle}`}</Text>
-          <CountLink
-            label={t('profile.followerCount', {
-              count: followerCount,
-              value: formatCompactNumber(followerCount),
-            })}
-            onPress={() => openScreen('Followers', { userId })}
-          />
-          <CountLink
-            label={t('profile.followingCount', {
-              count: followingCount,
-              value: formatCompactNumber(followingCount),
-            })}
-            onPress={() => openScreen('Following', { userId })}
-          />
+          <Row wrap justify="center" style={styles.details}>
+            <CountLink
+              label={t('profile.followerCount', {
+                count: followerCount,
+                value: formatCompactNumber(followerCount),
+              })}
+              onPress={() => openScreen('Followers', { userId })}
+            />
+            <CountLink
+              label={t('profile.followingCount', {
+                count: followingCount,
+                value: formatCompactNumber(followingCount),
+              })}
+              onPress={() => openScreen('Following', { userId })}
+            />
+          </Row>
         </Row>
         {profile.bio !== '' && (
           <LinkedText color="textSecondary" isCentered>
@@ -64,14 +66,17 @@ export function ProfileIdentity({ profile }: { profile: Profile }) {
 
 function CountLink({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.link}>
-      <Text variant="caption" color="textSecondary">{`· ${label}`}</Text>
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   name: { columnGap: spacing.sm },
-  counts: { zIndex: 1 },
+  displayName: { maxWidth: '100%' },
+  details: { maxWidth: '100%', columnGap: spacing.md, rowGap: spacing.xs, zIndex: 1 },
   link: { marginVertical: -LINK_PADDING, paddingVertical: LINK_PADDING },
 });

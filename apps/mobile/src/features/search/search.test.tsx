@@ -74,6 +74,21 @@ describe('results', () => {
     expect(screen.getByRole('button', { name: 'Ask a question' })).toBeOnTheScreen();
   });
 
+  it('lists the question that the viewer has just asked', async () => {
+    const contribution = buildContribution({ title: 'Is thatch warm?' });
+    mockSuccess('post', '/contributions', contribution);
+    mockSuccess('get', '/contributions/:id', contribution);
+    await renderResults([], 'thatch');
+    mockSuccess('get', '/search', { items: [{ kind: 'contributions', contribution }] });
+
+    await pressButton('Ask a question');
+    await pressButton('Publish');
+    await screen.findByPlaceholderText('Write an answer');
+    await pressButton('Back');
+
+    expect(await screen.findByText('See all')).toBeOnTheScreen();
+  });
+
   it('offers to search everything when one kind has no match', async () => {
     await renderResults([]);
     await pressTab('Live');
