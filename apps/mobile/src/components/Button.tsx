@@ -93,6 +93,11 @@ const styles = StyleSheet.create({
   touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   shape: { justifyContent: 'center', paddingVertical: spacing.xs },
   large: { minHeight: sizes.button, paddingHorizontal: spacing.xl, borderRadius: radius.card },
-  pill: { minHeight: sizes.pill, paddingHorizontal: spacing.lg, borderRadius: radius.full },
+  pill: {
+    minHeight: sizes.pill,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.full,
+  },
   hidden: { opacity: 0 },
 });

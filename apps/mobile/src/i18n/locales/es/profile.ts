@@ -3,7 +3,7 @@ import type { profile as english } from '../en/profile';
 export const profile: typeof english = {
   share: 'Compartir perfil',
   settings: 'Ajustes',
-  edit: 'Editar perfil',
+  edit: 'Editar',
   wallet: 'Monedero',
   studio: 'Estudio',
   review: 'Revisión',
