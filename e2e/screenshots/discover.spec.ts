@@ -24,6 +24,12 @@ test('Discover for a new member', async ({ openApp }) => {
   await member.sendRequest('DELETE', '/me');
 });
 
+test('Discover with an opened question', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'));
+  await page.getByText('Is a heat pump worth it').click();
+  await captureLoadedScreen(page, 'Set your boiler', 'discover-opened-question');
+});
+
 test('Discover segments', async ({ openApp }) => {
   const host = await signInMember('maya@example.com');
   const roomPath = await createLiveSession(host);

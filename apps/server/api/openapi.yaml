@@ -3781,9 +3781,12 @@ components:
     MembershipUpdate:
       type: object
       description: State active approves a request. State removed declines a request
-        or removes a member. Role owner transfers ownership.
-      required: []
+        or removes a member. Role owner transfers ownership. With expectedState,
+        a state change fails with invalid_state if the membership is in another
+        state.
       properties:
+        expectedState:
+          $ref: "#/components/schemas/MembershipState"
         state:
           $ref: "#/components/schemas/MembershipState"
         role:
@@ -4120,7 +4123,6 @@ components:
     ContributionUpdate:
       type: object
       description: An absent field keeps its value. An empty string clears an optional text.
-      required: []
       properties:
         title:
           $ref: "#/components/schemas/Title"
@@ -4448,7 +4450,6 @@ components:
           type: boolean
     LiveSessionUpdate:
       type: object
-      required: []
       properties:
         title:
           $ref: "#/components/schemas/LiveTitle"
@@ -5042,7 +5043,6 @@ components:
           $ref: "#/components/schemas/OpportunityResponseState"
     Collaboration:
       type: object
-      required: []
       properties:
         collaborator:
           $ref: "#/components/schemas/UserSummary"
@@ -5127,7 +5127,6 @@ components:
     OpportunityUpdate:
       type: object
       description: Skills change only while open. State moves to completed or cancelled.
-      required: []
       properties:
         skills:
           $ref: "#/components/schemas/Skills"

@@ -2263,6 +2263,7 @@ export type CommunityMemberPage = {
   nextCursor?: string;
 };
 export type MembershipUpdate = {
+  expectedState?: MembershipState;
   state?: MembershipState;
   role?: MembershipRole;
 };

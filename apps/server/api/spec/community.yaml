@@ -232,8 +232,9 @@ components:
     MembershipUpdate:
       type: object
       description: State active approves a request. State removed declines a request or removes a
-        member. Role owner transfers ownership.
-      required: []
+        member. Role owner transfers ownership. With expectedState, a state change fails with
+        invalid_state if the membership is in another state.
       properties:
+        expectedState: { $ref: '#/components/schemas/MembershipState' }
         state: { $ref: '#/components/schemas/MembershipState' }
         role: { $ref: '#/components/schemas/MembershipRole' }

@@ -339,7 +339,6 @@ components:
     ContributionUpdate:
       type: object
       description: An absent field keeps its value. An empty string clears an optional text.
-      required: []
       properties:
         title: { $ref: '#/components/schemas/Title' }
         body: { $ref: '#/components/schemas/Body' }

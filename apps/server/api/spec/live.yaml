@@ -337,7 +337,6 @@ components:
         giftsEnabled: { type: boolean }
     LiveSessionUpdate:
       type: object
-      required: []
       properties:
         title: { $ref: '#/components/schemas/LiveTitle' }
         scheduledAt: { type: string, format: date-time }

@@ -159,7 +159,6 @@ components:
         viewerResponseState: { $ref: '#/components/schemas/OpportunityResponseState' }
     Collaboration:
       type: object
-      required: []
       properties:
         collaborator: { $ref: '#/components/schemas/UserSummary' }
         threadId: { type: string, format: uuid }
@@ -204,7 +203,6 @@ components:
     OpportunityUpdate:
       type: object
       description: Skills change only while open. State moves to completed or cancelled.
-      required: []
       properties:
         skills: { $ref: '#/components/schemas/Skills' }
         state: { $ref: '#/components/schemas/OpportunityState' }

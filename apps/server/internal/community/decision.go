@@ -44,7 +44,7 @@ func (s *Service) UpdateMembership(
 			return err
 		}
 		if update.State != nil {
-			if err := changeState(tx, viewerID, community, userID, *update.State); err != nil {
+			if err := changeState(tx, viewerID, community, userID, *update.State, update.ExpectedState); err != nil {
 				return err
 			}
 		}
@@ -60,11 +60,15 @@ func (s *Service) UpdateMembership(
 }
 
 func changeState(
-	tx *database.Tx, viewerID uuid.UUID, community model.Community, userID uuid.UUID, state api.MembershipState,
+	tx *database.Tx, viewerID uuid.UUID, community model.Community, userID uuid.UUID,
+	state api.MembershipState, expectedState *api.MembershipState,
 ) error {
 	membership, err := findMembership(tx, community.ID, userID)
 	if err != nil || membership.State == state {
 		return err
+	}
+	if expectedState != nil && membership.State != *expectedState {
+		return apperror.NewInvalidState("the membership is %q, but expectedState is %q", membership.State, *expectedState)
 	}
 	var action api.AuditAction
 	switch isRequest := membership.State == api.MembershipStateRequested; {

@@ -39,6 +39,18 @@ func TestDeclinedRequesterIsNotARemovedMember(t *testing.T) {
 	assert.Len(t, requester.ListActivity(api.ActivityKindJoinDeclined), 1)
 }
 
+func TestDecliningApprovedRequestKeepsMember(t *testing.T) {
+	t.Parallel()
+	_, owner, communityID := createCommunity(t, apptest.MakePrivate)
+	member := owner.CreateMember(communityID)
+	decline := api.MembershipUpdate{State: new(api.MembershipStateRemoved), ExpectedState: new(api.MembershipStateRequested)}
+
+	response := lo.Must(owner.Client.UpdateMembershipWithResponse(t.Context(), communityID, member.ID, decline))
+
+	apptest.AssertError(t, response, http.StatusConflict, api.ErrorCodeInvalidState)
+	assert.Equal(t, api.MembershipStateActive, member.GetCommunity(communityID).Membership.State)
+}
+
 func TestBlockedModeratorRemovesMember(t *testing.T) {
 	t.Parallel()
 	_, owner, communityID := createCommunity(t)

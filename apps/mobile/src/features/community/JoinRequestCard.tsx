@@ -29,7 +29,7 @@ export function JoinRequestCard({ communityId, request }: JoinRequestCardProps) 
   const [updateMembership, { isError, originalArgs }] = api.useUpdateMembershipMutation();
   const { user, wasRemoved, createdAt } = request;
   const name = user.displayName;
-  // The buttons stay inactive until the refetch, because Decline would remove an approved member.
+  // The buttons stay inactive until the refetch removes the card.
   const submittedState = isError ? undefined : originalArgs?.membershipUpdate.state;
 
   function decideRequest({ key, state }: (typeof DECISIONS)[number]) {
@@ -38,7 +38,7 @@ export function JoinRequestCard({ communityId, request }: JoinRequestCardProps) 
         updateMembership({
           id: communityId,
           userId: user.id,
-          membershipUpdate: { state },
+          membershipUpdate: { state, expectedState: 'requested' },
         }).unwrap(),
       { successMessage: t(`community.requests.${key}.success`, { name }) },
     );

@@ -84,7 +84,7 @@ describe('Join requests', () => {
   it.each([
     ['Approve', 'active'],
     ['Decline', 'removed'],
-  ])('removes a request from the list after %s', async (label, expectedState) => {
+  ])('removes a request from the list after %s', async (label, state) => {
     await renderRequests();
     const requests = mockSuccess('put', memberPath);
     mockSuccess('get', `${path}/members`, { items: [] });
@@ -92,7 +92,7 @@ describe('Join requests', () => {
     await pressButton(`${label} Tomas Keller`);
 
     expect(await screen.findByText('No one is waiting')).toBeOnTheScreen();
-    expect(requests[0]?.body).toEqual({ state: expectedState });
+    expect(requests[0]?.body).toEqual({ state, expectedState: 'requested' });
   });
 
   it('disables Decline while an approved request is still listed', async () => {
