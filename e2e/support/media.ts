@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { FileChooser, Page } from '@playwright/test';
 
+import type { Media } from '../../apps/mobile/src/api/generated';
 import { API_URL } from './environment';
 import { drawLandscape } from './landscape';
 import type { Member } from './member';
-import type { Media } from '../../apps/mobile/src/api/generated';
 
 /** Four seconds of drawLandscape(0), as VP9 in MP4, which every Chromium build decodes. */
 const VIDEO_PATH = `${import.meta.dirname}/landscape.mp4`;

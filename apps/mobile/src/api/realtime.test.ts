@@ -1,10 +1,10 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { PING_INTERVAL_MS, PONG_TIMEOUT_MS } from './realtime';
 import { setInForeground } from '../store/connectivitySlice';
 import { acceptSocket, emitServerEvent, FakeSocket } from '../testing/FakeSocket';
 import { mockError } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
+import { PING_INTERVAL_MS, PONG_TIMEOUT_MS } from './realtime';
 
 describe('realtime connection', () => {
   it('authenticates in the first frame', async () => {

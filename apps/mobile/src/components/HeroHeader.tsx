@@ -10,13 +10,13 @@ import {
   View,
 } from 'react-native';
 
-import type { IconColor } from './Icon';
-import { BackButton, ScreenHeader } from './ScreenHeader';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useLayout, useScreenInsets } from '../hooks/useLayout';
 import { fixedColors, tintColor } from '../theme/colors';
 import { createStyles } from '../theme/theme';
 import { sizes } from '../theme/tokens';
+import type { IconColor } from './Icon';
+import { BackButton, ScreenHeader } from './ScreenHeader';
 
 const SCRIM_COLORS = [fixedColors.backdrop, tintColor(fixedColors.black, 0)] as const;
 

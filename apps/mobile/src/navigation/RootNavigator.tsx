@@ -2,10 +2,6 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { use } from 'react';
 
-import { memberScreens } from './memberScreens';
-import { RootStack } from './navigators';
-import { TabNavigator } from './TabNavigator';
-import { useDeepLinks } from './useDeepLinks';
 import { api } from '../api/api';
 import { CodeScreen } from '../features/auth/CodeScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
@@ -18,6 +14,10 @@ import { useAppSelector } from '../store/hooks';
 import { selectAccount } from '../store/sessionSlice';
 import type { RootState } from '../store/types';
 import { ColorSchemeContext, useColors } from '../theme/theme';
+import { memberScreens } from './memberScreens';
+import { RootStack } from './navigators';
+import { TabNavigator } from './TabNavigator';
+import { useDeepLinks } from './useDeepLinks';
 
 const SCREENS_BY_STAGE = {
   signedOut: (

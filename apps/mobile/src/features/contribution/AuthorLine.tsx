@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeType } from './contributionText';
-import { useRemainingMinutes } from './useRemainingMinutes';
 import type { Contribution } from '../../api/generated';
 import { UserLine } from '../../components/UserLine';
 import { useFormat } from '../../i18n/useFormat';
+import { describeType } from './contributionText';
+import { useRemainingMinutes } from './useRemainingMinutes';
 
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;

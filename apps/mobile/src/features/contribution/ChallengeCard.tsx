@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CONTRIBUTION_ICONS } from './contributionTypes';
-import { useRemainingMinutes } from './useRemainingMinutes';
 import { api } from '../../api/api';
 import type { Challenge, Contribution } from '../../api/generated';
 import { Badge } from '../../components/Badge';
@@ -15,6 +13,8 @@ import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
 import { useFormat } from '../../i18n/useFormat';
 import { useNavigator } from '../../navigation/useNavigator';
 import { sizes, spacing } from '../../theme/tokens';
+import { CONTRIBUTION_ICONS } from './contributionTypes';
+import { useRemainingMinutes } from './useRemainingMinutes';
 
 interface ChallengeCardProps {
   contribution: Contribution;

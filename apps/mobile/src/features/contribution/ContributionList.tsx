@@ -1,11 +1,11 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback } from 'react';
 
-import { ContributionRow, type ContributionRowProps } from './ContributionRow';
 import type { Contribution } from '../../api/generated';
 import { Column, Divider } from '../../components/Layout';
 import { PagedList, type PagedListProps } from '../../components/PagedList';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
+import { ContributionRow, type ContributionRowProps } from './ContributionRow';
 
 type ContributionListProps = Pick<
   PagedListProps<Contribution>,

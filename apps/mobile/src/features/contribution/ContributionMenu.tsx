@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeType } from './contributionText';
-import { useRemovalAction } from './useRemovalAction';
 import { api } from '../../api/api';
 import { removeCachedEntity } from '../../api/cachedEntities';
 import type { Contribution } from '../../api/generated';
@@ -12,6 +10,8 @@ import { useRequest } from '../../hooks/useRequest';
 import { useNavigator } from '../../navigation/useNavigator';
 import { useAppDispatch } from '../../store/hooks';
 import { useSafetyActions } from '../people/useSafetyActions';
+import { describeType } from './contributionText';
+import { useRemovalAction } from './useRemovalAction';
 
 interface ContributionMenuProps {
   contribution: Contribution;

@@ -1,15 +1,6 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { actionStyles } from './actionStyles';
-import { AuthorLine } from './AuthorLine';
-import { ChallengeCard } from './ChallengeCard';
-import { ContributionActions } from './ContributionActions';
-import { ContributionMenu } from './ContributionMenu';
-import { getExcerpt } from './contributionText';
-import { LinkCard } from './LinkCard';
-import { PollOptions } from './PollOptions';
-import { RowBadges } from './RowBadges';
 import type { Contribution } from '../../api/generated';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -19,6 +10,15 @@ import { createStyles } from '../../theme/theme';
 import { GUTTER, sizes, spacing } from '../../theme/tokens';
 import { MediaCarousel } from '../media/MediaCarousel';
 import { OpportunityRowBody } from '../opportunity/OpportunityRowBody';
+import { actionStyles } from './actionStyles';
+import { AuthorLine } from './AuthorLine';
+import { ChallengeCard } from './ChallengeCard';
+import { ContributionActions } from './ContributionActions';
+import { ContributionMenu } from './ContributionMenu';
+import { getExcerpt } from './contributionText';
+import { LinkCard } from './LinkCard';
+import { PollOptions } from './PollOptions';
+import { RowBadges } from './RowBadges';
 
 const EXCERPT_LINE_COUNT = { withTitle: 2, withoutTitle: 5 };
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { actionStyles } from './actionStyles';
-import { LeafIcon } from './LeafIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
 import { useFormat } from '../../i18n/useFormat';
+import { actionStyles } from './actionStyles';
+import { LeafIcon } from './LeafIcon';
 
 interface HelpfulButtonProps {
   /** A contribution or a reply. */

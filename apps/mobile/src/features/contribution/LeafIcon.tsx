@@ -1,8 +1,8 @@
 import Svg, { Path } from 'react-native-svg';
 
-import { ACTION_ICON_SIZE } from './actionStyles';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
+import { ACTION_ICON_SIZE } from './actionStyles';
 
 const BLADE_PATH = 'M21 3C10 3 4.5 7.5 4.5 13.5a6 6 0 0 0 6 6C16.5 19.5 21 14 21 3Z';
 const STEM_PATH = 'M3 21l3-3';

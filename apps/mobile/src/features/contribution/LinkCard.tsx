@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { CONTRIBUTION_ICONS } from './contributionTypes';
 import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { Card, Column, Row } from '../../components/Layout';
@@ -8,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenLink } from '../richText/useOpenLink';
 import { parseWebUrl } from '../richText/webUrl';
+import { CONTRIBUTION_ICONS } from './contributionTypes';
 
 /** A resource's link. A URL that is not http or https is shown as plain text. */
 export function LinkCard({ url }: { url: string }) {

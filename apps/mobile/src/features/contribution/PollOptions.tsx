@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { PollOptionBar } from './PollOptionBar';
-import { usePollActions } from './usePollActions';
-import { useRemainingMinutes } from './useRemainingMinutes';
 import type { Contribution, Poll } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { PollOptionBar } from './PollOptionBar';
+import { usePollActions } from './usePollActions';
+import { useRemainingMinutes } from './useRemainingMinutes';
 
 interface PollOptionsProps {
   contribution: Contribution;

@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ContributionArticle } from './ContributionArticle';
 import { api } from '../../api/api';
 import type { Contribution } from '../../api/generated';
 import { HeroHeader, useHeroScroll } from '../../components/HeroHeader';
@@ -19,6 +18,7 @@ import { describeType } from '../contribution/contributionText';
 import { MediaCarousel } from '../media/MediaCarousel';
 import { Conversation } from '../reply/Conversation';
 import type { ReplyComposerHandle } from '../reply/ReplyComposer';
+import { ContributionArticle } from './ContributionArticle';
 
 interface ContributionDetailProps {
   contribution: Contribution;

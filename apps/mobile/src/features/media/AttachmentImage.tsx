@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Attachment } from './attachment';
-import { MediaImage } from './MediaImage';
 import { useServices } from '../../services/services';
 import { createStyles } from '../../theme/theme';
+import type { Attachment } from './attachment';
+import { MediaImage } from './MediaImage';
 
 interface AttachmentImageProps {
   attachment: Attachment;

@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Attachment } from './attachment';
-import { AttachmentImage } from './AttachmentImage';
-import { getMediaName } from './mediaText';
 import { limits } from '../../api/limits.generated';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
@@ -12,6 +9,9 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { countCodePoints } from '../../forms/schemas';
 import { radius } from '../../theme/tokens';
+import type { Attachment } from './attachment';
+import { AttachmentImage } from './AttachmentImage';
+import { getMediaName } from './mediaText';
 
 const MAX_LENGTH = limits.AltText.maxLength;
 

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { fixedColors } from '../../theme/colors';
+import { createStyles } from '../../theme/theme';
+import { radius, sizes } from '../../theme/tokens';
 import type { Attachment } from './attachment';
 import { AttachmentImage } from './AttachmentImage';
 import { ImageLabel } from './ImageLabel';
 import { formatDuration } from './mediaText';
 import { UploadProgress } from './UploadProgress';
 import { type UploadOutcome, useAttachmentUpload } from './useAttachmentUpload';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { fixedColors } from '../../theme/colors';
-import { createStyles } from '../../theme/theme';
-import { radius, sizes } from '../../theme/tokens';
 
 interface AttachmentTileProps {
   attachment: Attachment;

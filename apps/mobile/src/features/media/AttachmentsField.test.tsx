@@ -2,13 +2,13 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import dayjs from 'dayjs';
 import { useState } from 'react';
 
-import { type Attachment, isUploaded, toAttachment } from './attachment';
-import { AttachmentsField } from './AttachmentsField';
 import { buildAttachment, buildMedia, buildPickerAsset } from '../../testing/factories/media';
 import { createMockServices } from '../../testing/mockServices';
 import * as picker from '../../testing/modules/expoImagePicker';
 import { renderComponent } from '../../testing/renderComponent';
 import { buildUploadError } from '../../testing/services/files';
+import { type Attachment, isUploaded, toAttachment } from './attachment';
+import { AttachmentsField } from './AttachmentsField';
 
 jest.mock('../../api/backoff', () => ({ getBackoffDelayMs: () => 0 }));
 

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Field } from '../../components/Field';
+import { spacing } from '../../theme/tokens';
 import { AddTile } from './AddTile';
 import type { Attachment } from './attachment';
 import { AttachmentSheet } from './AttachmentSheet';
@@ -10,8 +12,6 @@ import { getMediaName } from './mediaText';
 import { UploadFailure } from './UploadFailure';
 import { useAttachmentList } from './useAttachmentList';
 import { useAttachmentPicker } from './useAttachmentPicker';
-import { Field } from '../../components/Field';
-import { spacing } from '../../theme/tokens';
 
 interface AttachmentsFieldProps {
   label: string;

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useMediaSource } from './useMediaSource';
 import type { Media } from '../../api/generated';
 import { fixedColors } from '../../theme/colors';
+import { useMediaSource } from './useMediaSource';
 
 interface GalleryPhotoProps {
   media: Media;

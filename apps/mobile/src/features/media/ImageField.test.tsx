@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { ImageField } from './ImageField';
-import type { UploadedImage } from './useImageUpload';
 import { renderComponent } from '../../testing/renderComponent';
 import { buildUploadError } from '../../testing/services/files';
+import { ImageField } from './ImageField';
+import type { UploadedImage } from './useImageUpload';
 
 const onChange = jest.fn<undefined, [UploadedImage | null]>();
 const onUploadingChange = jest.fn();

@@ -2,11 +2,6 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentImage } from './AttachmentImage';
-import { UploadFailure } from './UploadFailure';
-import { UploadProgress } from './UploadProgress';
-import { type ImageUploadOptions, type UploadedImage, useImageUpload } from './useImageUpload';
-import { useMediaSource } from './useMediaSource';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
@@ -15,6 +10,11 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStyles } from '../../theme/theme';
 import { radius, sizes, spacing } from '../../theme/tokens';
+import { AttachmentImage } from './AttachmentImage';
+import { UploadFailure } from './UploadFailure';
+import { UploadProgress } from './UploadProgress';
+import { type ImageUploadOptions, type UploadedImage, useImageUpload } from './useImageUpload';
+import { useMediaSource } from './useMediaSource';
 
 const AVATAR_SIZE = 104;
 

@@ -2,10 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ImageLabel } from './ImageLabel';
-import { MediaImage } from './MediaImage';
-import { describeMedia, formatDuration } from './mediaText';
-import { getPageIndex, isNearPage } from './paging';
 import type { Media } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -14,6 +10,10 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { fixedColors } from '../../theme/colors';
 import { createStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
+import { ImageLabel } from './ImageLabel';
+import { MediaImage } from './MediaImage';
+import { describeMedia, formatDuration } from './mediaText';
+import { getPageIndex, isNearPage } from './paging';
 
 /** Bounds of width ÷ height. A row crops more, so that the feed stays dense. */
 const ASPECT_RATIOS = {

@@ -2,12 +2,12 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useMediaSource } from './useMediaSource';
 import type { Media } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { createStyles } from '../../theme/theme';
 import { durations } from '../../theme/tokens';
+import { useMediaSource } from './useMediaSource';
 
 type MediaVariant = 'thumbnail' | 'medium' | 'full';
 

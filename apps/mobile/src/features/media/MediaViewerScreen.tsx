@@ -3,13 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { PhotoGallery } from './PhotoGallery';
-import { VideoPlayer } from './VideoPlayer';
 import { Column } from '../../components/Layout';
 import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { fixedColors } from '../../theme/colors';
 import { ColorSchemeContext } from '../../theme/theme';
+import { PhotoGallery } from './PhotoGallery';
+import { VideoPlayer } from './VideoPlayer';
 
 /** Shows photos or a video on black, in both themes. */
 export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>) {

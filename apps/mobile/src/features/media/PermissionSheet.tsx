@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import type { MediaPermission } from '../../services/systemSettings';
 import { Button } from '../../components/Button';
 import { IconDisc } from '../../components/IconDisc';
 import { Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/services';
+import type { MediaPermission } from '../../services/systemSettings';
 
 const PERMISSION_ICONS = { camera: 'camera-off-outline', library: 'image-off-outline' } as const;
 

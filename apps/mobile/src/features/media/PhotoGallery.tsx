@@ -4,14 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import type { Media } from '../../api/generated';
+import { useNavigator } from '../../navigation/useNavigator';
 import { GalleryControls } from './GalleryControls';
 import { GalleryPhoto } from './GalleryPhoto';
 import { describeMedia } from './mediaText';
 import { isNearPage } from './paging';
 import { PAGE_GAP, useGalleryGestures } from './useGalleryGestures';
 import { ViewerFailure } from './ViewerFailure';
-import type { Media } from '../../api/generated';
-import { useNavigator } from '../../navigation/useNavigator';
 
 /** Swipeable, zoomable photos that fill the window. */
 export function PhotoGallery({ photos, initialIndex }: { photos: Media[]; initialIndex: number }) {

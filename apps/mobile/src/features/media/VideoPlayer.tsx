@@ -5,14 +5,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { describeMedia } from './mediaText';
-import { useMediaSource } from './useMediaSource';
-import { ViewerFailure } from './ViewerFailure';
 import type { Media } from '../../api/generated';
 import { useServices } from '../../services/services';
 import type { VideoRequest } from '../../services/videoSource';
 import { fixedColors } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
+import { describeMedia } from './mediaText';
+import { useMediaSource } from './useMediaSource';
+import { ViewerFailure } from './ViewerFailure';
 
 /** Plays a video with the system's controls. */
 export function VideoPlayer({ media }: { media: Media }) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import type { Attachment } from './attachment';
 import type { Files } from '../../services/files';
+import type { Attachment } from './attachment';
 
 export const MAX_VIDEO_SECONDS = 180;
 const MAX_VIDEO_BYTES = 500 * 1024 * 1024;

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 
-import { deleteAllAttachmentFiles } from './uploadAttachment';
 import { clearUserData } from '../../store/sessionSlice';
 import type { StartListening } from '../../store/types';
+import { deleteAllAttachmentFiles } from './uploadAttachment';
 
 export function registerMediaListeners(startListening: StartListening) {
   startListening({

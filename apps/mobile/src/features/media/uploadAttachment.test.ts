@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 
-import { deleteAttachmentFiles, uploadAttachment } from './uploadAttachment';
 import { setNetworkConnected } from '../../store/connectivitySlice';
 import { endSession } from '../../store/session';
 import { setSession } from '../../store/sessionSlice';
@@ -10,6 +9,7 @@ import { buildAccount } from '../../testing/factories/user';
 import { API_URL } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { buildUploadError } from '../../testing/services/files';
+import { deleteAttachmentFiles, uploadAttachment } from './uploadAttachment';
 
 jest.mock('../../api/backoff', () => ({ getBackoffDelayMs: () => 0 }));
 

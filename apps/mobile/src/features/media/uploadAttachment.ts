@@ -1,7 +1,7 @@
-import { type Attachment, markUploadFailed, toUploadFailure } from './attachment';
-import { uploadMediaFile } from './uploadMediaFile';
 import type { Media } from '../../api/generated';
 import type { AppDispatch, AppThunk } from '../../store/types';
+import { type Attachment, markUploadFailed, toUploadFailure } from './attachment';
+import { uploadMediaFile } from './uploadMediaFile';
 
 type ProgressListener = (fraction: number) => void;
 

@@ -1,8 +1,8 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import { useAppDispatch } from '../../store/hooks';
 import type { Attachment } from './attachment';
 import { deleteAttachmentFiles } from './uploadAttachment';
-import { useAppDispatch } from '../../store/hooks';
 
 /** Returns the operations on a controlled list of attachments. */
 export function useAttachmentList(value: Attachment[], onChange: (value: Attachment[]) => void) {

@@ -1,16 +1,16 @@
 import { createContext, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Attachment } from './attachment';
-import { createAttachments } from './createAttachments';
-import { launchPicker, type PickerOptions, type PickerSource } from './launchPicker';
-import { PermissionSheet } from './PermissionSheet';
-import { deleteAttachmentFiles } from './uploadAttachment';
 import { ActionSheet } from '../../components/ActionMenu';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../services/services';
 import type { MediaPermission } from '../../services/systemSettings';
 import { useAppDispatch } from '../../store/hooks';
+import type { Attachment } from './attachment';
+import { createAttachments } from './createAttachments';
+import { launchPicker, type PickerOptions, type PickerSource } from './launchPicker';
+import { PermissionSheet } from './PermissionSheet';
+import { deleteAttachmentFiles } from './uploadAttachment';
 
 /** Lets a form count the picks whose files are not yet in its values. */
 export const PendingPickContext = createContext<((countChange: 1 | -1) => void) | null>(null);

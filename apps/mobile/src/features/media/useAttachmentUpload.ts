@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAppDispatch } from '../../store/hooks';
 import { type Attachment, isUploaded, toUploadFailure } from './attachment';
 import { uploadAttachment } from './uploadAttachment';
-import { useAppDispatch } from '../../store/hooks';
 
 export type UploadOutcome = Pick<Attachment, 'media' | 'uploadedAt' | 'failure'>;
 

@@ -2,9 +2,9 @@ import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { durations, spacing } from '../../theme/tokens';
 import { useZoom } from './useZoom';
 import type { Size } from './zoom';
-import { durations, spacing } from '../../theme/tokens';
 
 export const PAGE_GAP = spacing.lg;
 /** A swipe counts the distance that its final velocity would add in this time. */

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAppDispatch } from '../../store/hooks';
 import type { Attachment } from './attachment';
 import { deleteAttachmentFiles } from './uploadAttachment';
 import { useAttachmentPicker } from './useAttachmentPicker';
 import { useAttachmentUpload } from './useAttachmentUpload';
-import { useAppDispatch } from '../../store/hooks';
 
 export interface UploadedImage {
   id: string;

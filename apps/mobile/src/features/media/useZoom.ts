@@ -8,6 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { durations } from '../../theme/tokens';
 import {
   clampZoom,
   getMaxOffset,
@@ -16,7 +17,6 @@ import {
   type Size,
   type Zoom,
 } from './zoom';
-import { durations } from '../../theme/tokens';
 
 const TOGGLE_SCALE = 2.5;
 const TIMING = { duration: durations.medium };

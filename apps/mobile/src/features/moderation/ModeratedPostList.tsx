@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ModeratedPost } from './ModeratedPost';
-import { RemoveButton } from './RemoveButton';
 import { api } from '../../api/api';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Divider, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
+import { ModeratedPost } from './ModeratedPost';
+import { RemoveButton } from './RemoveButton';
 
 /** Every published post of a community, including those that a block hides from its feed. */
 export function ModeratedPostList({ communityId }: { communityId: string }) {

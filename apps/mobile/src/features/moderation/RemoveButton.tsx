@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { DecisionButton } from './DecisionButton';
 import { api } from '../../api/api';
 import { removeCachedEntity } from '../../api/cachedEntities';
 import type { ReportTargetType } from '../../api/generated';
 import { limits } from '../../api/limits.generated';
 import { useAppDispatch } from '../../store/hooks';
+import { DecisionButton } from './DecisionButton';
 
 interface RemoveButtonProps {
   communityId: string;

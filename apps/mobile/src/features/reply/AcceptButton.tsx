@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { acceptCachedReply } from './cachedReplies';
 import { api } from '../../api/api';
 import type { Contribution, Reply } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { useRequest } from '../../hooks/useRequest';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useAppDispatch } from '../../store/hooks';
+import { acceptCachedReply } from './cachedReplies';
 
 /** Accepts a reply. Replacing an accepted reply asks first, because its author loses points. */
 export function AcceptButton({ question, reply }: { question: Contribution; reply: Reply }) {

@@ -11,9 +11,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { buildConversationRows, type ConversationRow } from './conversationRows';
-import { ReplyComposer, type ReplyComposerHandle } from './ReplyComposer';
-import { ReplyRow } from './ReplyRow';
 import { api } from '../../api/api';
 import type { Contribution, Reply } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,6 +18,9 @@ import { type PagedListProps, PagedRows, usePagedItems } from '../../components/
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAccount } from '../../hooks/useAccount';
 import { GUTTER, spacing } from '../../theme/tokens';
+import { buildConversationRows, type ConversationRow } from './conversationRows';
+import { ReplyComposer, type ReplyComposerHandle } from './ReplyComposer';
+import { ReplyRow } from './ReplyRow';
 
 interface ConversationProps extends Pick<
   PagedListProps<Reply>,

@@ -2,7 +2,6 @@ import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { useReplyInput } from './useReplyInput';
 import type { Contribution, Reply } from '../../api/generated';
 import { limits } from '../../api/limits.generated';
 import { Chip } from '../../components/Chip';
@@ -14,6 +13,7 @@ import { Text } from '../../components/Text';
 import { actionStyles } from '../contribution/actionStyles';
 import { useRemainingMinutes } from '../contribution/useRemainingMinutes';
 import { useMentionAutocomplete } from '../richText/useMentionAutocomplete';
+import { useReplyInput } from './useReplyInput';
 
 export interface ReplyComposerHandle {
   focusInput: () => void;

@@ -1,8 +1,6 @@
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { removeCachedReply } from './cachedReplies';
-import type { ReplyComposerHandle } from './ReplyComposer';
 import { api } from '../../api/api';
 import type { Contribution, Reply } from '../../api/generated';
 import { ActionMenu } from '../../components/ActionMenu';
@@ -11,6 +9,8 @@ import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../store/hooks';
 import { useRemovalAction } from '../contribution/useRemovalAction';
 import { useSafetyActions } from '../people/useSafetyActions';
+import { removeCachedReply } from './cachedReplies';
+import type { ReplyComposerHandle } from './ReplyComposer';
 
 export interface ReplyProps {
   reply: Reply;

@@ -2,10 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AcceptButton } from './AcceptButton';
-import { ReplyHelpfulButton } from './ReplyHelpfulButton';
-import { ReplyMenu, type ReplyProps } from './ReplyMenu';
-import { useReplyAge } from './useReplyAge';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -15,6 +11,10 @@ import { createStyles } from '../../theme/theme';
 import { GUTTER, radius, spacing } from '../../theme/tokens';
 import { actionStyles } from '../contribution/actionStyles';
 import { LinkedText } from '../richText/LinkedText';
+import { AcceptButton } from './AcceptButton';
+import { ReplyHelpfulButton } from './ReplyHelpfulButton';
+import { ReplyMenu, type ReplyProps } from './ReplyMenu';
+import { useReplyAge } from './useReplyAge';
 
 /** A reply in Detail. The accepted answer is a card. */
 export const ReplyRow = memo(function ReplyRow({ reply, contribution, composerRef }: ReplyProps) {

@@ -2,8 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ReplyHelpfulButton } from './ReplyHelpfulButton';
-import { useReplyAge } from './useReplyAge';
 import type { Reply } from '../../api/generated';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -14,6 +12,8 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { createStyles } from '../../theme/theme';
 import { GUTTER, sizes, spacing } from '../../theme/tokens';
 import { CONTRIBUTION_ICONS } from '../contribution/contributionTypes';
+import { ReplyHelpfulButton } from './ReplyHelpfulButton';
+import { useReplyAge } from './useReplyAge';
 
 /** A reply on its author's profile, under the contribution that it answers. Includes its hairline. */
 export const UserReplyRow = memo(function UserReplyRow({ reply }: { reply: Reply }) {

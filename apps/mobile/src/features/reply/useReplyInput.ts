@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveReply } from './useSaveReply';
 import type { Contribution, Reply } from '../../api/generated';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRequest } from '../../hooks/useRequest';
 import { playSuccessHaptic } from '../../services/haptics';
+import { useSaveReply } from './useSaveReply';
 
 /**
  * Holds the text of a new reply, and that of an edited reply while there is one. The new reply's

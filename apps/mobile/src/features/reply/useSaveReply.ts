@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { addCachedReply } from './cachedReplies';
 import { api } from '../../api/api';
 import { patchCachedEntity } from '../../api/cachedEntities';
 import type { Contribution, Reply } from '../../api/generated';
 import { useAppDispatch } from '../../store/hooks';
+import { addCachedReply } from './cachedReplies';
 
 /** Creates and edits the viewer's replies to `contribution`. Both functions reject on failure. */
 export function useSaveReply(contribution: Contribution) {

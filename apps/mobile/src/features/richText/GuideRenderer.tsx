@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { type TextStyle, View, type ViewStyle } from 'react-native';
 import { Renderer } from 'react-native-marked';
 
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
 import { InlineLink } from './InlineLink';
 import { LinkedText } from './LinkedText';
 import { parseWebUrl } from './webUrl';
-import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
 
 type InlineContent = string | ReactNode[];
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { useOpenLink } from './useOpenLink';
 import { Text, type TextProps } from '../../components/Text';
+import { useOpenLink } from './useOpenLink';
 
 /** A link inside a paragraph. */
 export function InlineLink({ url, color = 'link', ...props }: TextProps & { url: string }) {

@@ -1,7 +1,7 @@
-import { InlineLink } from './InlineLink';
-import { splitTextSegments } from './textSegments';
 import { Text, type TextProps } from '../../components/Text';
 import { useNavigator } from '../../navigation/useNavigator';
+import { InlineLink } from './InlineLink';
+import { splitTextSegments } from './textSegments';
 
 interface LinkedTextProps extends TextProps {
   children: string;

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Platform, type TextStyle } from 'react-native';
 import { type MarkedStyles, useMarkdown } from 'react-native-marked';
 
-import { GuideRenderer } from './GuideRenderer';
-import { GuideTokenizer } from './markdownSyntax';
 import { Column } from '../../components/Layout';
 import { createStyles } from '../../theme/theme';
 import { fontFamilies, radius, spacing, textVariants } from '../../theme/tokens';
+import { GuideRenderer } from './GuideRenderer';
+import { GuideTokenizer } from './markdownSyntax';
 
 /** A guide's Markdown in the reading type. */
 export function MarkdownText({ children }: { children: string }) {

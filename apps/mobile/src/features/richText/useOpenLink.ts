@@ -1,9 +1,9 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 
-import { parseWebUrl } from './webUrl';
 import { useToast } from '../../components/Toast';
 import { useColors } from '../../theme/theme';
+import { parseWebUrl } from './webUrl';
 
 /** Returns a function that opens an http or https URL in the in-app browser and refuses any other. */
 export function useOpenLink(): (url: string) => void {

@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import QRCode from 'react-native-qrcode-svg';
 
-import { ShareSheet } from './ShareSheet';
 import { renderComponent } from '../../testing/renderComponent';
+import { ShareSheet } from './ShareSheet';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 
