@@ -50,5 +50,6 @@ process.env.TZ = 'UTC';
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 60_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1GB',
 };
