@@ -108,6 +108,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRow
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
+        accessible
         aria-label={content.title}
         value={value}
         onValueChange={onChange}
