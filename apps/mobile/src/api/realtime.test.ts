@@ -1,4 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { setInForeground } from '../store/connectivitySlice';
 import { acceptSocket, emitServerEvent, FakeSocket } from '../testing/FakeSocket';
@@ -91,5 +92,16 @@ describe('realtime heartbeat', () => {
     await advanceTime(PING_INTERVAL_MS + PONG_TIMEOUT_MS);
 
     await waitFor(() => expect(FakeSocket.instances).toHaveLength(2));
+  });
+});
+
+describe('connectivity', () => {
+  it('announces a lost connection to screen readers', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const { setOffline } = await renderScreen(['Guidelines']);
+
+    setOffline(true);
+
+    expect(announce.mock.calls).toEqual([['Offline']]);
   });
 });

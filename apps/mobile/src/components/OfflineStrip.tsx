@@ -13,7 +13,6 @@ export function OfflineStrip({ topInset }: { topInset: number }) {
   return (
     <Row
       role="status"
-      aria-live="polite"
       gap="sm"
       justify="center"
       paddingVertical="sm"

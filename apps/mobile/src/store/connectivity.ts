@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { api } from '../api/api';
+import { i18n } from '../i18n/i18n';
 import { selectIsOffline, setInForeground, setNetworkConnected } from './connectivitySlice';
 import type { AppStore, RootState, StartListening } from './types';
 
@@ -25,6 +26,8 @@ export function watchDeviceState(store: AppStore): () => void {
       const isOffline = selectIsOffline(store.getState());
       if (isOffline === wasOffline) return;
       wasOffline = isOffline;
+      // Announced here because each mounted screen has its own offline strip.
+      if (isOffline) AccessibilityInfo.announceForAccessibility(i18n.t('common.offline.banner'));
       dispatch(isOffline ? onOffline() : onOnline());
     });
     const unsubscribeNetwork = NetInfo.addEventListener(({ isConnected }) => {
