@@ -28,7 +28,7 @@ export class FakeSocket {
   }
 }
 
-export function getLatestSocket(): FakeSocket {
+function getLatestSocket(): FakeSocket {
   const socket = FakeSocket.instances.at(-1);
   if (!socket) throw new Error('the app has not opened a socket');
   return socket;

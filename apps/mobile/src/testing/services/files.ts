@@ -3,7 +3,7 @@ import type { Files, FileUpload } from '../../services/files';
 import { buildMedia } from '../factories/media';
 
 /** Builds the server's response to a successful upload. */
-export function buildUploadResponse({ url, fileName }: FileUpload) {
+function buildUploadResponse({ url, fileName }: FileUpload) {
   const id = new URL(url).searchParams.get('id') ?? crypto.randomUUID();
   const media = buildMedia({ id, kind: fileName.endsWith('.jpg') ? 'image' : 'video' });
   return { status: 201, body: JSON.stringify(media) };
