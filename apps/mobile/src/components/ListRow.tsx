@@ -109,6 +109,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRow
       <RowContent {...content} />
       <Switch
         accessible
+        accessibilityState={{ checked: value }}
         aria-label={content.title}
         value={value}
         onValueChange={onChange}
