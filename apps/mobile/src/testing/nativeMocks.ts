@@ -1,3 +1,5 @@
+import type { ComponentType, createElement } from 'react';
+
 // Replaces the native modules that have no implementation under Jest.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -31,3 +33,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The test renderer has no native node handles.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// Without layout a sheet's closing animation never ends, so its content would stay in the tree.
+// Omitting handleOnUnmount removes the content when the sheet unmounts.
+jest.mock('@gorhom/portal', () => {
+  const portal = jest.requireActual<{ Portal: ComponentType<object> }>('@gorhom/portal');
+  const react = jest.requireActual<{ createElement: typeof createElement }>('react');
+  function Portal(props: object) {
+    const immediateProps: object = { ...props, handleOnUnmount: undefined };
+    return react.createElement(portal.Portal, immediateProps);
+  }
+  return { ...portal, Portal };
+});
