@@ -11,6 +11,7 @@ import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/theme';
 import { sizes } from '../theme/tokens';
 import { TAB_ICONS } from './tabIcons';
+import { OpenItemIdContext } from './useIsOpenInPane';
 import { type ExitGuard, type Pane, PaneContext, type PaneRoute } from './useNavigator';
 import { useReturnToList } from './useReturnToList';
 
@@ -75,7 +76,11 @@ export function SplitView({ tab, children }: SplitViewProps) {
   return (
     <View style={styles.container}>
       <View style={hasTwoPanes ? styles.listBesideDetail : styles.fill} aria-hidden={isListCovered}>
-        <PaneContext value={listPane}>{children}</PaneContext>
+        <PaneContext value={listPane}>
+          <OpenItemIdContext value={hasTwoPanes ? detailRoute?.[1].id : undefined}>
+            {children}
+          </OpenItemIdContext>
+        </PaneContext>
       </View>
       {detailRoute && (
         <View style={hasTwoPanes ? styles.fill : StyleSheet.absoluteFill}>
