@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,7 @@ export function ActivityList({ isSelected }: { isSelected: boolean }) {
   const query = api.useActivityInfiniteQuery({});
   const items = usePagedItems(query);
   const rows = useMemo(() => buildActivityRows(items), [items]);
+  const [lastOpenedId, setLastOpenedId] = useState<string>();
   useMarkActivityRead(items, isSelected);
 
   return (
@@ -28,7 +29,7 @@ export function ActivityList({ isSelected }: { isSelected: boolean }) {
       getItemType={(row) => ('kind' in row ? 'item' : 'title')}
       renderItem={({ item: row }) =>
         'kind' in row ? (
-          <ActivityRow item={row} />
+          <ActivityRow item={row} isLastOpened={row.id === lastOpenedId} onOpen={setLastOpenedId} />
         ) : (
           <View style={styles.title}>
             <SectionTitle>{t(`activity.section.${row.id}`)}</SectionTitle>

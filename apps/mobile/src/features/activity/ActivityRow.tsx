@@ -2,14 +2,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getEntityId } from '../../api/entityTree';
 import type { Activity } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { IconDisc } from '../../components/IconDisc';
 import { Column, Row } from '../../components/Layout';
+import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../i18n/useFormat';
+import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { useNavigator } from '../../navigation/useNavigator';
 import { createStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
@@ -22,13 +25,26 @@ import { getActivityExcerpt, getActivityNote, getActivitySentence } from './acti
 
 const AVATAR_SIZE = 44;
 
-export const ActivityRow = memo(function ActivityRow({ item }: { item: Activity }) {
+interface ActivityRowProps {
+  item: Activity;
+  /** Several items can lead to one screen, so only the one that was opened last is highlighted. */
+  isLastOpened: boolean;
+  onOpen: (itemId: string) => void;
+}
+
+export const ActivityRow = memo(function ActivityRow({
+  item,
+  isLastOpened,
+  onOpen,
+}: ActivityRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const account = useAccount();
   const { formatAge, formatTime, formatDay } = useFormat();
   const { openScreen } = useNavigator();
   const { icon = 'account-outline', color } = ACTIVITY_KINDS[item.kind];
+  const route = getActivityRoute(item, account.id);
+  const isOpen = useIsOpenInPane(getEntityId(route[1]) ?? item.id) && isLastOpened;
   const excerpt = getActivityExcerpt(item);
   const note = getActivityNote(item);
   const formatters = {
@@ -39,12 +55,15 @@ export const ActivityRow = memo(function ActivityRow({ item }: { item: Activity 
   };
   const time = formatters[getActivitySection(item)](item.createdAt);
 
+  function openSource() {
+    onOpen(item.id);
+    openScreen(...route);
+  }
+
   return (
     <Row justify="flex-end" paddingHorizontal="lg" wrap style={styles.row}>
-      <Touchable
-        onPress={() => openScreen(...getActivityRoute(item, account.id))}
-        style={styles.item}
-      >
+      {isOpen && <RowHighlight />}
+      <Touchable accessibilityState={{ selected: isOpen }} onPress={openSource} style={styles.item}>
         {!item.read && (
           <View role="img" aria-label={t('activity.unread')} style={styles.unreadMarker} />
         )}

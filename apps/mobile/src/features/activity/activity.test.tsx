@@ -5,10 +5,12 @@ import type { Activity, ActivityKind } from '../../api/generated';
 import { i18n } from '../../i18n/i18n';
 import { createFormatters } from '../../i18n/useFormat';
 import { selectAccount } from '../../store/sessionSlice';
+import { setWindowSize, TABLET_LANDSCAPE_SIZE } from '../../testing/device';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildProfile } from '../../testing/factories/profile';
 import { buildAccount, buildUser, viewer } from '../../testing/factories/user';
 import { acceptSocket, emitServerEvent } from '../../testing/FakeSocket';
+import { pressText } from '../../testing/interactions';
 import { mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 import { ACTIVITY_KINDS } from './activityKinds';
@@ -220,5 +222,19 @@ describe('realtime events', () => {
     emitServerEvent({ type: 'activity', kind: 'refund', refId });
 
     await waitFor(() => expect(requests).toHaveLength(2));
+  });
+});
+
+describe('on a tablet', () => {
+  it('marks only the opened item as selected when two share a source', async () => {
+    setWindowSize(TABLET_LANDSCAPE_SIZE);
+    await renderActivity([
+      buildActivity({ kind: 'reply', contribution: guide, replyExcerpt: 'First reply' }),
+      buildActivity({ kind: 'reply', contribution: guide, replyExcerpt: 'Second reply' }),
+    ]);
+
+    await pressText('Second reply');
+
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Second reply/);
   });
 });

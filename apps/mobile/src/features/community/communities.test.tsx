@@ -1,10 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Community } from '../../api/generated';
+import { setWindowSize, TABLET_LANDSCAPE_SIZE } from '../../testing/device';
 import { buildCommunity } from '../../testing/factories/community';
 import { buildContribution } from '../../testing/factories/contribution';
 import { emitServerEvent } from '../../testing/FakeSocket';
-import { fillField, pressButton } from '../../testing/interactions';
+import { fillField, pressButton, pressText } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -35,6 +36,23 @@ describe('Communities tab', () => {
       'Suggested club',
     ]);
   });
+
+  it.each(['Joined club', 'Suggested club'])(
+    'marks "%s" as selected while it is in the detail pane',
+    async (name) => {
+      setWindowSize(TABLET_LANDSCAPE_SIZE);
+      await renderCommunities(
+        [buildCommunity({ name: 'Joined club', membership: { role: 'member', state: 'active' } })],
+        [buildCommunity({ name: 'Suggested club' })],
+      );
+
+      await pressText(name);
+
+      expect(screen.getByRole('button', { selected: true })).toHaveTextContent(name, {
+        exact: false,
+      });
+    },
+  );
 
   it('names the tags that a suggestion shares with the viewer', async () => {
     await renderCommunities([], [buildCommunity({ sharedTags: ['retrofit', 'solar'] })]);

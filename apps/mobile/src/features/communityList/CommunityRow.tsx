@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native';
 import type { Community } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
+import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { useNavigator } from '../../navigation/useNavigator';
 import { spacing } from '../../theme/tokens';
 import { CommunityIdentity, THUMBNAIL_SIZE } from './CommunityIdentity';
@@ -30,12 +32,18 @@ export const CommunityRow = memo(function CommunityRow({ community }: { communit
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const { id, description } = community;
+  const isOpen = useIsOpenInPane(id);
   const footnote = getFootnote(t, community);
   return (
     <>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
+        {isOpen && <RowHighlight />}
         <Row gap="sm" justify="flex-end" wrap>
-          <Touchable onPress={() => openScreen('Community', { id })} style={styles.identity}>
+          <Touchable
+            accessibilityState={{ selected: isOpen }}
+            onPress={() => openScreen('Community', { id })}
+            style={styles.identity}
+          >
             <CommunityIdentity community={community} />
           </Touchable>
           <MembershipButton key={id} community={community} isCompact />

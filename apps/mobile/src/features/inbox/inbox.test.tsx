@@ -6,6 +6,7 @@ import {
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
 
+import { setWindowSize, TABLET_LANDSCAPE_SIZE } from '../../testing/device';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildPerson } from '../../testing/factories/profile';
 import {
@@ -52,6 +53,16 @@ describe('Messages', () => {
     expect(
       await screen.findByRole('button', { name: 'Tomas Keller, On my way, 1 unread' }),
     ).toBeOnTheScreen();
+  });
+
+  it('marks the thread in the detail pane as selected', async () => {
+    setWindowSize(TABLET_LANDSCAPE_SIZE);
+    mockThreadLists([buildThread(), buildThread({ ...group, id: crypto.randomUUID() })]);
+    await renderTab(['Inbox']);
+
+    await pressButton(/Tomas Keller/);
+
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Tomas Keller/);
   });
 
   it('shows each unread count on its segment and their sum on the tab', async () => {

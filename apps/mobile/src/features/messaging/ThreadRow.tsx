@@ -5,10 +5,12 @@ import type { Thread } from '../../api/generated';
 import { CountBadge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../i18n/useFormat';
+import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { useNavigator } from '../../navigation/useNavigator';
 import { useAppSelector } from '../../store/hooks';
 import { selectMessageDraft } from './messageQueueSlice';
@@ -37,6 +39,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
   const { formatAge } = useFormat();
   const { openScreen } = useNavigator();
   const { status, text } = usePreview(thread);
+  const isOpen = useIsOpenInPane(thread.id);
   const isUnread = thread.unreadCount > 0;
   const title = getThreadTitle(t, thread);
   const label = [title, thread.opportunity?.title, text].filter(Boolean).join(', ');
@@ -46,8 +49,10 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
       aria-label={
         isUnread ? t('common.withUnread', { label, value: thread.unreadCount }) : undefined
       }
+      accessibilityState={{ selected: isOpen }}
       onPress={() => openScreen('Thread', { id: thread.id })}
     >
+      {isOpen && <RowHighlight />}
       <Row gap="md" paddingHorizontal="lg" paddingVertical="md">
         <ThreadAvatar thread={thread} size={48} />
         <Column flex={1}>
