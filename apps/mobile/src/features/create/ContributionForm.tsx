@@ -58,7 +58,12 @@ export function ContributionForm({
         footer={<FormActions {...props} hasPendingPick={pendingPickCount > 0} />}
       >
         <InputAccessoryScope>
-          <Column gap="xl" style={form.formState.isSubmitting && styles.submitting}>
+          {/* A change of pointerEvents would otherwise reparent the native inputs and drop their focus. */}
+          <Column
+            collapsable={false}
+            gap="xl"
+            style={form.formState.isSubmitting && styles.submitting}
+          >
             <PendingPickContext value={changePendingPickCount}>
               {fields.map((name) => (
                 <ContentField

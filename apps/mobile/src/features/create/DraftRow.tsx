@@ -17,7 +17,7 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
   const { openScreen } = useNavigator();
   const dispatch = useAppDispatch();
   const confirmAction = useConfirm();
-  const { title, subtitle, hasFailedUpload, isPublishing } = useDraftSummary(draft);
+  const { title, subtitle, hasFailure, isPublishing } = useDraftSummary(draft);
   const { type } = draft.values;
 
   async function confirmDeletion() {
@@ -34,8 +34,8 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
     <Row>
       <Column flex={1}>
         <ListRow
-          icon={hasFailedUpload ? 'alert-circle-outline' : CONTRIBUTION_ICONS[type]}
-          iconColor={hasFailedUpload ? 'danger' : 'accent'}
+          icon={hasFailure ? 'alert-circle-outline' : CONTRIBUTION_ICONS[type]}
+          iconColor={hasFailure ? 'danger' : 'accent'}
           title={title}
           subtitle={subtitle}
           trailing={null}

@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { AppState } from 'react-native';
 
 import { setServerReachable } from '../../store/connectivitySlice';
 import { pressDialogButton } from '../../testing/dialog';
@@ -8,7 +9,7 @@ import { buildDraft } from '../../testing/factories/draft';
 import { buildAttachment, buildMedia } from '../../testing/factories/media';
 import { fillField, pressButton } from '../../testing/interactions';
 import { receiveUrl } from '../../testing/links';
-import { mockNetworkError, mockSuccess } from '../../testing/mockApi';
+import { mockError, mockNetworkError, mockSuccess } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { closeApp, renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 import { buildUploadError } from '../../testing/services/files';
@@ -92,6 +93,18 @@ describe('autosave', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: /^Why is it cold/ })).toBeOnTheScreen();
+  });
+
+  it('saves a change at once when the app enters the background', async () => {
+    const { store } = await renderScreen(['Compose', { type: 'question' }]);
+    fillField('Question', 'Why is it cold?');
+
+    act(() => {
+      for (const [, listener] of jest.spyOn(AppState, 'addEventListener').mock.calls)
+        listener('background');
+    });
+
+    expect(selectDraftCount(store.getState())).toBe(1);
   });
 
   it('stores no draft for a form with choices but no content', async () => {
@@ -248,6 +261,28 @@ describe('publish', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: /publishing…/ })).toBeDisabled();
+  });
+
+  async function refuseDraftAfterClose() {
+    const { finishUpload } = await openUploadingDraft();
+    mockError('post', '/contributions', 422, 'validation_failed', {
+      fields: { title: { code: 'required' } },
+    });
+    await pressButton('Publish');
+    await pressButton('Back');
+    finishUpload();
+  }
+
+  it('reports a field error that arrives after the form has closed', async () => {
+    await refuseDraftAfterClose();
+
+    expect(await screen.findByText(/^That wasn't published/)).toBeOnTheScreen();
+  });
+
+  it('marks a refused draft in the picker', async () => {
+    await refuseDraftAfterClose();
+
+    expect(await screen.findByText('Photo or video · publishing failed')).toBeOnTheScreen();
   });
 
   it('enables a draft whose publishing a restart interrupted', async () => {

@@ -11,6 +11,8 @@ export interface Draft {
   updatedAt: string;
   /** Set by the first publish request, which may have succeeded even if no response arrived. */
   submission?: 'current' | 'outdated';
+  /** Set by a failed publish request, and cleared by the next edit. */
+  hasPublishFailed?: boolean;
 }
 
 const draftsAdapter = createEntityAdapter<Draft>({
@@ -26,7 +28,10 @@ export const draftsSlice = createSlice({
   initialState,
   reducers: {
     /** Stores changed values, and removes a draft that has no content left. */
-    saveDraft(state, { payload: draft }: PayloadAction<Omit<Draft, 'submission'>>) {
+    saveDraft(
+      state,
+      { payload: draft }: PayloadAction<Pick<Draft, 'id' | 'values' | 'updatedAt'>>,
+    ) {
       const storedDraft = state.entities[draft.id];
       if (!hasContent(draft.values)) {
         draftsAdapter.removeOne(state, draft.id);
@@ -38,8 +43,11 @@ export const draftsSlice = createSlice({
     startPublishing(state, { payload: id }: PayloadAction<string>) {
       state.publishingIds.push(id);
     },
+    /** A successful publish request has already removed its draft. */
     finishPublishing(state, { payload: id }: PayloadAction<string>) {
       state.publishingIds = state.publishingIds.filter((publishingId) => publishingId !== id);
+      const draft = state.entities[id];
+      if (draft) draft.hasPublishFailed = true;
     },
     markDraftSubmitted(state, { payload: id }: PayloadAction<string>) {
       const draft = state.entities[id];

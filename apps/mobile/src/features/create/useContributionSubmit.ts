@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +33,8 @@ function renameErrorFields(error: unknown): unknown {
 interface SubmitOptions {
   saveValues: (values: ContributionValues) => Promise<void>;
   successMessage: string;
+  /** Reports a failure that arrives while the form is closed or covered, and its fields are hidden. */
+  failureMessage: string;
   /** Deferred while another screen covers the form, and not called once the form has closed. */
   onSaved: () => void;
 }
@@ -40,10 +42,11 @@ interface SubmitOptions {
 /** Returns the submit handler of a contribution form. */
 export function useContributionSubmit(
   form: UseFormReturn<ContributionValues>,
-  { saveValues, successMessage, onSaved }: SubmitOptions,
+  { saveValues, successMessage, failureMessage, onSaved }: SubmitOptions,
 ): () => void {
   const { t } = useTranslation();
   const showToast = useToast();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [isSaved, setIsSaved] = useState(false);
   const handleSaved = useEffectEvent(onSaved);
@@ -56,6 +59,11 @@ export function useContributionSubmit(
     try {
       await saveValues(values);
     } catch (error) {
+      if (!navigation.isFocused()) {
+        showToast(failureMessage, 'error');
+        return;
+      }
+
       if (!(error instanceof AudienceConflictError)) throw renameErrorFields(error);
       const audience = describeAudience(t, error.publishedAudience).title;
       form.setError('audience', { message: t('create.error.audienceConflict', { audience }) });

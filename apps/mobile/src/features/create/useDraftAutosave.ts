@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { AppState } from 'react-native';
 
 import { useAppDispatch } from '../../store/hooks';
 import type { ContributionValues } from './contributionValues';
@@ -7,7 +8,7 @@ import { saveDraft } from './draftsSlice';
 
 const SAVE_INTERVAL_MS = 400;
 
-/** Saves the form's changes at most once per interval, and when the form unmounts. */
+/** Saves the form's changes at most once per interval, and when the user leaves the form or the app. */
 export function useDraftAutosave(
   id: string,
   { getValues, subscribe }: UseFormReturn<ContributionValues>,
@@ -16,8 +17,7 @@ export function useDraftAutosave(
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isStopped = useRef(false);
 
-  const flushChanges = useCallback(() => {
-    if (timeout.current === undefined) return;
+  const saveForm = useCallback(() => {
     clearTimeout(timeout.current);
     timeout.current = undefined;
     if (isStopped.current) return;
@@ -27,22 +27,28 @@ export function useDraftAutosave(
   }, [dispatch, getValues, id]);
 
   useEffect(() => {
+    function flushChanges() {
+      if (timeout.current !== undefined) saveForm();
+    }
+    // Timers stop in the background, where the system can end the process.
+    const appStateSubscription = AppState.addEventListener('change', flushChanges);
     const unsubscribe = subscribe({
       formState: { values: true },
       callback: () => {
-        timeout.current ??= setTimeout(flushChanges, SAVE_INTERVAL_MS);
+        timeout.current ??= setTimeout(saveForm, SAVE_INTERVAL_MS);
       },
     });
     return () => {
+      appStateSubscription.remove();
       unsubscribe();
       flushChanges();
     };
-  }, [subscribe, flushChanges]);
+  }, [subscribe, saveForm]);
 
   /** Keeps a late change, such as an upload's result, from restoring a published draft. */
   function stopSaving() {
     isStopped.current = true;
   }
 
-  return { flushChanges, stopSaving };
+  return { saveForm, stopSaving };
 }

@@ -34,15 +34,16 @@ export function useDraftForm(params: MemberRoutes['Compose']) {
   );
   const isSaved = useAppSelector((state) => selectDraft(state, id) !== undefined);
   const form = useForm({ resolver: zodResolver(createContributionSchema(type)), defaultValues });
-  const { flushChanges, stopSaving } = useDraftAutosave(id, form);
+  const { saveForm, stopSaving } = useDraftAutosave(id, form);
 
   const submitForm = useContributionSubmit(form, {
     saveValues: async (values) => {
-      flushChanges();
+      saveForm();
       await dispatch(publishDraft(id, values));
       stopSaving();
     },
     successMessage: t('create.published'),
+    failureMessage: t('create.publishFailed'),
     onSaved: () => replaceCreateFlow('Contribution', { id }),
   });
 

@@ -14,7 +14,7 @@ function truncateText(text: string): string {
   return characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis;
 }
 
-export function useDraftSummary({ id, values, updatedAt }: Draft) {
+export function useDraftSummary({ id, values, updatedAt, hasPublishFailed = false }: Draft) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const isPublishing = useAppSelector((state) => selectIsPublishing(state, id));
@@ -23,6 +23,7 @@ export function useDraftSummary({ id, values, updatedAt }: Draft) {
   function describeStatus() {
     if (isPublishing) return t('create.draft.publishing');
     if (hasFailedUpload) return t('create.draft.uploadFailed');
+    if (hasPublishFailed) return t('create.draft.publishFailed');
     const today = dayjs();
     if (today.isSame(updatedAt, 'day'))
       return t('create.draft.editedToday', { time: formatTime(updatedAt) });
@@ -33,7 +34,7 @@ export function useDraftSummary({ id, values, updatedAt }: Draft) {
   return {
     title: truncateText(findSummaryText(values) ?? t('create.draft.untitled')),
     subtitle: `${t(`common.contributionType.${values.type}`)} · ${describeStatus()}`,
-    hasFailedUpload,
+    hasFailure: !isPublishing && (hasFailedUpload || hasPublishFailed),
     isPublishing,
   };
 }

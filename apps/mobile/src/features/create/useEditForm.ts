@@ -34,6 +34,7 @@ export function useEditForm(contribution: Contribution) {
       await dispatch(updateContribution(contribution, values));
     },
     successMessage: t('create.edit.success'),
+    failureMessage: t('create.edit.failure'),
     onSaved: () => {
       releaseGuard();
       goBack();

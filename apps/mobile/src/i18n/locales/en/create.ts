@@ -117,9 +117,14 @@ export const create = {
   },
   publish: 'Publish',
   published: 'Published',
+  publishFailed: "That wasn't published. Open its draft in Create to try again.",
   pendingUploads_one: 'Waiting for {{count}} upload to finish',
   pendingUploads_other: 'Waiting for {{count}} uploads to finish',
-  edit: { submit: 'Save changes', success: 'Changes saved' },
+  edit: {
+    submit: 'Save changes',
+    success: 'Changes saved',
+    failure: "Your changes weren't saved.",
+  },
   error: {
     summary: 'Check the marked fields.',
     url: 'Enter a web address, like example.com/page.',
@@ -134,6 +139,7 @@ export const create = {
     untitled: 'Untitled',
     publishing: 'publishing…',
     uploadFailed: 'upload failed',
+    publishFailed: 'publishing failed',
     editedToday: 'edited {{time}}',
     editedYesterday: 'edited yesterday',
     editedOn: 'edited {{date}}',

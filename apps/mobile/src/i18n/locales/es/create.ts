@@ -120,9 +120,14 @@ export const create: typeof english = {
   },
   publish: 'Publicar',
   published: 'Publicado',
+  publishFailed: 'No se publicó. Abre el borrador en Crear para intentarlo de nuevo.',
   pendingUploads_one: 'Esperando a que termine {{count}} subida',
   pendingUploads_other: 'Esperando a que terminen {{count}} subidas',
-  edit: { submit: 'Guardar cambios', success: 'Cambios guardados' },
+  edit: {
+    submit: 'Guardar cambios',
+    success: 'Cambios guardados',
+    failure: 'Tus cambios no se guardaron.',
+  },
   error: {
     summary: 'Revisa los campos marcados.',
     url: 'Escribe una dirección web, como example.com/pagina.',
@@ -137,6 +142,7 @@ export const create: typeof english = {
     untitled: 'Sin título',
     publishing: 'publicando…',
     uploadFailed: 'falló la subida',
+    publishFailed: 'no se pudo publicar',
     editedToday: 'último cambio: {{time}}',
     editedYesterday: 'último cambio: ayer',
     editedOn: 'último cambio: {{date}}',
