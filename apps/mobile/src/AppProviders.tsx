@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { useCalendars, useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
@@ -13,6 +13,7 @@ import { ConfirmProvider } from './components/ConfirmDialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastProvider } from './components/Toast';
 import { i18n, pickLanguage } from './i18n/i18n';
+import { Uses24HourClockContext } from './i18n/useFormat';
 import { type Services, ServicesContext } from './services/services';
 import { useAppSelector } from './store/hooks';
 import type { AppStore } from './store/types';
@@ -47,12 +48,13 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
   );
 }
 
-/** Applies the chosen appearance and language, or the device's. */
+/** Applies the chosen appearance and language, or the device's, and the device's clock setting. */
 function PreferencesProvider({ children }: { children: ReactNode }) {
   const preferences = useAppSelector((state) => state.preferences);
   const { appearance } = preferences;
   const deviceColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const deviceLanguage = pickLanguage(useLocales().map((locale) => locale.languageCode));
+  const [{ uses24hourClock }] = useCalendars();
   const colorScheme = appearance === 'system' ? deviceColorScheme : appearance;
   const language = preferences.language === 'system' ? deviceLanguage : preferences.language;
 
@@ -74,7 +76,7 @@ function PreferencesProvider({ children }: { children: ReactNode }) {
     <I18nextProvider i18n={i18n}>
       <ColorSchemeContext value={colorScheme}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-        {children}
+        <Uses24HourClockContext value={uses24hourClock === true}>{children}</Uses24HourClockContext>
       </ColorSchemeContext>
     </I18nextProvider>
   );

@@ -1,19 +1,25 @@
 import 'dayjs/locale/es';
 
 import dayjs from 'dayjs';
-import localizedFormat from 'dayjs/plugin/localizedFormat';
+import { getCalendars } from 'expo-localization';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-
-dayjs.extend(localizedFormat);
 
 type Instant = string | number | Date;
 
+const NOON_HOUR = 12;
 const DAYS_PER_WEEK = 7;
 const MINOR_UNITS_PER_MAJOR = 100;
 
-export function createFormatters(t: TFunction, language: string) {
+/** The device's clock setting. A context avoids one native subscription per formatted value. */
+export const Uses24HourClockContext = createContext(false);
+
+export function createFormatters(
+  t: TFunction,
+  language: string,
+  uses24HourClock = getCalendars()[0].uses24hourClock === true,
+) {
   const localize = (instant: Instant) => dayjs(instant).locale(language);
 
   /** "1,240" */
@@ -35,8 +41,14 @@ export function createFormatters(t: TFunction, language: string) {
   const formatMoney = (amountMinor: number, currency: string) =>
     t('common.number.money', { value: amountMinor / MINOR_UNITS_PER_MAJOR, currency });
 
-  /** "6:00 PM" */
-  const formatTime = (instant: Instant) => localize(instant).format('LT');
+  /** "6:00 PM" or "18:00" */
+  function formatTime(instant: Instant) {
+    const date = dayjs(instant);
+    if (uses24HourClock) return date.format('HH:mm');
+    return t(date.hour() < NOON_HOUR ? 'common.time.am' : 'common.time.pm', {
+      time: date.format('h:mm'),
+    });
+  }
 
   /** "24 Jan", with the year if it is not the current one. */
   function formatDate(instant: Instant) {
@@ -86,8 +98,12 @@ export function createFormatters(t: TFunction, language: string) {
   };
 }
 
-/** Returns number and date formatters for the current language and the device's time zone. */
+/** Returns number and date formatters for the current language and the device's time zone and clock. */
 export function useFormat() {
   const { t, i18n } = useTranslation();
-  return useMemo(() => createFormatters(t, i18n.language), [t, i18n.language]);
+  const uses24HourClock = use(Uses24HourClockContext);
+  return useMemo(
+    () => createFormatters(t, i18n.language, uses24HourClock),
+    [t, i18n.language, uses24HourClock],
+  );
 }

@@ -20,6 +20,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual<object>('expo-linking'),
   createURL: () => 'goodturn://',
 }));
+jest.mock('expo-localization', () => jest.requireActual<object>('./modules/expoLocalization'));
 jest.mock('expo-video', () => jest.requireActual<object>('./modules/expoVideo'));
 jest.mock('expo-image-picker', () => jest.requireActual<object>('./modules/expoImagePicker'));
 

@@ -95,6 +95,8 @@ export const common = {
     money: '{{value, currency}}',
   },
   time: {
+    am: '{{time}} AM',
+    pm: '{{time}} PM',
     now: 'now',
     today: 'Today',
     yesterday: 'Yesterday',

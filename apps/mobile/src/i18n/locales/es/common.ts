@@ -97,6 +97,8 @@ export const common: typeof english = {
     money: '{{value, currency}}',
   },
   time: {
+    am: '{{time}} a. m.',
+    pm: '{{time}} p. m.',
     now: 'ahora',
     today: 'Hoy',
     yesterday: 'Ayer',

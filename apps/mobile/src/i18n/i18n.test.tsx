@@ -1,10 +1,15 @@
+import { screen } from '@testing-library/react-native';
+
+import { Text } from '../components/Text';
+import { getCalendars } from '../testing/modules/expoLocalization';
+import { renderComponent } from '../testing/renderComponent';
 import { i18n, LANGUAGES, pickLanguage } from './i18n';
-import { createFormatters } from './useFormat';
+import { createFormatters, useFormat } from './useFormat';
 
 /** Returns the English and the Spanish text, with ordinary spaces for non-breaking ones. */
 function formatInEachLanguage(format: (formatters: ReturnType<typeof createFormatters>) => string) {
   return LANGUAGES.map((language) =>
-    format(createFormatters(i18n.getFixedT(language), language)).replace(/\s/g, ' '),
+    format(createFormatters(i18n.getFixedT(language), language, false)).replace(/\s/g, ' '),
   );
 }
 
@@ -38,11 +43,11 @@ describe('dates', () => {
   afterEach(() => jest.useRealTimers());
 
   it.each([
-    ['2027-01-15T18:00Z', ['Tomorrow, 6:00 PM', 'Mañana, 18:00']],
-    ['2027-01-13T23:59Z', ['Yesterday, 11:59 PM', 'Ayer, 23:59']],
-    ['2027-01-11T09:05Z', ['Monday, 9:05 AM', 'lunes, 9:05']],
-    ['2027-01-24T18:00Z', ['24 Jan, 6:00 PM', '24 ene, 18:00']],
-    ['2026-12-24T18:00Z', ['24 Dec 2026, 6:00 PM', '24 dic 2026, 18:00']],
+    ['2027-01-15T18:00Z', ['Tomorrow, 6:00 PM', 'Mañana, 6:00 p. m.']],
+    ['2027-01-13T23:59Z', ['Yesterday, 11:59 PM', 'Ayer, 11:59 p. m.']],
+    ['2027-01-11T09:05Z', ['Monday, 9:05 AM', 'lunes, 9:05 a. m.']],
+    ['2027-01-24T18:00Z', ['24 Jan, 6:00 PM', '24 ene, 6:00 p. m.']],
+    ['2026-12-24T18:00Z', ['24 Dec 2026, 6:00 PM', '24 dic 2026, 6:00 p. m.']],
   ])('writes %s as %j', (instant, expectedTexts) => {
     const texts = formatInEachLanguage(({ formatDateTime }) => formatDateTime(instant));
 
@@ -56,6 +61,23 @@ describe('dates', () => {
     ['2027-01-07T12:00Z', ['7 Jan', '7 ene']],
   ])('writes the age of %s as %j', (instant, expectedTexts) => {
     expect(formatInEachLanguage(({ formatAge }) => formatAge(instant))).toEqual(expectedTexts);
+  });
+});
+
+describe('clock setting', () => {
+  function EveningTime() {
+    return <Text>{useFormat().formatTime('2027-01-14T18:05Z')}</Text>;
+  }
+
+  it.each([
+    [true, '18:05'],
+    [false, '6:05 PM'],
+  ])('with uses24hourClock %s writes %s', async (uses24hourClock, expectedText) => {
+    getCalendars.mockReturnValue([{ uses24hourClock }]);
+
+    await renderComponent(<EveningTime />);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 });
 
