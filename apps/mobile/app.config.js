@@ -1,4 +1,4 @@
-const LINK_PATH_PREFIXES = ['/c/', '/u/'];
+const LINK_PATH_PREFIXES = ['/c/', '/g/', '/l/', '/u/'];
 
 /** Adds the settings that depend on APP_DOMAIN, the host of the server's PUBLIC_BASE_URL, to app.json. */
 module.exports = function addDomainSettings({ config }) {

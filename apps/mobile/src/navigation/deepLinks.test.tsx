@@ -11,6 +11,7 @@ import { buildAccount } from '../testing/factories/user';
 import { receiveUrl } from '../testing/links';
 import { mockRoute, mockSuccess } from '../testing/mockApi';
 import { renderApp } from '../testing/renderScreen';
+import { parseSharedLink } from './linking';
 
 const LINKED_TITLE = 'Is a heat pump worth it?';
 const OTHER_TITLE = 'Which glue suits oak?';
@@ -166,3 +167,14 @@ it.each(['goodturn://settings/delete', 'goodturn://c/not-an-id', 'goodturn://u/%
     expect(await findDiscoverTab()).toBeVisible();
   },
 );
+
+it.each([
+  ['g', 'Community'],
+  ['l', 'LiveRoom'],
+])('resolves /%s/ID to %s', (prefix, name) => {
+  const id = crypto.randomUUID();
+
+  const route = parseSharedLink(`https://goodturn.example.com/${prefix}/${id}`);
+
+  expect(route).toMatchObject({ name, params: { id } });
+});

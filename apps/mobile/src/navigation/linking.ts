@@ -4,7 +4,7 @@ import { getInitialURL } from 'expo-linking';
 import type { RootRoutes } from './routes';
 
 const APP_PREFIX = 'goodturn://';
-const SHARED_PATH_PATTERN = /(?:^|\/)((?:c|communities|live)\/[\da-f-]{36}|u\/\w{3,20})\/?$/;
+const SHARED_PATH_PATTERN = /(?:^|\/)((?:c|g|l|communities|live)\/[\da-f-]{36}|u\/\w{3,20})\/?$/;
 
 /**
  * Returns the path of a link that people can share, with any scheme or host: the system passes the
@@ -58,7 +58,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Create: 'create',
       EditContribution: 'c/:id/edit',
       OwnOpportunities: 'opportunities',
-      Community: 'communities/:id',
+      Community: { path: 'communities/:id', alias: ['g/:id'] },
       CreateCommunity: 'create/community',
       ManageCommunity: 'communities/:id/manage',
       CommunitySettings: 'communities/:id/settings',
@@ -84,7 +84,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Payouts: 'studio/payouts',
       ReviewCreators: 'review/creators',
       ReviewPayouts: 'review/payouts',
-      LiveRoom: 'live/:id',
+      LiveRoom: { path: 'live/:id', alias: ['l/:id'] },
       LiveForm: 'create/live',
       HostedLives: 'studio/lives',
       Settings: 'settings',
