@@ -1,15 +1,13 @@
-import { Children, type ReactElement } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from './Layout';
 
-/** Two buttons of equal width, which stack when their labels do not fit on one line. */
-export function ButtonRow({ children }: { children: ReactElement[] }) {
+/** One or two buttons of equal width, which stack when their labels do not fit on one line. */
+export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <Row gap="sm" wrap>
-      {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
-      ))}
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
     </Row>
   );
 }

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles } from '../theme/theme';
 import { radius } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -62,10 +63,7 @@ export function FieldFrame({ isFocused, isInvalid, style, ...props }: FieldFrame
 
 /** Shows and announces a validation message. Renders nothing without one. */
 export function FieldError({ message }: { message?: string }) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row role="alert" gap="xs">

@@ -17,6 +17,8 @@ interface UserLineProps {
   avatarSize?: number;
   /** Defaults to opening the profile. */
   onPress?: () => void;
+  /** Set on a row whose profile is open in the detail pane. */
+  isSelected?: boolean;
   /** Controls at the end of the line. */
   children?: ReactNode;
 }
@@ -27,12 +29,14 @@ export function UserLine({
   caption = `@${user.handle}`,
   avatarSize,
   onPress,
+  isSelected,
   children,
 }: UserLineProps) {
   const { openScreen } = useNavigator();
   return (
     <Row gap="sm">
       <Touchable
+        accessibilityState={{ selected: isSelected }}
         onPress={onPress ?? (() => openScreen('UserProfile', { id: user.id }))}
         style={styles.user}
       >
