@@ -53,12 +53,24 @@ async function saveLargeTextScreenshot(page: Page, name: string) {
   await style.evaluate((element: Element) => element.remove());
 }
 
+function setDeviceLanguage(page: Page, languageTag: string) {
+  return page.evaluate((tag) => {
+    Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, languageTag);
+}
+
+/** Spanish has the longer labels, so it is saved at the smallest size. */
+async function saveSpanishScreenshot(page: Page, name: string) {
+  await setDeviceLanguage(page, 'es-ES');
+  await saveScreenshot(page, 'spanish', name);
+  await setDeviceLanguage(page, 'en-US');
+}
+
 async function checkAccessibility(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    // On a phone, aria-hidden also takes a covered screen out of the focus order.
-    .disableRules('aria-hidden-focus')
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -90,6 +102,7 @@ export async function captureScreen(page: Page, name: string) {
         await checkAccessibility(page, `${name} (${colorScheme})`);
     }
   }
+  if (isPhone) await saveSpanishScreenshot(page, name);
   await emulateDevice(page, devices[0]);
   await page.emulateMedia({ colorScheme: 'dark' });
   if (isPhone) await saveLargeTextScreenshot(page, name);

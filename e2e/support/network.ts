@@ -1,15 +1,27 @@
 import type { Page } from '@playwright/test';
 
 import type { ErrorCode } from '../../apps/mobile/src/api/generated';
+import { REQUEST_TIMEOUT_MS } from '../../apps/mobile/src/api/requestTimeout';
 import { API_URL } from './environment';
 
 function matchPath(path: string) {
   return (url: URL) => url.origin === API_URL && url.pathname === path;
 }
 
+/** Runs in the page. A held request would otherwise time out during a slow capture. */
+function disableTimers(disabledDelayMs: number) {
+  const startTimer = window.setTimeout.bind(window);
+  Object.assign(window, {
+    setTimeout: (handler: TimerHandler, delayMs?: number, ...parameters: unknown[]) =>
+      delayMs === disabledDelayMs ? 0 : startTimer(handler, delayMs, ...parameters),
+  });
+}
+
 /** Leaves requests to an API path unanswered, for loading and submitting states. */
-export function holdRequests(page: Page, path: string) {
-  return page.route(matchPath(path), () => undefined);
+export async function holdRequests(page: Page, path: string) {
+  await page.addInitScript(disableTimers, REQUEST_TIMEOUT_MS);
+  await page.evaluate(disableTimers, REQUEST_TIMEOUT_MS);
+  await page.route(matchPath(path), () => undefined);
 }
 
 /** Answers requests to an API path with an error. */

@@ -15,8 +15,7 @@ import {
   type RequestError,
   toRequestError,
 } from './errors';
-
-const REQUEST_TIMEOUT_MS = 20_000;
+import { REQUEST_TIMEOUT_MS } from './requestTimeout';
 
 const SESSION_ENDING_ENDPOINTS = ['signOut', 'deleteAccount'];
 
