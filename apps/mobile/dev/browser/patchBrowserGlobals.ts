@@ -1,4 +1,5 @@
-import { Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 /** Fills the gaps between react-native-web and React Native that the app runs into. */
 export function patchBrowserGlobals() {
@@ -12,6 +13,12 @@ export function patchBrowserGlobals() {
       window.addEventListener(eventType, () => connection.dispatchEvent(new Event('change')));
     }
   }
+
+  // As on a phone, an inactive tab leaves the focus order instead of staying behind the active one.
+  enableScreens();
+
+  // A page cannot move a screen reader's cursor without also moving the keyboard focus.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
   // A page has no system dialogs to recolor.
   Object.assign(Appearance, { setColorScheme: () => undefined });

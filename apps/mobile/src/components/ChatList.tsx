@@ -8,6 +8,7 @@ import { createStyles } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { useTabIndex } from './InertView';
 import type { PagedQuery } from './PagedList';
 
 /** Within this many points of the end, the list counts as scrolled to the bottom. */
@@ -45,6 +46,7 @@ export function ChatList<Row extends { id: string }>({
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
+  const tabIndex = useTabIndex();
   const listRef = useRef<FlashListRef<Row>>(null);
   const previousOffset = useRef(0);
   const isDragging = useRef(false);
@@ -84,7 +86,7 @@ export function ChatList<Row extends { id: string }>({
         ref={listRef}
         testID="chat-list"
         // tabIndex lets a hardware keyboard scroll rows that have no controls.
-        tabIndex={0}
+        tabIndex={tabIndex}
         data={rows}
         keyExtractor={({ id }) => id}
         // A list without older pages drops its oldest rows, and that correction resembles a scroll up.

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { ColorSchemeContext, useColors } from '../theme/theme';
 import { controlText } from '../theme/tokens';
+import { useTabIndex } from './InertView';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,6 +14,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ style, ...props }: InputProps) {
   const colors = useColors();
   const colorScheme = use(ColorSchemeContext);
+  const tabIndex = useTabIndex();
   const isInSheet = useBottomSheetInternal(true) !== null;
   // BottomSheetTextInput forwards its ref to a TextInput but declares another ref type.
   const Component = (isInSheet ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
@@ -22,6 +24,7 @@ export function Input({ style, ...props }: InputProps) {
       cursorColor={colors.accent}
       keyboardAppearance={colorScheme}
       textAlignVertical={props.multiline ? 'top' : 'center'}
+      tabIndex={tabIndex}
       {...props}
       style={[controlText.input, { minWidth: 0, color: colors.textPrimary }, style]}
     />

@@ -7,6 +7,7 @@ import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { isServerError } from '../api/errors';
 import { useColors } from '../theme/theme';
 import { ErrorState, InlineError } from './ErrorState';
+import { useTabIndex } from './InertView';
 import type { QueryResult } from './QueryView';
 import { RowsSkeleton } from './Skeleton';
 import { useNextPage } from './useNextPage';
@@ -68,6 +69,7 @@ export function PagedRows<Row extends { id: string }>({
 }: PagedRowsProps<Row>) {
   const { t } = useTranslation();
   const colors = useColors();
+  const tabIndex = useTabIndex();
   const handleEndReached = useNextPage(query);
   const ownRef = useRef<FlashListRef<Row>>(null);
   const ref = listRef ?? ownRef;
@@ -95,7 +97,7 @@ export function PagedRows<Row extends { id: string }>({
       ref={ref}
       testID="paged-list"
       // tabIndex lets a hardware keyboard scroll rows that have no controls.
-      tabIndex={0}
+      tabIndex={tabIndex}
       data={uniqueRows}
       keyExtractor={getRowKey}
       refreshControl={refreshControl}

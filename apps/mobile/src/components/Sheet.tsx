@@ -8,7 +8,13 @@ import {
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  type Text as NativeText,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AccountContext } from '../hooks/useAccount';
@@ -16,10 +22,13 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStyles } from '../theme/theme';
 import { durations, GUTTER, radius, sizes, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { InertView } from './InertView';
 import { Column, Row } from './Layout';
+import { useSheetStack } from './SheetProvider';
 import { Text } from './Text';
 
 const ANIMATION = { duration: durations.medium };
+const CLOSED_INDEX = -1;
 
 interface SheetProps {
   title: string;
@@ -39,6 +48,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const account = use(AccountContext);
   const navigation = use(NavigationContext);
   const sheetRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<NativeText>(null);
+  const { isCovered } = useSheetStack();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -53,9 +64,15 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     if (sheetRef.current) onClose();
   }
 
+  function focusTitleOnOpen(index: number) {
+    if (index !== CLOSED_INDEX && titleRef.current)
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   return (
     <BottomSheetModal
       ref={sheetRef}
+      onChange={focusTitleOnOpen}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
@@ -71,16 +88,16 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       style={{ marginHorizontal: Math.max(0, (width - sizes.formColumn) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
+        <InertView
+          isInert={isCovered}
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          gap="sm"
-          style={{ paddingHorizontal: GUTTER, paddingBottom: insets.bottom + spacing.lg }}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Row justify="space-between" style={styles.titleRow}>
-            <Text role="heading" variant="title" numberOfLines={2}>
+            <Text ref={titleRef} role="heading" variant="title" numberOfLines={2}>
               {title}
             </Text>
             <IconButton
@@ -92,7 +109,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </Row>
           {/* The content keeps its account while the sheet closes after a sign-out. */}
           <AccountContext value={account}>{children}</AccountContext>
-        </Column>
+        </InertView>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -104,7 +121,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
-      disappearsOnIndex={-1}
+      disappearsOnIndex={CLOSED_INDEX}
       opacity={0.6}
       accessibilityLabel={t('common.dismiss')}
       accessibilityHint={t('common.close')}
@@ -137,5 +154,6 @@ const useStyles = createStyles((colors) => ({
     pointerEvents: 'none',
   },
   handle: { width: 36, height: 4, borderRadius: radius.full, backgroundColor: colors.border },
+  content: { gap: spacing.sm, paddingHorizontal: GUTTER },
   titleRow: { marginRight: -spacing.md },
 }));

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InertView } from './InertView';
+
 interface TabPanelsProps<Key extends string> {
   selectedKey: Key;
   panels: Record<Key, ReactNode>;
@@ -14,13 +16,13 @@ export function TabPanels<Key extends string>({ selectedKey, panels }: TabPanels
   return (
     <View style={styles.container}>
       {mountedKeys.map((key) => (
-        <View
+        <InertView
           key={key}
-          aria-hidden={key !== selectedKey}
+          isInert={key !== selectedKey}
           style={[StyleSheet.absoluteFill, key !== selectedKey && styles.hidden]}
         >
           {panels[key]}
-        </View>
+        </InertView>
       ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -9,6 +10,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 /** A nested Text does not inherit its parent's variant or color; pass them again. */

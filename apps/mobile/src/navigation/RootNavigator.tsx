@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { use } from 'react';
 
 import { api } from '../api/api';
+import { SheetProvider } from '../components/SheetProvider';
 import { CodeScreen } from '../features/auth/CodeScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
 import { GuidelinesScreen } from '../features/legal/GuidelinesScreen';
@@ -60,13 +60,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <AccountContext value={account}>
-      <NavigationContainer
-        {...deepLinkProps}
-        theme={theme}
-
-        initialState={initialState}
-      >
-        <BottomSheetModalProvider>
+      <NavigationContainer {...deepLinkProps} theme={theme} initialState={initialState}>
+        <SheetProvider>
           <RootStack.Navigator screenOptions={{ headerShown: false }}>
             {SCREENS_BY_STAGE[stage]}
             <RootStack.Group navigationKey={stage}>
@@ -74,7 +69,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
               <RootStack.Screen name="Privacy" component={PrivacyScreen} />
             </RootStack.Group>
           </RootStack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
     </AccountContext>
   );

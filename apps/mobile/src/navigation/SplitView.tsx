@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
+import { InertView } from '../components/InertView';
 import { CommunityScreen } from '../features/community/CommunityScreen';
 import { ContributionScreen } from '../features/detail/ContributionScreen';
 import { ThreadScreen } from '../features/messaging/ThreadScreen';
@@ -75,13 +76,16 @@ export function SplitView({ tab, children }: SplitViewProps) {
 
   return (
     <View style={styles.container}>
-      <View style={hasTwoPanes ? styles.listBesideDetail : styles.fill} aria-hidden={isListCovered}>
+      <InertView
+        isInert={isListCovered}
+        style={hasTwoPanes ? styles.listBesideDetail : styles.fill}
+      >
         <PaneContext value={listPane}>
           <OpenItemIdContext value={hasTwoPanes ? detailRoute?.[1].id : undefined}>
             {children}
           </OpenItemIdContext>
         </PaneContext>
-      </View>
+      </InertView>
       {detailRoute && (
         <View style={hasTwoPanes ? styles.fill : StyleSheet.absoluteFill}>
           <PaneContext value={detailPane}>

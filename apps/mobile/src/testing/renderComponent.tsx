@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '../AppProviders';
+import { SheetProvider } from '../components/SheetProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { setSession } from '../store/sessionSlice';
 import { createAppStore } from '../store/store';
@@ -17,7 +17,7 @@ export async function renderComponent(element: ReactElement, services = createMo
   await renderAsync(
     <AppProviders services={services} store={store}>
       <AccountContext value={account}>
-        <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
+        <SheetProvider>{element}</SheetProvider>
       </AccountContext>
     </AppProviders>,
   );
