@@ -11,6 +11,7 @@ import type { AppStore } from '../store/types';
 import { buildContribution } from '../testing/factories/contribution';
 import { buildDraft } from '../testing/factories/draft';
 import { buildProfile } from '../testing/factories/profile';
+import { buildReply } from '../testing/factories/reply';
 import {
   buildMessage,
   buildThread,
@@ -128,6 +129,19 @@ describe('cold start before any response', () => {
     await renderScreen(['Contribution', { id: contribution.id }], options);
 
     expect(await screen.findByText('Full text')).toBeOnTheScreen();
+  });
+
+  it('shows the replies of an item that was saved without being opened', async () => {
+    const app = await renderFeed();
+    const reply = buildReply({ body: 'Hold a cloth under the valve' });
+    mockSuccess('put', `/contributions/${contribution.id}/save`);
+    mockSuccess('get', `/contributions/${contribution.id}/replies`, { items: [reply] });
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Save' }));
+    const options = await prepareColdStart(app, reply.body);
+
+    await renderScreen(['Contribution', { id: contribution.id }], options);
+
+    expect(await screen.findByText(reply.body)).toBeOnTheScreen();
   });
 
   it('shows the Saved list', async () => {

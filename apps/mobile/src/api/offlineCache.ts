@@ -117,6 +117,7 @@ export function registerOfflineCacheListeners(startListening: StartListening) {
       const options = { subscribe: false, forceRefetch: false };
       await Promise.all([
         dispatch(api.endpoints.getContribution.initiate(meta.arg.originalArgs, options)),
+        dispatch(api.endpoints.replies.initiate(meta.arg.originalArgs, options)),
         dispatch(api.endpoints.savedContributions.initiate({}, options)),
         dispatch(api.endpoints.getProfile.initiate({ id: account.id }, options)),
       ]);
