@@ -1,5 +1,6 @@
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { api } from '../api/api';
 import { SheetProvider } from '../components/SheetProvider';
@@ -14,29 +15,32 @@ import { useAppSelector } from '../store/hooks';
 import { selectAccount } from '../store/sessionSlice';
 import type { RootState } from '../store/types';
 import { ColorSchemeContext, useColors } from '../theme/theme';
-import { memberScreens } from './memberScreens';
+import { durations } from '../theme/tokens';
+import { createMemberScreens } from './memberScreens';
 import { RootStack } from './navigators';
 import { TabNavigator } from './TabNavigator';
 import { useDeepLinks } from './useDeepLinks';
 
-const SCREENS_BY_STAGE = {
-  signedOut: (
-    <>
-      <RootStack.Screen name="SignIn" component={SignInScreen} />
-      <RootStack.Screen name="Code" component={CodeScreen} />
-    </>
-  ),
-  onboarding: <RootStack.Screen name="Onboarding" component={OnboardingScreen} />,
-  passkeyOffer: <RootStack.Screen name="PasskeyOffer" component={PasskeyOfferScreen} />,
-  member: (
-    <>
-      <RootStack.Screen name="Tabs" component={TabNavigator} />
-      {memberScreens}
-    </>
-  ),
-};
+function createScreensByStage(isMotionReduced: boolean) {
+  return {
+    signedOut: (
+      <>
+        <RootStack.Screen name="SignIn" component={SignInScreen} />
+        <RootStack.Screen name="Code" component={CodeScreen} />
+      </>
+    ),
+    onboarding: <RootStack.Screen name="Onboarding" component={OnboardingScreen} />,
+    passkeyOffer: <RootStack.Screen name="PasskeyOffer" component={PasskeyOfferScreen} />,
+    member: (
+      <>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {createMemberScreens({ isMotionReduced })}
+      </>
+    ),
+  };
+}
 
-function selectStage(state: RootState): keyof typeof SCREENS_BY_STAGE {
+function selectStage(state: RootState) {
   const account = selectAccount(state);
   if (!account) return 'signedOut';
   if (!account.isOnboarded) return 'onboarding';
@@ -48,6 +52,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const colorScheme = use(ColorSchemeContext);
   const account = useAppSelector(selectAccount);
   const stage = useAppSelector(selectStage);
+  const isMotionReduced = useReducedMotion();
+  const screensByStage = useMemo(() => createScreensByStage(isMotionReduced), [isMotionReduced]);
   const deepLinkProps = useDeepLinks(stage === 'member');
   // Keeps the stored account current; a session listener copies each response.
   api.useGetAccountQuery(undefined, { skip: !account });
@@ -62,8 +68,10 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
     <AccountContext value={account}>
       <NavigationContainer {...deepLinkProps} theme={theme} initialState={initialState}>
         <SheetProvider>
-          <RootStack.Navigator screenOptions={{ headerShown: false }}>
-            {SCREENS_BY_STAGE[stage]}
+          <RootStack.Navigator
+            screenOptions={{ headerShown: false, animationDuration: durations.long }}
+          >
+            {screensByStage[stage]}
             <RootStack.Group navigationKey={stage}>
               <RootStack.Screen name="Guidelines" component={GuidelinesScreen} />
               <RootStack.Screen name="Privacy" component={PrivacyScreen} />

@@ -53,68 +53,74 @@ import { TiersScreen } from '../features/tier/TiersScreen';
 import { WalletScreen } from '../features/wallet/WalletScreen';
 import { RootStack } from './navigators';
 
-// A native modal would cover the app's sheets and toasts on iOS, so these screens only slide up.
-const slideUp = { animation: 'slide_from_bottom' } as const;
-
-export const memberScreens = (
-  <>
-    <RootStack.Screen name="UserProfile" component={UserProfileScreen} />
-    <RootStack.Screen name="HandleProfile" component={HandleProfileScreen} />
-    <RootStack.Screen name="Followers" component={FollowersScreen} />
-    <RootStack.Screen name="Following" component={FollowingScreen} />
-    <RootStack.Screen name="Reputation" component={ReputationScreen} />
-    <RootStack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
-    <RootStack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
-    <RootStack.Screen name="Tag" component={TagScreen} />
-    <RootStack.Screen name="Contribution" component={ContributionScreen} />
-    <RootStack.Screen name="ChallengeParticipants" component={ChallengeParticipantsScreen} />
-    <RootStack.Screen name="Create" component={CreateScreen} options={slideUp} />
-    <RootStack.Screen name="Compose" component={ComposeScreen} />
-    <RootStack.Screen name="EditContribution" component={EditContributionScreen} />
-    <RootStack.Screen
-      name="MediaViewer"
-      component={MediaViewerScreen}
-      // The back swipe would compete with swiping to the previous photo.
-      options={{ animation: 'fade', gestureEnabled: false }}
-    />
-    <RootStack.Screen name="OwnOpportunities" component={OwnOpportunitiesScreen} />
-    <RootStack.Screen name="Community" component={CommunityScreen} />
-    <RootStack.Screen name="CreateCommunity" component={CreateCommunityScreen} options={slideUp} />
-    <RootStack.Screen name="ManageCommunity" component={ManageCommunityScreen} />
-    <RootStack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />
-    <RootStack.Screen name="JoinRequests" component={JoinRequestsScreen} />
-    <RootStack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
-    <RootStack.Screen name="AuditLog" component={AuditLogScreen} />
-    <RootStack.Screen name="Report" component={ReportScreen} options={slideUp} />
-    <RootStack.Screen name="Review" component={ReviewScreen} />
-    <RootStack.Screen name="ReviewReports" component={ReviewReportsScreen} />
-    <RootStack.Screen name="ReviewReport" component={ReviewReportScreen} />
-    <RootStack.Screen name="Thread" component={ThreadScreen} />
-    <RootStack.Screen name="NewThread" component={NewThreadScreen} options={slideUp} />
-    <RootStack.Screen name="ThreadDetails" component={ThreadDetailsScreen} />
-    <RootStack.Screen name="AddThreadMembers" component={AddThreadMembersScreen} />
-    <RootStack.Screen name="Wallet" component={WalletScreen} />
-    <RootStack.Screen name="UnlockedItems" component={UnlockedItemsScreen} />
-    <RootStack.Screen name="Memberships" component={MembershipsScreen} />
-    <RootStack.Screen name="JoinMembership" component={JoinMembershipScreen} />
-    <RootStack.Screen name="Tiers" component={TiersScreen} />
-    <RootStack.Screen name="TierForm" component={TierFormScreen} />
-    <RootStack.Screen name="Studio" component={StudioScreen} />
-    <RootStack.Screen name="LockedContent" component={LockedContentScreen} />
-    <RootStack.Screen name="EditAccess" component={EditAccessScreen} />
-    <RootStack.Screen name="Earnings" component={EarningsScreen} />
-    <RootStack.Screen name="Payouts" component={PayoutsScreen} />
-    <RootStack.Screen name="ReviewCreators" component={ReviewCreatorsScreen} />
-    <RootStack.Screen name="ReviewPayouts" component={ReviewPayoutsScreen} />
-    <RootStack.Screen name="LiveRoom" component={LiveRoomScreen} options={slideUp} />
-    <RootStack.Screen name="LiveForm" component={LiveFormScreen} />
-    <RootStack.Screen name="HostedLives" component={HostedLivesScreen} />
-    <RootStack.Screen name="Settings" component={SettingsScreen} />
-    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
-    <RootStack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-    <RootStack.Screen name="Passkeys" component={PasskeysScreen} />
-    <RootStack.Screen name="Devices" component={DevicesScreen} />
-    <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-  </>
-);
+export function createMemberScreens({ isMotionReduced }: { isMotionReduced: boolean }) {
+  // A native modal would cover the app's sheets and toasts on iOS, so these screens only slide up.
+  // iOS does not apply Reduce Motion to a custom transition.
+  const slideUp = { animation: isMotionReduced ? 'fade' : 'slide_from_bottom' } as const;
+  return (
+    <>
+      <RootStack.Screen name="UserProfile" component={UserProfileScreen} />
+      <RootStack.Screen name="HandleProfile" component={HandleProfileScreen} />
+      <RootStack.Screen name="Followers" component={FollowersScreen} />
+      <RootStack.Screen name="Following" component={FollowingScreen} />
+      <RootStack.Screen name="Reputation" component={ReputationScreen} />
+      <RootStack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+      <RootStack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+      <RootStack.Screen name="Tag" component={TagScreen} />
+      <RootStack.Screen name="Contribution" component={ContributionScreen} />
+      <RootStack.Screen name="ChallengeParticipants" component={ChallengeParticipantsScreen} />
+      <RootStack.Screen name="Create" component={CreateScreen} options={slideUp} />
+      <RootStack.Screen name="Compose" component={ComposeScreen} />
+      <RootStack.Screen name="EditContribution" component={EditContributionScreen} />
+      <RootStack.Screen
+        name="MediaViewer"
+        component={MediaViewerScreen}
+        // The back swipe would compete with swiping to the previous photo.
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <RootStack.Screen name="OwnOpportunities" component={OwnOpportunitiesScreen} />
+      <RootStack.Screen name="Community" component={CommunityScreen} />
+      <RootStack.Screen
+        name="CreateCommunity"
+        component={CreateCommunityScreen}
+        options={slideUp}
+      />
+      <RootStack.Screen name="ManageCommunity" component={ManageCommunityScreen} />
+      <RootStack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />
+      <RootStack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+      <RootStack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+      <RootStack.Screen name="AuditLog" component={AuditLogScreen} />
+      <RootStack.Screen name="Report" component={ReportScreen} options={slideUp} />
+      <RootStack.Screen name="Review" component={ReviewScreen} />
+      <RootStack.Screen name="ReviewReports" component={ReviewReportsScreen} />
+      <RootStack.Screen name="ReviewReport" component={ReviewReportScreen} />
+      <RootStack.Screen name="Thread" component={ThreadScreen} />
+      <RootStack.Screen name="NewThread" component={NewThreadScreen} options={slideUp} />
+      <RootStack.Screen name="ThreadDetails" component={ThreadDetailsScreen} />
+      <RootStack.Screen name="AddThreadMembers" component={AddThreadMembersScreen} />
+      <RootStack.Screen name="Wallet" component={WalletScreen} />
+      <RootStack.Screen name="UnlockedItems" component={UnlockedItemsScreen} />
+      <RootStack.Screen name="Memberships" component={MembershipsScreen} />
+      <RootStack.Screen name="JoinMembership" component={JoinMembershipScreen} />
+      <RootStack.Screen name="Tiers" component={TiersScreen} />
+      <RootStack.Screen name="TierForm" component={TierFormScreen} />
+      <RootStack.Screen name="Studio" component={StudioScreen} />
+      <RootStack.Screen name="LockedContent" component={LockedContentScreen} />
+      <RootStack.Screen name="EditAccess" component={EditAccessScreen} />
+      <RootStack.Screen name="Earnings" component={EarningsScreen} />
+      <RootStack.Screen name="Payouts" component={PayoutsScreen} />
+      <RootStack.Screen name="ReviewCreators" component={ReviewCreatorsScreen} />
+      <RootStack.Screen name="ReviewPayouts" component={ReviewPayoutsScreen} />
+      <RootStack.Screen name="LiveRoom" component={LiveRoomScreen} options={slideUp} />
+      <RootStack.Screen name="LiveForm" component={LiveFormScreen} />
+      <RootStack.Screen name="HostedLives" component={HostedLivesScreen} />
+      <RootStack.Screen name="Settings" component={SettingsScreen} />
+      <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+      <RootStack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <RootStack.Screen name="Passkeys" component={PasskeysScreen} />
+      <RootStack.Screen name="Devices" component={DevicesScreen} />
+      <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </>
+  );
+}

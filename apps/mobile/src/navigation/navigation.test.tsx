@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { setWindowSize, TABLET_LANDSCAPE_SIZE, TABLET_PORTRAIT_SIZE } from '../testing/device';
 import { pressDialogButton } from '../testing/dialog';
@@ -10,7 +11,17 @@ import { pressButton, pressTab, pressText } from '../testing/interactions';
 import { mockDelayed, mockSuccess } from '../testing/mockApi';
 import { renderScreen, renderTab } from '../testing/renderScreen';
 
+jest.mock('react-native-reanimated/lib/module/hook/useReducedMotion');
+
 describe('stack', () => {
+  it('fades a screen in instead of sliding it up if motion is reduced', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+
+    await renderScreen(['Create']);
+
+    expect(screen.UNSAFE_queryAllByProps({ stackAnimation: 'fade' })).not.toHaveLength(0);
+  });
+
   it('opens one screen for a double tap', async () => {
     await renderScreen(['Settings']);
     const row = screen.getByRole('button', { name: /Community guidelines/ });
