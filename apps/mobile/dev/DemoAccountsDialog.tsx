@@ -1,20 +1,17 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-
+import { Dialog } from '../src/components/Dialog';
 import { FieldError } from '../src/components/Field';
 import { IconButton } from '../src/components/IconButton';
-import { Card, Row } from '../src/components/Layout';
+import { Column, Row } from '../src/components/Layout';
 import { ListRow } from '../src/components/ListRow';
 import { RowsSkeleton } from '../src/components/Skeleton';
 import { Text } from '../src/components/Text';
 import { useAppDispatch } from '../src/store/hooks';
 import { startSession } from '../src/store/session';
-import { fixedColors } from '../src/theme/colors';
-import { radius, spacing } from '../src/theme/tokens';
 import { devApi } from './devApi';
 
 const TITLE = 'Demo accounts';
 
-/** A Modal, because a Sheet requires the navigator, and dev overlays render outside it. */
+/** A Dialog, because a Sheet requires the navigator, and dev overlays render outside it. */
 export function DemoAccountsDialog({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
   const accounts = devApi.useListDemoAccountsQuery(undefined);
@@ -26,42 +23,28 @@ export function DemoAccountsDialog({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={TITLE}
-      onRequestClose={onClose}
-    >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
-        <Card gap="xs" style={styles.dialog}>
-          <Row justify="space-between">
-            <Text role="heading" variant="title">
-              {TITLE}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          {(accounts.isError || session.isError) && (
-            <FieldError message="The dev server did not answer. It may still be starting." />
-          )}
-          {accounts.isLoading && <RowsSkeleton />}
-          {accounts.data?.map(({ email, displayName, role }) => (
-            <ListRow
-              key={email}
-              title={displayName}
-              subtitle={role}
-              isDisabled={session.isLoading}
-              onPress={() => void signIn(email)}
-            />
-          ))}
-        </Card>
-      </ScrollView>
-    </Modal>
+    <Dialog label={TITLE} onDismiss={onClose}>
+      <Column gap="xs">
+        <Row justify="space-between">
+          <Text role="heading" variant="title">
+            {TITLE}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        {(accounts.isError || session.isError) && (
+          <FieldError message="The dev server did not answer. It may still be starting." />
+        )}
+        {accounts.isLoading && <RowsSkeleton />}
+        {accounts.data?.map(({ email, displayName, role }) => (
+          <ListRow
+            key={email}
+            title={displayName}
+            subtitle={role}
+            isDisabled={session.isLoading}
+            onPress={() => void signIn(email)}
+          />
+        ))}
+      </Column>
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { backgroundColor: fixedColors.backdrop },
-  centered: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
-  dialog: { width: '100%', maxWidth: 380, alignSelf: 'center', borderRadius: radius.sheet },
-});

@@ -1,16 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Account, PurchaseInput } from '../src/api/generated';
 import { Button } from '../src/components/Button';
-import { Card, Column } from '../src/components/Layout';
+import { Dialog } from '../src/components/Dialog';
+import { Column } from '../src/components/Layout';
 import { Text } from '../src/components/Text';
 import type { Billing, BillingProduct } from '../src/services/billing';
 import type { TokenStore } from '../src/services/tokenStore';
-import { fixedColors } from '../src/theme/colors';
-import { createStyles } from '../src/theme/theme';
-import { radius } from '../src/theme/tokens';
 
 const PRODUCTS: BillingProduct[] = [
   { productId: 'coins_20', displayPrice: '$2.99' },
@@ -78,7 +76,6 @@ export function createFakeBilling(apiUrl: string, tokenStore: TokenStore): Billi
 
 /** Replaces the store's payment sheet with a choice of its three outcomes. */
 export function FakeBillingPrompt() {
-  const styles = useStyles();
   const [prompt, setPrompt] = useState<PurchasePrompt | null>(null);
 
   useEffect(() => {
@@ -95,39 +92,18 @@ export function FakeBillingPrompt() {
 
   if (!prompt) return null;
   return (
-    <Modal
-      transparent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label="Test store"
-      onRequestClose={() => selectOutcome('cancel')}
-    >
-      <Column flex={1} align="center" justify="center" padding="xxl" style={styles.backdrop}>
-        <Card padding="xl" style={styles.prompt}>
-          <Text role="heading" variant="title">
-            Test store
-          </Text>
-          <Text color="textSecondary">
-            {`${prompt.product.productId} for ${prompt.product.displayPrice}. No money is charged.`}
-          </Text>
-          <Button label="Complete purchase" onPress={() => selectOutcome('success')} />
-          <Button
-            label="Fail purchase"
-            variant="outline"
-            onPress={() => selectOutcome('failure')}
-          />
-          <Button label="Cancel" variant="text" onPress={() => selectOutcome('cancel')} />
-        </Card>
+    <Dialog label="Test store" onDismiss={() => selectOutcome('cancel')}>
+      <Column gap="md">
+        <Text role="heading" variant="title">
+          Test store
+        </Text>
+        <Text color="textSecondary">
+          {`${prompt.product.productId} for ${prompt.product.displayPrice}. No money is charged.`}
+        </Text>
+        <Button label="Complete purchase" onPress={() => selectOutcome('success')} />
+        <Button label="Fail purchase" variant="outline" onPress={() => selectOutcome('failure')} />
+        <Button label="Cancel" variant="text" onPress={() => selectOutcome('cancel')} />
       </Column>
-    </Modal>
+    </Dialog>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  backdrop: { backgroundColor: fixedColors.backdrop },
-  prompt: {
-    width: '100%',
-    maxWidth: 380,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.surfaceRaised,
-  },
-}));

@@ -1,12 +1,8 @@
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { fixedColors } from '../theme/colors';
-import { createStyles } from '../theme/theme';
-import { durations, radius, spacing } from '../theme/tokens';
 import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -60,62 +56,26 @@ function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
-      <Animated.View entering={FadeIn.duration(durations.short)} style={styles.backdrop}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.centered}
-        >
-          <Column
-            role="alertdialog"
-            testID="confirm-dialog"
-            aria-label={title}
-            gap="xl"
-            padding="xl"
-            style={styles.dialog}
-          >
-            <Column gap="sm">
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              <Text color="textSecondary">{description}</Text>
-            </Column>
-            <Column gap="sm">
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                onPress={() => onAnswer(true)}
-              />
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant="outline"
-                onPress={() => onAnswer(false)}
-              />
-            </Column>
-          </Column>
-        </ScrollView>
-      </Animated.View>
-    </Modal>
+    <Dialog label={title} testID="confirm-dialog" onDismiss={() => onAnswer(false)}>
+      <Column gap="sm">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="textSecondary">{description}</Text>
+      </Column>
+      <Column gap="sm">
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="outline"
+          onPress={() => onAnswer(false)}
+        />
+      </Column>
+    </Dialog>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: fixedColors.backdrop },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
-  dialog: {
-    width: '100%',
-    maxWidth: 380,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.surfaceRaised,
-  },
-}));
