@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { Button } from './Button';
@@ -7,7 +7,7 @@ import { IconDisc } from './IconDisc';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   iconColor?: ColorName;
   title: string;
@@ -15,21 +15,31 @@ interface EmptyStateProps {
   action?: { label: string; onPress: () => void; isLoading?: boolean };
 }
 
+/** Takes its parent's free height, and sits a third of the way down it. */
 export function EmptyState({ icon, iconColor, title, description, action }: EmptyStateProps) {
   return (
-    <Column align="center" gap="md" padding="xxl">
-      <IconDisc icon={icon} color={iconColor} size={64} />
-      <Column gap="xs" style={styles.text}>
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {description}
-        </Text>
+    <View style={styles.container}>
+      <View style={styles.spaceAbove} />
+      <Column align="center" gap="md" padding="xxl">
+        <IconDisc icon={icon} color={iconColor} size={64} />
+        <Column gap="xs" style={styles.text}>
+          <Text role="heading" variant="title" isCentered>
+            {title}
+          </Text>
+          <Text color="textSecondary" isCentered>
+            {description}
+          </Text>
+        </Column>
+        {action && <Button size="pill" {...action} />}
       </Column>
-      {action && <Button size="pill" {...action} />}
-    </Column>
+      <View style={styles.spaceBelow} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ text: { width: '100%', maxWidth: 340 } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  spaceAbove: { flexGrow: 1 },
+  spaceBelow: { flexGrow: 2 },
+  text: { width: '100%', maxWidth: 320 },
+});

@@ -23,7 +23,7 @@ function CrashNotice({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Column flex={1} justify="center" style={{ backgroundColor: colors.background }}>
+    <Column flex={1} style={{ backgroundColor: colors.background }}>
       <EmptyState
         icon="alert-circle-outline"
         iconColor="danger"

@@ -104,6 +104,7 @@ export function PagedRows<Row extends { id: string }>({
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       ListHeaderComponent={
@@ -130,6 +131,7 @@ export function PagedRows<Row extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   // The height also keeps the last row clear of the raised Create button.
   footer: { minHeight: 56, justifyContent: 'center' },
 });

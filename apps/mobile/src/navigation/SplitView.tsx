@@ -94,7 +94,7 @@ export function SplitView({ tab, children }: SplitViewProps) {
         </View>
       )}
       {!detailRoute && hasTwoPanes && (
-        <View style={styles.placeholder}>
+        <View style={styles.fill}>
           <EmptyState
             icon={TAB_ICONS[tab].inactive}
             title={t(`common.pane.${tab}.title`)}
@@ -115,5 +115,4 @@ const useStyles = createStyles((colors) => ({
   container: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   listBesideDetail: { width: sizes.listPane, borderRightWidth: 1, borderColor: colors.divider },
-  placeholder: { flex: 1, justifyContent: 'center' },
 }));
