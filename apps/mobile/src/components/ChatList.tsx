@@ -48,7 +48,8 @@ export function ChatList<Row extends { id: string }>({
   const isOffline = useIsOffline();
   const tabIndex = useTabIndex();
   const listRef = useRef<FlashListRef<Row>>(null);
-  const previousOffset = useRef(0);
+  const previousScroll = useRef({ offset: 0, maxOffset: 0 });
+  const heights = useRef({ viewport: 0, content: 0 });
   const isDragging = useRef(false);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
 
@@ -64,13 +65,20 @@ export function ChatList<Row extends { id: string }>({
   useImperativeHandle(ref, () => ({ scrollToBottom }));
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const bottomDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (bottomDistance <= BOTTOM_THRESHOLD) updateScrolledUp(false);
-    else if (contentOffset.y < previousOffset.current) updateScrolledUp(true);
-    previousOffset.current = contentOffset.y;
+    const offset = contentOffset.y;
+    const maxOffset = contentSize.height - layoutMeasurement.height;
+    // A resize can also lower the offset.
+    const isUserScroll = isDragging.current || maxOffset === previousScroll.current.maxOffset;
+    if (maxOffset - offset <= BOTTOM_THRESHOLD) updateScrolledUp(false);
+    else if (isUserScroll && offset < previousScroll.current.offset) updateScrolledUp(true);
+    previousScroll.current = { offset, maxOffset };
   }
 
-  function handleResize() {
+  function handleResize(change: Partial<typeof heights.current>) {
+    heights.current = { ...heights.current, ...change };
+    // Content that fits causes no scroll event.
+    if (isScrolledUp && heights.current.content <= heights.current.viewport)
+      updateScrolledUp(false);
     // In a busy room, each new row would otherwise undo a drag before it passes BOTTOM_THRESHOLD.
     if (!isScrolledUp && !isDragging.current) listRef.current?.scrollToEnd({ animated: false });
   }
@@ -97,8 +105,8 @@ export function ChatList<Row extends { id: string }>({
         onScrollBeginDrag={() => (isDragging.current = true)}
         onScrollEndDrag={() => (isDragging.current = false)}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-        onLayout={handleResize}
-        onContentSizeChange={handleResize}
+        onLayout={({ nativeEvent }) => handleResize({ viewport: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, height) => handleResize({ content: height })}
         onStartReached={loadOlderRows}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

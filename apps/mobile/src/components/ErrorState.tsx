@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { describeError, isAccessError, isNetworkError } from '../api/errors';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useNavigator } from '../navigation/useNavigator';
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -11,6 +12,11 @@ interface ErrorStateProps {
   error: unknown;
   onRetry: () => unknown;
   isRetrying?: boolean;
+}
+
+function AnnouncedState(props: EmptyStateProps) {
+  useAnnouncement(props.title);
+  return <EmptyState {...props} />;
 }
 
 /** Explains why there is nothing to show: offline, unavailable or failed. */
@@ -21,7 +27,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
 
   if (isAccessError(error)) {
     return (
-      <EmptyState
+      <AnnouncedState
         icon="eye-off-outline"
         title={t('common.unavailable.title')}
         description={t('common.unavailable.description')}
@@ -31,7 +37,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   }
   if (isNetworkError(error)) {
     return (
-      <EmptyState
+      <AnnouncedState
         icon="cloud-off-outline"
         title={t('common.offline.title')}
         description={t('common.offline.description')}
@@ -40,7 +46,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
     );
   }
   return (
-    <EmptyState
+    <AnnouncedState
       icon="alert-circle-outline"
       iconColor="danger"
       title={t('common.loadFailed')}
@@ -53,6 +59,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
 /** A one-line failure beside content that stays visible. */
 export function InlineError({ message, onRetry }: { message: string; onRetry: () => unknown }) {
   const { t } = useTranslation();
+  useAnnouncement(message);
   return (
     <Row role="alert" justify="center" paddingHorizontal="lg">
       <Text variant="caption" color="textSecondary">

@@ -2,16 +2,17 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { useScreenInsets } from '../hooks/useLayout';
+import { useLayout, useScreenInsets } from '../hooks/useLayout';
 import { createStyles } from '../theme/theme';
 import { GUTTER, sizes, spacing } from '../theme/tokens';
+import { Column } from './Layout';
 import { Screen, type ScreenLayoutProps } from './Screen';
 
 /** Room below the caret for a field's error or one row of suggestions. */
 const CARET_CLEARANCE = sizes.touchTarget + spacing.xxl;
 
 interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKeyboard'> {
-  /** The submit button, pinned above the keyboard. */
+  /** The submit button, pinned above the keyboard. In a short window it scrolls with the fields. */
   footer?: ReactNode;
 }
 
@@ -19,17 +20,20 @@ interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKe
 export function FormScreen({ footer, children, ...screenProps }: FormScreenProps) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const { isShort } = useLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen {...screenProps} maxWidth={sizes.formColumn} avoidsKeyboard={false}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + CARET_CLEARANCE}
+        testID="form-fields"
+        bottomOffset={isShort ? spacing.xxl : footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >
         {children}
+        {footer !== undefined && isShort && <Column gap="sm">{footer}</Column>}
       </KeyboardAwareScrollView>
-      {footer !== undefined && (
+      {footer !== undefined && !isShort && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

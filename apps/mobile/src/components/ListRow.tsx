@@ -6,12 +6,14 @@ import { useColors } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Multiplied by the font scale, up to 2. With less room for the text, a trailing control wraps. */
 const MIN_TEXT_WIDTH = 96;
+/** Multiplied by the font scale, so that larger text is not truncated sooner. */
+const MAX_TITLE_LINE_COUNT = 2;
 
 interface RowContentProps {
   title: string;
@@ -29,11 +31,16 @@ function RowContent({
   isDestructive,
   minTextWidth,
 }: RowContentProps & { minTextWidth?: number }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       {icon && <IconDisc icon={icon} color={isDestructive ? 'danger' : iconColor} />}
       <Column flex={1} style={{ minWidth: minTextWidth }}>
-        <Text isBold color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={2}>
+        <Text
+          isBold
+          color={isDestructive ? 'danger' : 'textPrimary'}
+          numberOfLines={Math.ceil(MAX_TITLE_LINE_COUNT * fontScale)}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -105,8 +112,18 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRowProps) {
   const colors = useColors();
   return (
-    <View style={styles.row}>
-      <RowContent {...content} />
+    <Row gap="md">
+      {/* The switch alone is under 44 points high. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={[styles.row, styles.switchLabel]}
+      >
+        <RowContent {...content} />
+      </Touchable>
       <Switch
         accessible
         accessibilityState={{ checked: value }}
@@ -117,7 +134,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRow
         trackColor={{ true: colors.accent, false: colors.border }}
         thumbColor={fixedColors.onImage}
       />
-    </View>
+    </Row>
   );
 }
 
@@ -129,5 +146,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  switchLabel: { flex: 1 },
   wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
 });

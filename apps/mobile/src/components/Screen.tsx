@@ -31,21 +31,18 @@ export function Screen({
   const styles = useStyles();
   const insets = useScreenInsets();
   const isFullBleed = header === null;
-  const safeArea = {
-    paddingTop: isFullBleed ? 0 : insets.top,
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  // Side insets are outside the column, so that they do not narrow it where the window has room.
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const verticalInsets = { paddingTop: isFullBleed ? 0 : insets.top, paddingBottom: insets.bottom };
   return (
     // The keyboard covers the bottom inset, so the offset takes the inset back.
     <KeyboardAvoidingView
       behavior="padding"
       enabled={avoidsKeyboard}
       keyboardVerticalOffset={-insets.bottom}
-      style={styles.page}
+      style={[styles.page, sideInsets]}
     >
-      <View style={[styles.column, safeArea, { maxWidth }]}>
+      <View style={[styles.column, verticalInsets, { maxWidth }]}>
         {header === undefined ? <ScreenHeader {...headerProps} /> : header}
         <OfflineStrip topInset={isFullBleed ? insets.top : 0} />
         <View style={styles.content}>{children}</View>

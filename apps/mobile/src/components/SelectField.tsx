@@ -59,6 +59,7 @@ export function SelectField({
       <FieldFrame isInvalid={fieldProps.error !== undefined}>
         <Touchable
           aria-label={`${fieldProps.label}: ${text}`}
+          accessibilityHint={fieldProps.error ?? fieldProps.hint}
           onPress={() => onPress()}
           style={styles.control}
         >

@@ -85,7 +85,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      style={{ marginHorizontal: Math.max(0, (width - sizes.formColumn) / 2) }}
+      style={{
+        marginHorizontal: Math.max(insets.left, insets.right, (width - sizes.formColumn) / 2),
+      }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <InertView

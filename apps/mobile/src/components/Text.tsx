@@ -5,6 +5,9 @@ import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { fontFamilies, type TextVariant, textVariants } from '../theme/tokens';
 
+/** iOS scales text up to 3.6 times, at which one word of a headline is wider than a phone. */
+const MAX_SCALED_FONT_SIZE = 56;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -25,6 +28,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize}
       {...props}
       style={[
         textVariants[variant],

@@ -52,6 +52,7 @@ export function TextField({
         {leading}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -48,7 +48,7 @@ export function UserLine({
             </Text>
             <ReputationBadge points={user.reputation} />
           </Row>
-          <Text variant="caption" color="textTertiary" numberOfLines={2}>
+          <Text variant="caption" color="textTertiary">
             {caption}
           </Text>
         </Column>

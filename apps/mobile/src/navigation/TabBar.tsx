@@ -71,6 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     width: RAIL_WIDTH + insets.left,
     paddingLeft: insets.left,
     paddingTop: insets.top + spacing.lg,
+    paddingBottom: insets.bottom,
   };
   return (
     <View

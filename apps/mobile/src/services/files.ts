@@ -52,13 +52,14 @@ async function moveToDocuments(cacheUri: string, fileName: string) {
 
 /** Also resolves on an error or a timeout, which the request for a frame then reports. */
 function waitUntilLoaded(player: VideoPlayer): Promise<void> {
-  return new Promise((resolve) => {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  return new Promise<void>((resolve) => {
     if (player.status === 'readyToPlay') resolve();
     player.addListener('statusChange', ({ status }) => {
       if (status === 'readyToPlay' || status === 'error') resolve();
     });
-    setTimeout(resolve, VIDEO_LOAD_TIMEOUT_MS);
-  });
+    timeout = setTimeout(resolve, VIDEO_LOAD_TIMEOUT_MS);
+  }).finally(() => clearTimeout(timeout));
 }
 
 export const deviceFiles: Files = {

@@ -95,8 +95,8 @@ export const common = {
     money: '{{value, currency}}',
   },
   time: {
-    am: '{{time}} AM',
-    pm: '{{time}} PM',
+    am: '{{time}}\u00A0AM',
+    pm: '{{time}}\u00A0PM',
     now: 'now',
     today: 'Today',
     yesterday: 'Yesterday',

@@ -97,8 +97,8 @@ export const common: typeof english = {
     money: '{{value, currency}}',
   },
   time: {
-    am: '{{time}} a. m.',
-    pm: '{{time}} p. m.',
+    am: '{{time}}\u00A0a.\u00A0m.',
+    pm: '{{time}}\u00A0p.\u00A0m.',
     now: 'ahora',
     today: 'Hoy',
     yesterday: 'Ayer',
