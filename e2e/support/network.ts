@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { ErrorCode } from '../../apps/mobile/src/api/generated';
-import { REQUEST_TIMEOUT_MS } from '../../apps/mobile/src/api/requestTimeout';
 import { API_URL } from './environment';
+
+/** Equal to the constant in the app's baseApi.ts, which Node cannot import. */
+const REQUEST_TIMEOUT_MS = 20_000;
 
 function matchPath(path: string) {
   return (url: URL) => url.origin === API_URL && url.pathname === path;

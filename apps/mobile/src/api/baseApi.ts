@@ -15,7 +15,8 @@ import {
   type RequestError,
   toRequestError,
 } from './errors';
-import { REQUEST_TIMEOUT_MS } from './requestTimeout';
+
+const REQUEST_TIMEOUT_MS = 20_000;
 
 const SESSION_ENDING_ENDPOINTS = ['signOut', 'deleteAccount'];
 
