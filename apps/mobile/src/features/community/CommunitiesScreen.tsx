@@ -18,7 +18,13 @@ export function CommunitiesScreen() {
   return (
     <Screen
       title={t('common.tabs.Communities')}
-      leading={null}
+      leading={
+        <IconButton
+          icon="magnify"
+          label={t('community.overview.search')}
+          onPress={() => openScreen('Search')}
+        />
+      }
       trailing={
         <IconButton
           icon="plus"

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import type { Community } from '../../api/generated';
 import { Column, Row } from '../../components/Layout';
@@ -13,7 +13,8 @@ import { CommunityBanner } from '../communityList/CommunityBanner';
 import { describeCommunity } from '../communityList/communityText';
 import { MembershipButton } from '../communityList/MembershipButton';
 
-export const HERO_MIN_HEIGHT = 264;
+const HERO_HEIGHT = 264;
+const MAX_WINDOW_FRACTION = 0.35;
 
 /** A longer name uses the smaller title style. */
 const MAX_DISPLAY_NAME_LENGTH = 30;
@@ -26,13 +27,22 @@ interface CommunityHeroProps extends Pick<ViewProps, 'onLayout'> {
   community: Community;
 }
 
+/** Returns the hero's minimum height, which is lower on a short screen so that the first post shows. */
+export function useHeroMinHeight(): number {
+  return Math.min(HERO_HEIGHT, Math.round(useWindowDimensions().height * MAX_WINDOW_FRACTION));
+}
+
 /** The full-bleed banner, with the name and the membership action on a scrim. */
 export function CommunityHero({ community, onLayout }: CommunityHeroProps) {
   const { t } = useTranslation();
   const insets = useScreenInsets();
+  const minHeight = useHeroMinHeight();
   const nameVariant = community.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display';
   return (
-    <View onLayout={onLayout} style={[styles.hero, { paddingTop: insets.top + sizes.header }]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.hero, { minHeight, paddingTop: insets.top + sizes.header }]}
+    >
       <CommunityBanner community={community} variant="hero" style={StyleSheet.absoluteFill} />
       <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim}>
         <Row gap="md" padding="lg" wrap>
@@ -41,7 +51,7 @@ export function CommunityHero({ community, onLayout }: CommunityHeroProps) {
               {community.name}
             </Text>
             <Text variant="caption" style={styles.text}>
-              {describeCommunity(t, community)}
+              {describeCommunity(t, community, 'long')}
             </Text>
           </Column>
           {/* The scrim is dark in both themes. */}
@@ -55,7 +65,7 @@ export function CommunityHero({ community, onLayout }: CommunityHeroProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: HERO_MIN_HEIGHT, justifyContent: 'flex-end' },
+  hero: { justifyContent: 'flex-end' },
   scrim: { paddingTop: spacing.xxxl },
   // The button moves to its own line before the name wraps.
   title: { flexGrow: 1, maxWidth: '100%' },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Community } from '../../api/generated';
@@ -7,6 +8,7 @@ import type { IconColor } from '../../components/Icon';
 import { useNavigator } from '../../navigation/useNavigator';
 import { canModerate, isActiveMember, isOwner } from '../communityList/membership';
 import { useMembershipActions } from '../communityList/useMembershipActions';
+import { CommunityShareSheet } from './CommunityShareSheet';
 import { toCommunitySummary } from './communitySummary';
 
 export function CommunityMenu({ community, color }: { community: Community; color: IconColor }) {
@@ -15,6 +17,7 @@ export function CommunityMenu({ community, color }: { community: Community; colo
   const confirmAction = useConfirm();
   const { id, name } = community;
   const { leaveCommunity } = useMembershipActions(id);
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const isMember = isActiveMember(community);
 
   async function offerOwnershipTransfer() {
@@ -37,6 +40,11 @@ export function CommunityMenu({ community, color }: { community: Community; colo
       icon: 'access-point',
       onPress: () => openScreen('LiveForm', { community: toCommunitySummary(community) }),
     },
+    {
+      label: t('share.title'),
+      icon: 'export-variant',
+      onPress: () => setIsShareSheetOpen(true),
+    },
     canModerate(community) && {
       label: t('community.manage.title'),
       icon: 'shield-outline',
@@ -57,6 +65,11 @@ export function CommunityMenu({ community, color }: { community: Community; colo
   ];
 
   return (
-    <ActionMenu title={name} label={t('community.home.menu')} color={color} actions={actions} />
+    <>
+      <ActionMenu title={name} label={t('community.home.menu')} color={color} actions={actions} />
+      {isShareSheetOpen && (
+        <CommunityShareSheet community={community} onClose={() => setIsShareSheetOpen(false)} />
+      )}
+    </>
   );
 }

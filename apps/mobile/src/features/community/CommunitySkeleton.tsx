@@ -4,13 +4,14 @@ import { Column, Divider } from '../../components/Layout';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { createStyles } from '../../theme/theme';
 import { ContributionListSkeleton } from '../contribution/ContributionList';
-import { HERO_MIN_HEIGHT } from './CommunityHero';
+import { useHeroMinHeight } from './CommunityHero';
 
 export function CommunitySkeleton() {
   const styles = useStyles();
+  const height = useHeroMinHeight();
   return (
     <View style={styles.container}>
-      <View style={styles.hero} />
+      <View style={[styles.hero, { height }]} />
       <Column gap="md" padding="lg">
         <SkeletonBlock />
         <SkeletonBlock width="55%" />
@@ -24,5 +25,5 @@ export function CommunitySkeleton() {
 
 const useStyles = createStyles((colors) => ({
   container: { flex: 1, overflow: 'hidden' },
-  hero: { height: HERO_MIN_HEIGHT, backgroundColor: colors.divider },
+  hero: { backgroundColor: colors.divider },
 }));

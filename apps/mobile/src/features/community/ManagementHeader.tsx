@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,18 +11,26 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { CommunityIdentity } from '../communityList/CommunityIdentity';
 import { isOwner } from '../communityList/membership';
 import { QueueLink } from '../moderation/QueueLink';
+import { CommunityShareSheet } from './CommunityShareSheet';
 
 /** The links to a community's management screens, above its member list. */
 export function ManagementHeader({ community }: { community: Community }) {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const { id, pendingRequestCount = 0, openReportCount = 0 } = community;
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   return (
     <Column gap="lg" paddingHorizontal="lg" paddingVertical="sm">
       <Card>
         <CommunityIdentity community={community} />
       </Card>
       <View>
+        <ListRow
+          icon="account-plus-outline"
+          title={t('community.invite.title')}
+          subtitle={t('community.invite.summary')}
+          onPress={() => setIsShareSheetOpen(true)}
+        />
         <QueueLink
           icon="account-clock-outline"
           title={t('community.requests.title')}
@@ -57,6 +66,9 @@ export function ManagementHeader({ community }: { community: Community }) {
           </Text>
         )}
       </Column>
+      {isShareSheetOpen && (
+        <CommunityShareSheet community={community} onClose={() => setIsShareSheetOpen(false)} />
+      )}
     </Column>
   );
 }

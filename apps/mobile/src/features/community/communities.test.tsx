@@ -54,6 +54,16 @@ describe('Communities tab', () => {
     },
   );
 
+  it('opens a suggestion from its description', async () => {
+    const community = buildCommunity();
+    mockSuccess('get', `/communities/${community.id}`, community);
+    await renderCommunities([], [community]);
+
+    await pressText(community.description);
+
+    expect(await screen.findByRole('heading', { name: community.name })).toBeOnTheScreen();
+  });
+
   it('names the tags that a suggestion shares with the viewer', async () => {
     await renderCommunities([], [buildCommunity({ sharedTags: ['retrofit', 'solar'] })]);
 

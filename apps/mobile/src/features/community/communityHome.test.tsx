@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Community, Membership } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildCommunity, buildCommunityMember } from '../../testing/factories/community';
 import { buildContribution } from '../../testing/factories/contribution';
-import { pressButton } from '../../testing/interactions';
+import { pressButton, pressTab } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -14,10 +14,6 @@ const POST_TITLE = 'Which workshop should we run next?';
 
 const community = buildCommunity();
 const path = `/communities/${community.id}`;
-
-function selectTab(name: string) {
-  return userEvent.press(screen.getByRole('tab', { name }));
-}
 
 async function renderCommunity(overrides: Partial<Community> = {}) {
   mockSuccess('get', path, { ...community, ...overrides });
@@ -43,12 +39,21 @@ describe('Community home', () => {
     expect(await screen.findByText(POST_TITLE)).toBeOnTheScreen();
   });
 
+  it("shares the community's link", async () => {
+    await renderCommunity();
+
+    await pressButton('Community options');
+    await pressButton('Share');
+
+    expect(await screen.findByText(`/g/${community.id}`, { exact: false })).toBeOnTheScreen();
+  });
+
   it('requests only unanswered questions on their tab', async () => {
     await renderCommunity();
     await screen.findByText(POST_TITLE);
     const requests = mockSuccess('get', `${path}/contributions`, { items: [] });
 
-    await selectTab('Unanswered');
+    await pressTab('Unanswered');
 
     expect(await screen.findByText('No open questions')).toBeOnTheScreen();
     expect(requests[0]?.url.searchParams.get('unanswered')).toBe('true');
@@ -58,7 +63,7 @@ describe('Community home', () => {
     mockSuccess('get', `${path}/members`, { items: [buildCommunityMember()] });
     await renderCommunity({ membership: ACTIVE });
 
-    await selectTab('Members');
+    await pressTab('Members');
 
     expect(await screen.findByText('@tomas_k')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Options for/ })).not.toBeOnTheScreen();
@@ -132,7 +137,7 @@ describe('Private community', () => {
   it('shows its rules to a visitor', async () => {
     await renderCommunity({ visibility: 'private', rules: ['Ask before you give advice.'] });
 
-    await selectTab('Rules');
+    await pressTab('Rules');
 
     expect(await screen.findByText('Ask before you give advice.')).toBeOnTheScreen();
   });

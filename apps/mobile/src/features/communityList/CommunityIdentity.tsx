@@ -31,7 +31,7 @@ export function CommunityIdentity({ community, badge }: CommunityIdentityProps) 
           {badge}
         </Row>
         <Text variant="caption" color="textTertiary">
-          {describeCommunity(t, community)}
+          {describeCommunity(t, community, 'short')}
         </Text>
       </Column>
     </Row>

@@ -1,21 +1,21 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Community } from '../../api/generated';
 import { Icon } from '../../components/Icon';
-import { Column, Divider, Row } from '../../components/Layout';
+import { Divider, Row } from '../../components/Layout';
 import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { useNavigator } from '../../navigation/useNavigator';
-import { spacing } from '../../theme/tokens';
+import { GUTTER, spacing } from '../../theme/tokens';
 import { CommunityIdentity, THUMBNAIL_SIZE } from './CommunityIdentity';
 import { MembershipButton } from './MembershipButton';
 
-/** The button wraps to its own line when it would leave the identity less than this. */
+/** Multiplied by the font scale. With less room for the identity, the button wraps to its own line. */
 const MIN_IDENTITY_WIDTH = 180;
 
 function getFootnote(t: TFunction, { membership, sharedTags }: Community) {
@@ -33,16 +33,19 @@ export const CommunityRow = memo(function CommunityRow({ community }: { communit
   const { openScreen } = useNavigator();
   const { id, description } = community;
   const isOpen = useIsOpenInPane(id);
+  const { fontScale } = useWindowDimensions();
   const footnote = getFootnote(t, community);
+  const openCommunity = () => openScreen('Community', { id });
   return (
     <>
-      <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
+      {/* A press on the description also opens the community. Screen readers use the name. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={openCommunity} style={styles.row}>
         {isOpen && <RowHighlight />}
         <Row gap="sm" justify="flex-end" wrap>
           <Touchable
             accessibilityState={{ selected: isOpen }}
-            onPress={() => openScreen('Community', { id })}
-            style={styles.identity}
+            onPress={openCommunity}
+            style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}
           >
             <CommunityIdentity community={community} />
           </Touchable>
@@ -59,13 +62,14 @@ export const CommunityRow = memo(function CommunityRow({ community }: { communit
             </Text>
           </Row>
         )}
-      </Column>
+      </Pressable>
       <Divider />
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  identity: { flexGrow: 1, flexBasis: MIN_IDENTITY_WIDTH },
+  row: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingVertical: spacing.md },
+  identity: { flexGrow: 1, maxWidth: '100%' },
   indented: { marginLeft: THUMBNAIL_SIZE + spacing.md },
 });

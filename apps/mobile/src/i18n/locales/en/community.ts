@@ -41,9 +41,15 @@ export const community = {
     emptyTitle: 'No suggestions right now',
     emptyDescription: "Know a topic that needs a home? Start the community you'd want to join.",
   },
+  invite: {
+    title: 'Invite people',
+    summary: 'Share a link or a QR code',
+    privateNote: 'People with this link can ask to join.',
+  },
   role: { owner: 'Owner', moderator: 'Moderator' },
   overview: {
     label: 'For you',
+    search: 'Find a community',
     joined: 'Your communities',
     pending: 'Waiting for approval',
     suggested: 'Suggested for you',

@@ -43,9 +43,15 @@ export const community: typeof english = {
     emptyTitle: 'No hay sugerencias por ahora',
     emptyDescription: '¿Echas en falta algún tema? Crea la comunidad a la que te gustaría unirte.',
   },
+  invite: {
+    title: 'Invitar a personas',
+    summary: 'Comparte un enlace o un código QR',
+    privateNote: 'Con este enlace se puede solicitar el ingreso.',
+  },
   role: { owner: 'Responsable', moderator: 'Modera' },
   overview: {
     label: 'Para ti',
+    search: 'Encontrar una comunidad',
     joined: 'Tus comunidades',
     pending: 'Esperando aprobación',
     suggested: 'Sugerencias para ti',
