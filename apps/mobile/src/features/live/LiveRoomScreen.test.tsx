@@ -1,13 +1,13 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import { ScrollView } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
-import type { LiveMessage, LiveRoom } from '../../api/generated';
+import type { LiveHandEvent, LiveMessage, LiveRoom } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildLiveMessage, buildLiveRoom, buildLiveSession } from '../../testing/factories/live';
 import { buildUser, viewer } from '../../testing/factories/user';
 import { acceptSocket, emitServerEvent } from '../../testing/FakeSocket';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton, pressCheckbox } from '../../testing/interactions';
 import {
   mockError,
   mockNetworkError,
@@ -22,6 +22,7 @@ import { MAX_MESSAGE_COUNT } from './useLiveMessages';
 const session = buildLiveSession();
 const sessionId = session.id;
 const coffee = { id: crypto.randomUUID(), name: 'coffee', coinCost: 5 } as const;
+const trophy = { id: crypto.randomUUID(), name: 'trophy', coinCost: 100 } as const;
 
 async function renderRoom(overrides: Partial<LiveRoom> = {}, chatHistory: LiveMessage[] = []) {
   mockSuccess('get', '/live/:id', buildLiveRoom({ session, ...overrides }));
@@ -40,6 +41,17 @@ function emitChatMessages(count: number) {
       type: 'live.chat',
       message: buildLiveMessage(sessionId, { body: 'New message' }),
     });
+}
+
+function emitHandEvent(overrides: Partial<LiveHandEvent>) {
+  emitServerEvent({
+    type: 'live.hand',
+    sessionId,
+    user: viewer,
+    role: 'viewer',
+    isHandRaised: false,
+    ...overrides,
+  });
 }
 
 function scrollChatUp() {
@@ -72,6 +84,17 @@ describe('room states', () => {
     expect(screen.getByText('3 days')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['host', "It's time to start"],
+    ['viewer', 'Waiting for the host'],
+  ] as const)('tells the %s that the start is due', async (role, expectedText) => {
+    const scheduledAt = new Date(Date.now() - 60_000).toISOString();
+
+    await renderRoom({ role, session: { ...session, state: 'scheduled', scheduledAt } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('explains a cancellation', async () => {
     await renderRoom({ session: { ...session, state: 'cancelled' } });
 
@@ -100,6 +123,24 @@ describe('room states', () => {
     setOffline(true);
 
     expect(screen.getByText(/Reconnect within 2 minutes/)).toBeOnTheScreen();
+  });
+
+  it('says when the room ends', async () => {
+    await renderRoom();
+    mockSuccess('get', '/live/:id', buildLiveRoom({ session: { ...session, state: 'ended' } }));
+
+    emitServerEvent({ type: 'live.end', sessionId, reason: 'ended' });
+
+    expect(await screen.findByText('This Live has ended.')).toBeOnTheScreen();
+  });
+
+  it("shares the room's link", async () => {
+    await renderRoom();
+
+    await pressButton('More options');
+    await pressButton('Share');
+
+    expect(await screen.findByText(`/l/${sessionId}`, { exact: false })).toBeOnTheScreen();
   });
 
   it('closes the room for a removed viewer', async () => {
@@ -225,15 +266,63 @@ describe('stage', () => {
   it('lets an approved viewer post to the stage', async () => {
     await renderRoom({ isHandRaised: true });
 
-    emitServerEvent({
-      type: 'live.hand',
-      sessionId,
-      user: viewer,
-      role: 'speaker',
-      isHandRaised: false,
-    });
+    emitHandEvent({ role: 'speaker' });
 
     expect(await screen.findByLabelText('Post to the stage')).toBeOnTheScreen();
+  });
+
+  it('keeps a half-typed chat message off the stage after an approval', async () => {
+    await renderRoom({ isHandRaised: true });
+    fillField('Say something', 'Same here');
+
+    emitHandEvent({ role: 'speaker' });
+
+    expect(await screen.findByRole('checkbox', { name: 'Chat' })).toBeChecked();
+  });
+
+  it.each([
+    [{ isHandRaised: true }, { role: 'speaker' }, "You're on stage."],
+    [{ isHandRaised: true }, { role: 'viewer' }, 'Your hand is no longer raised.'],
+    [{ role: 'speaker' }, { role: 'viewer' }, "You're back in the audience."],
+  ] as const)(
+    'tells a viewer with %j about the decision %j',
+    async (room, event, expectedNotice) => {
+      await renderRoom(room);
+
+      emitHandEvent(event);
+
+      expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
+    },
+  );
+
+  it('tells the host about the first raised hand', async () => {
+    await renderRoom({ role: 'host' });
+
+    emitHandEvent({ user: buildUser(), isHandRaised: true });
+
+    expect(await screen.findByText('Tomas Keller asks to speak.')).toBeOnTheScreen();
+  });
+
+  it('shows the raised hands while the host types', async () => {
+    await renderRoom({ role: 'host', raisedHands: [buildUser()] });
+
+    fillField('Post to the stage', 'Welcome');
+
+    expect(screen.getByRole('button', { name: 'Raised hands: 1' })).toBeOnTheScreen();
+  });
+
+  it('announces a stage message to the screen reader', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderRoom();
+    const message = buildLiveMessage(sessionId, {
+      kind: 'stage',
+      user: buildUser(),
+      body: 'Welcome',
+    });
+
+    emitServerEvent({ type: 'live.stage', message });
+
+    expect(announce).toHaveBeenLastCalledWith('Tomas: Welcome');
   });
 
   it('lets the host approve a raised hand', async () => {
@@ -265,10 +354,39 @@ describe('gifts', () => {
     expect(screen.queryByRole('checkbox', { name: 'Gifts' })).not.toBeOnTheScreen();
   });
 
+  it('shows the balance in the tray', async () => {
+    mockSuccess('get', '/coins/balance', { balance: 85 });
+    await renderRoom({ gifts: [coffee] });
+
+    await pressCheckbox('Gifts');
+
+    expect(await screen.findByText(/You have 85 Coins/)).toBeOnTheScreen();
+  });
+
+  it('disables gifts while offline', async () => {
+    const { setOffline } = await renderRoom({ gifts: [coffee] });
+    await pressCheckbox('Gifts');
+
+    setOffline(true);
+
+    expect(screen.getByRole('button', { name: /Coffee/ })).toBeDisabled();
+  });
+
+  it('asks before sending a costly gift', async () => {
+    const requests = mockSuccess('post', '/live/:id/gift');
+    await renderRoom({ gifts: [trophy] });
+    await pressCheckbox('Gifts');
+
+    await pressButton(/Trophy/);
+
+    expect(await screen.findByText('Send a Trophy?')).toBeOnTheScreen();
+    expect(requests).toHaveLength(0);
+  });
+
   it('offers Wallet when the balance is short', async () => {
     mockError('post', '/live/:id/gift', 409, 'insufficient_coins');
     await renderRoom({ gifts: [coffee] });
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Gifts' }));
+    await pressCheckbox('Gifts');
 
     await pressButton(/Coffee/);
 
@@ -278,7 +396,7 @@ describe('gifts', () => {
   it('retries an unanswered gift with the same id', async () => {
     const requests = mockNetworkError('post', '/live/:id/gift');
     const { setOffline } = await renderRoom({ gifts: [coffee] });
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Gifts' }));
+    await pressCheckbox('Gifts');
     await pressButton(/Coffee/);
     await screen.findByText(/You're offline/);
     setOffline(true);

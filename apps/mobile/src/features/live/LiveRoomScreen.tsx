@@ -13,9 +13,11 @@ import { GiftAnimation } from './GiftAnimation';
 import { HostPresence } from './HostPresence';
 import { RoomComposer } from './RoomComposer';
 import { RoomHeader } from './RoomHeader';
+import { RoomSkeleton } from './RoomSkeleton';
 import { RoomStreams } from './RoomStreams';
 import { ScheduledRoom } from './ScheduledRoom';
 import { useLiveRoom } from './useLiveRoom';
+import { useRoomNotices } from './useRoomNotices';
 
 export function LiveRoomScreen({ route: { params } }: ScreenProps<'LiveRoom'>) {
   const { hasTwoPanes } = useLayout();
@@ -23,6 +25,7 @@ export function LiveRoomScreen({ route: { params } }: ScreenProps<'LiveRoom'>) {
   const room = query.currentData;
   const isLive = room?.session.state === 'live';
   const hasStreams = isLive || room?.session.state === 'ended';
+  useRoomNotices(room);
 
   return (
     <Screen
@@ -33,7 +36,9 @@ export function LiveRoomScreen({ route: { params } }: ScreenProps<'LiveRoom'>) {
       {hasErrorCode(query.error, 'removed_from_room') ? (
         <ClosedRoom reason="removed" />
       ) : (
-        <QueryView query={query}>{renderRoom}</QueryView>
+        <QueryView query={query} skeleton={<RoomSkeleton />}>
+          {renderRoom}
+        </QueryView>
       )}
       {isLive && <GiftAnimation sessionId={params.id} />}
       {isLive && room.role === 'host' && <HostPresence />}

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { LiveMessage, LiveRoom, LiveStream } from '../../api/generated';
 import { ChatList, type ChatListRef } from '../../components/ChatList';
@@ -9,7 +10,9 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton, SkeletonLine } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServerEvents } from '../../hooks/useServerEvents';
+import { getFirstName } from './firstName';
 import { LiveMessageRow } from './LiveMessageRow';
 import { ParticipantSheet } from './ParticipantSheet';
 import { getStreamMessage, useLiveMessages } from './useLiveMessages';
@@ -24,6 +27,7 @@ interface MessageStreamProps {
 export function MessageStream({ room, stream, hasTitle }: MessageStreamProps) {
   const { t } = useTranslation();
   const account = useAccount();
+  const isVisible = useIsScreenVisible();
   const listRef = useRef<ChatListRef>(null);
   const { query, messages } = useLiveMessages(room.session, stream);
   const [selectedMessage, setSelectedMessage] = useState<LiveMessage | null>(null);
@@ -32,7 +36,11 @@ export function MessageStream({ room, stream, hasTitle }: MessageStreamProps) {
   const isLive = room.session.state === 'live';
 
   useServerEvents((event) => {
-    if (getStreamMessage(event, stream)?.user.id === account.id) listRef.current?.scrollToBottom();
+    const message = getStreamMessage(event, stream);
+    if (message?.user.id === account.id) listRef.current?.scrollToBottom();
+    // The chat can be faster than speech, so a screen reader follows only the stage.
+    else if (message?.kind === 'stage' && isVisible)
+      AccessibilityInfo.announceForAccessibility(`${getFirstName(message.user)}: ${message.body}`);
     if (event.type === 'live.delete')
       setFrozenMessages((frozen) => frozen?.filter(({ id }) => id !== event.messageId));
   });

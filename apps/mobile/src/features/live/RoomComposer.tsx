@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { api } from '../../api/api';
 import type { LiveRoom, LiveStream } from '../../api/generated';
@@ -13,8 +13,10 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../store/hooks';
+import { GUTTER, spacing } from '../../theme/tokens';
 import { GiftTray } from './GiftTray';
-import { RaisedHandsButton, RaiseHandButton } from './HandButton';
+import { RaisedHandsButton } from './RaisedHandsButton';
+import { RaiseHandButton } from './RaiseHandButton';
 
 const STREAMS = ['stage', 'chat'] as const;
 
@@ -29,6 +31,12 @@ export function RoomComposer({ room }: { room: LiveRoom }) {
   const [draft, setDraft] = useState(() => createDraft(''));
   const [chosenStream, setChosenStream] = useState<LiveStream>('stage');
   const [isTrayOpen, setIsTrayOpen] = useState(false);
+  const [previousRole, setPreviousRole] = useState(room.role);
+  if (room.role !== previousRole) {
+    setPreviousRole(room.role);
+    // Text that a viewer was typing for the chat must not go to the stage on approval.
+    setChosenStream(draft.body === '' ? 'stage' : 'chat');
+  }
   const stream = room.role === 'viewer' ? 'chat' : chosenStream;
 
   async function sendDraft() {
@@ -57,34 +65,42 @@ export function RoomComposer({ room }: { room: LiveRoom }) {
         isSending={isLoading}
         onSend={() => void runRequest(sendDraft)}
         idleActions={
-          <>
-            {room.role === 'host' && <RaisedHandsButton room={room} />}
-            {room.role === 'viewer' && <RaiseHandButton room={room} />}
-            {room.gifts.length > 0 && (
-              <IconButton
-                icon={isTrayOpen ? 'gift' : 'gift-outline'}
-                color="coin"
-                label={t('live.gift.tray')}
-                isChecked={isTrayOpen}
-                onPress={toggleTray}
-              />
-            )}
-          </>
+          (room.role === 'viewer' || room.gifts.length > 0) && (
+            <>
+              {room.role === 'viewer' && <RaiseHandButton room={room} />}
+              {room.gifts.length > 0 && (
+                <IconButton
+                  icon={isTrayOpen ? 'gift' : 'gift-outline'}
+                  color="coin"
+                  label={t('live.gift.tray')}
+                  isChecked={isTrayOpen}
+                  onPress={toggleTray}
+                />
+              )}
+            </>
+          )
         }
       >
         {room.role !== 'viewer' && (
-          <Row gap="sm" paddingHorizontal="lg">
-            {STREAMS.map((option) => (
-              <Chip
-                key={option}
-                label={t(`live.${option}.title`)}
-                isSelected={option === stream}
-                onPress={() => setChosenStream(option)}
-              />
-            ))}
+          <Row justify="space-between" style={styles.stageControls}>
+            <Row gap="sm">
+              {STREAMS.map((option) => (
+                <Chip
+                  key={option}
+                  label={t(`live.${option}.title`)}
+                  isSelected={option === stream}
+                  onPress={() => setChosenStream(option)}
+                />
+              ))}
+            </Row>
+            {room.role === 'host' && <RaisedHandsButton room={room} />}
           </Row>
         )}
       </Composer>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stageControls: { paddingLeft: GUTTER, paddingRight: spacing.xs, marginVertical: -spacing.xs },
+});

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
-import type { LiveRoom, UserSummary } from '../../api/generated';
+import type { LiveRoom, LiveSession, UserSummary } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { IconDisc } from '../../components/IconDisc';
 import { Card } from '../../components/Layout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
@@ -11,6 +13,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useRequest } from '../../hooks/useRequest';
 import { useFormat } from '../../i18n/useFormat';
 import { FollowButton } from '../people/FollowButton';
+import { LiveShareSheet } from './LiveShareSheet';
 import { ReminderPrompt } from './ReminderPrompt';
 import { formatClock, useSecondsUntil } from './useSecondsUntil';
 
@@ -23,9 +26,9 @@ export function ScheduledRoom({ room: { session, role } }: { room: LiveRoom }) {
       <Text role="heading" variant="display">
         {session.title}
       </Text>
-      <Countdown scheduledAt={session.scheduledAt} />
+      <Countdown scheduledAt={session.scheduledAt} isHost={role === 'host'} />
       {role === 'host' ? (
-        <HostControls sessionId={session.id} />
+        <HostControls session={session} />
       ) : (
         <ReminderControls host={session.host} />
       )}
@@ -36,38 +39,59 @@ export function ScheduledRoom({ room: { session, role } }: { room: LiveRoom }) {
   );
 }
 
-function Countdown({ scheduledAt }: { scheduledAt: string }) {
+function Countdown({ scheduledAt, isHost }: { scheduledAt: string; isHost: boolean }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const seconds = useSecondsUntil(scheduledAt);
   return (
     <Card align="center" gap="sm" padding="xxl">
-      <Text variant="overline" color="textTertiary">
-        {t(seconds > 0 ? 'live.scheduled.startsIn' : 'live.scheduled.waiting')}
-      </Text>
-      <Text variant="numericDisplay" color="live" isCentered>
-        {seconds > SECONDS_PER_DAY
-          ? t('live.scheduled.days', { count: Math.round(seconds / SECONDS_PER_DAY) })
-          : formatClock(seconds)}
-      </Text>
+      {seconds > 0 ? (
+        <>
+          <Text variant="overline" color="textTertiary">
+            {t('live.scheduled.startsIn')}
+          </Text>
+          <Text variant="numericDisplay" color="live" numberOfLines={1} adjustsFontSizeToFit>
+            {seconds > SECONDS_PER_DAY
+              ? t('live.scheduled.days', { count: Math.round(seconds / SECONDS_PER_DAY) })
+              : formatClock(seconds)}
+          </Text>
+        </>
+      ) : (
+        <>
+          <IconDisc icon="timer-sand" color="live" />
+          <Text variant="title" isCentered>
+            {t(isHost ? 'live.scheduled.due' : 'live.scheduled.waiting')}
+          </Text>
+        </>
+      )}
       <Text color="textSecondary">{formatDateTime(scheduledAt)}</Text>
     </Card>
   );
 }
 
-function HostControls({ sessionId }: { sessionId: string }) {
+function HostControls({ session }: { session: LiveSession }) {
   const { t } = useTranslation();
   const runRequest = useRequest();
   const [startSession, { isLoading }] = api.useStartLiveSessionMutation();
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   return (
     <>
       <Button
         icon="access-point"
         label={t('live.start')}
         isLoading={isLoading}
-        onPress={() => void runRequest(() => startSession({ id: sessionId }).unwrap())}
+        onPress={() => void runRequest(() => startSession({ id: session.id }).unwrap())}
+      />
+      <Button
+        variant="outline"
+        icon="export-variant"
+        label={t('live.share.invite')}
+        onPress={() => setIsShareSheetOpen(true)}
       />
       <Text color="textSecondary">{t('live.scheduled.hostHint')}</Text>
+      {isShareSheetOpen && (
+        <LiveShareSheet session={session} onClose={() => setIsShareSheetOpen(false)} />
+      )}
     </>
   );
 }

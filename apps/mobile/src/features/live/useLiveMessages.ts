@@ -9,8 +9,8 @@ import { useAppDispatch } from '../../store/hooks';
 
 export const MAX_MESSAGE_COUNT = 200;
 const HISTORY_PAGE_SIZE = 50;
-/** A busy room renders once per interval, however many messages arrive. */
-const FLUSH_INTERVAL_MS = 120;
+/** A quiet room renders a message at once; a busy one renders once per interval. */
+const FLUSH_INTERVAL_MS = 300;
 
 interface ReceivedMessage {
   message: LiveMessage;
@@ -33,6 +33,17 @@ export function useLiveMessages(session: LiveSession, stream: LiveStream) {
   const history = usePagedItems(query);
   const buffer = useRef<ReceivedMessage[]>([]);
   const [received, setReceived] = useState<ReceivedMessage[]>([]);
+  const flushTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function flushBuffer() {
+    if (flushTimer.current !== undefined) return;
+    const flushedMessages = buffer.current;
+    setReceived(flushedMessages);
+    flushTimer.current = setTimeout(() => {
+      flushTimer.current = undefined;
+      if (buffer.current !== flushedMessages) flushBuffer();
+    }, FLUSH_INTERVAL_MS);
+  }
 
   useServerEvents((event) => {
     const message = getStreamMessage(event, stream);
@@ -40,16 +51,21 @@ export function useLiveMessages(session: LiveSession, stream: LiveStream) {
       buffer.current = [...buffer.current, { message, receivedAt: Date.now() }].slice(
         -MAX_MESSAGE_COUNT,
       );
+      flushBuffer();
     } else if (event.type === 'live.delete') {
       buffer.current = buffer.current.filter((entry) => entry.message.id !== event.messageId);
+      flushBuffer();
       dispatch(removeCachedEntity(event.messageId));
     }
   });
 
-  useEffect(() => {
-    const interval = setInterval(() => setReceived(buffer.current), FLUSH_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, []);
+  useEffect(
+    () => () => {
+      clearTimeout(flushTimer.current);
+      flushTimer.current = undefined;
+    },
+    [],
+  );
 
   // The history supersedes what arrived before its request, such as a newly blocked user's messages.
   const [historyRequestedAt, setHistoryRequestedAt] = useState<number>();

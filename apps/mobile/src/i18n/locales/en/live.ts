@@ -10,6 +10,18 @@ export const live = {
   leaveStage: 'Leave the stage',
   findOthers: 'Find other Lives',
   becameSpeaker: '{{name}} joined the stage',
+  share: {
+    invite: 'Invite people',
+    followers: 'Only people who follow {{name}} can join.',
+    members: 'Only members of {{name}} can join.',
+  },
+  notice: {
+    promoted: "You're on stage.",
+    demoted: "You're back in the audience.",
+    handLowered: 'Your hand is no longer raised.',
+    handRaised: '{{name}} asks to speak.',
+    ended: 'This Live has ended.',
+  },
   connection: {
     hostReconnecting: 'The host is reconnecting. The room stays open for 2 minutes.',
     offlineAsHost: 'Reconnect within 2 minutes, or your Live ends.',
@@ -60,6 +72,7 @@ export const live = {
   },
   scheduled: {
     startsIn: 'Starts in',
+    due: "It's time to start",
     waiting: 'Waiting for the host',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
@@ -109,6 +122,9 @@ export const live = {
   gift: {
     tray: 'Gifts',
     sent: '{{name}} sent {{gift}}',
+    confirmTitle: 'Send {{gift}}?',
+    confirmDescription: "It goes to {{name}}. Gifts aren't refunded.",
+    confirm: 'Send for {{price}}',
     withArticle: {
       thanks: 'Thanks',
       coffee: 'a Coffee',

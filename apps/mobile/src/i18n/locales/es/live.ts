@@ -13,6 +13,18 @@ export const live: typeof english = {
   leaveStage: 'Bajar del escenario',
   findOthers: 'Buscar otros Directos',
   becameSpeaker: '{{name}} subió al escenario',
+  share: {
+    invite: 'Invitar a personas',
+    followers: 'Solo pueden entrar quienes siguen a {{name}}.',
+    members: 'Solo pueden entrar los miembros de {{name}}.',
+  },
+  notice: {
+    promoted: 'Estás en el escenario.',
+    demoted: 'Vuelves a estar entre el público.',
+    handLowered: 'Ya no tienes la mano levantada.',
+    handRaised: '{{name}} pide la palabra.',
+    ended: 'Este Directo ha terminado.',
+  },
   connection: {
     hostReconnecting: 'Quien organiza se está reconectando. La sala sigue abierta 2 minutos.',
     offlineAsHost: 'Si no te reconectas en 2 minutos, tu Directo termina.',
@@ -63,6 +75,7 @@ export const live: typeof english = {
   },
   scheduled: {
     startsIn: 'Empieza en',
+    due: 'Es hora de empezar',
     waiting: 'Esperando a quien organiza',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
@@ -112,6 +125,9 @@ export const live: typeof english = {
   gift: {
     tray: 'Regalos',
     sent: '{{name}} envió {{gift}}',
+    confirmTitle: '¿Enviar {{gift}}?',
+    confirmDescription: 'Es para {{name}}. Los regalos no se reembolsan.',
+    confirm: 'Enviar por {{price}}',
     withArticle: {
       thanks: 'un Gracias',
       coffee: 'un Café',

@@ -6,43 +6,13 @@ import { api } from '../../api/api';
 import type { LiveParticipantRole, LiveRoom } from '../../api/generated';
 import { CountBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { UserLine } from '../../components/UserLine';
 import { useRequest } from '../../hooks/useRequest';
-
-/** A viewer's control that asks to speak, or withdraws the request. */
-export function RaiseHandButton({ room: { session, isHandRaised } }: { room: LiveRoom }) {
-  const { t } = useTranslation();
-  const runRequest = useRequest();
-  const [raiseHand] = api.useRaiseHandMutation();
-  const [lowerHand] = api.useLowerHandMutation();
-
-  if (isHandRaised) {
-    return (
-      <IconButton
-        icon="hand-back-right"
-        color="accent"
-        label={t('live.hand.lower')}
-        onPress={() => void runRequest(() => lowerHand({ id: session.id }).unwrap())}
-      />
-    );
-  }
-  return (
-    <IconButton
-      icon="hand-back-right-outline"
-      color="textSecondary"
-      label={t('live.hand.raise')}
-      onPress={() =>
-        void runRequest(() => raiseHand({ id: session.id }).unwrap(), {
-          successMessage: t('live.hand.raised'),
-        })
-      }
-    />
-  );
-}
 
 /** The host's control that lists the requests to speak. */
 export function RaisedHandsButton({ room: { session, raisedHands } }: { room: LiveRoom }) {
@@ -81,13 +51,12 @@ export function RaisedHandsButton({ room: { session, raisedHands } }: { room: Li
           {raisedHands.map((user) => (
             <Column key={user.id} gap="xs" paddingVertical="xs">
               <UserLine user={user} />
-              <Row gap="sm" wrap>
+              <ButtonRow>
                 <Button
                   size="pill"
                   label={t('live.hand.approve')}
                   accessibilityLabel={t('live.hand.approveName', { name: user.displayName })}
                   onPress={() => void setRole(user.id, 'speaker')}
-                  style={styles.decision}
                 />
                 <Button
                   size="pill"
@@ -95,9 +64,8 @@ export function RaisedHandsButton({ room: { session, raisedHands } }: { room: Li
                   label={t('live.hand.decline')}
                   accessibilityLabel={t('live.hand.declineName', { name: user.displayName })}
                   onPress={() => void setRole(user.id, 'viewer')}
-                  style={styles.decision}
                 />
-              </Row>
+              </ButtonRow>
             </Column>
           ))}
         </Sheet>
@@ -108,5 +76,4 @@ export function RaisedHandsButton({ room: { session, raisedHands } }: { room: Li
 
 const styles = StyleSheet.create({
   badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
-  decision: { flexGrow: 1 },
 });
