@@ -23,6 +23,7 @@ import { emitServerEvent } from '../../testing/FakeSocket';
 import { pressButton } from '../../testing/interactions';
 import { mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab, waitForScreenClose } from '../../testing/renderScreen';
+import { saveMessageDraft } from '../messaging/messageQueueSlice';
 
 const group = { kind: 'group', name: 'Workshop crew' } as const;
 const followee = buildPerson({ displayName: 'Priya Nair', handle: 'priya' });
@@ -65,6 +66,17 @@ describe('Messages', () => {
     expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Tomas Keller/);
   });
 
+  it('keeps the last message as the preview when the draft is blank', async () => {
+    mockThreadLists([buildThread({ lastMessage: buildMessage({ body: 'On my way' }) })]);
+    const draft = { threadId: THREAD_ID, body: ' \n', attachments: [] };
+
+    await renderTab(['Inbox'], {
+      prepareStore: (store) => store.dispatch(saveMessageDraft(draft)),
+    });
+
+    expect(await screen.findByText('On my way')).toBeOnTheScreen();
+  });
+
   it('shows each unread count on its segment and their sum on the tab', async () => {
     mockSuccess('get', '/me/unread-thread-counts', { unreadThreadCount: 1, requestCount: 2 });
     mockSuccess('get', '/activity/unread-count', { count: 4 });
@@ -102,7 +114,7 @@ describe('Requests', () => {
     mockSuccess('put', `${THREAD_PATH}/membership`, buildThread());
     mockThreadLists([buildThread()]);
 
-    await pressButton('Accept');
+    await pressButton('Accept: Tomas Keller');
     await screen.findByText('No requests');
     await userEvent.press(screen.getByRole('tab', { name: 'Messages' }));
 
@@ -113,7 +125,7 @@ describe('Requests', () => {
     await renderRequest();
     mockSuccess('delete', `${THREAD_PATH}/membership`);
 
-    await pressButton('Decline');
+    await pressButton('Decline: Tomas Keller');
 
     expect(await screen.findByText('No requests')).toBeVisible();
   });

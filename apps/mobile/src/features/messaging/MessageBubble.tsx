@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { useFormat } from '../../i18n/useFormat';
 import { tintColor } from '../../theme/colors';
 import { createStyles } from '../../theme/theme';
 import { radius } from '../../theme/tokens';
@@ -19,10 +20,14 @@ interface MessageBubbleProps {
 export function MessageBubble({ message, onPress, onLongPress }: MessageBubbleProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { formatDateTime } = useFormat();
+  const senderName =
+    message.isOwn || !message.sender ? t('messaging.group.viewer') : message.sender.displayName;
   return (
     // The text is the accessible element, because a button would hide the links inside it.
     <Pressable
       accessible={false}
+      tabIndex={-1}
       onPress={onPress}
       onLongPress={onLongPress}
       style={[
@@ -32,8 +37,10 @@ export function MessageBubble({ message, onPress, onLongPress }: MessageBubblePr
       ]}
     >
       <LinkedText
+        // On Android, Text without onPress is not accessible by default.
+        accessible
         color={message.isOwn ? 'onAccent' : 'textPrimary'}
-        accessibilityHint={message.sender?.displayName}
+        accessibilityHint={`${senderName}, ${formatDateTime(message.createdAt)}`}
         accessibilityActions={[{ name: 'openMenu', label: t('common.moreOptions') }]}
         onAccessibilityAction={onLongPress}
       >

@@ -14,6 +14,7 @@ import { buildMessageItems } from './messageItems';
 import { MessageRow } from './MessageRow';
 import { MessagesSkeleton } from './MessagesSkeleton';
 import { useMarkThreadRead } from './useMarkThreadRead';
+import { useMessageAnnouncements } from './useMessageAnnouncements';
 import { useQueuedMessages } from './useQueuedMessages';
 
 export function MessageList({ thread, listRef }: { thread: Thread; listRef: Ref<ChatListRef> }) {
@@ -29,6 +30,7 @@ export function MessageList({ thread, listRef }: { thread: Thread; listRef: Ref<
     return buildMessageItems(thread, messages, queuedMessages, viewerId);
   }, [thread, loadedMessages, hasFailed, queuedMessages, viewerId]);
   useMarkThreadRead(thread, loadedMessages);
+  useMessageAnnouncements(thread.id);
 
   if (!query.currentData && !hasFailed && items.length === 0) return <MessagesSkeleton />;
   return (

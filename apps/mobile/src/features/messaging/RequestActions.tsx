@@ -7,17 +7,20 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { useRequest } from '../../hooks/useRequest';
 import { useBlockAction } from '../people/useBlockAction';
+import { getThreadTitle } from './threadText';
 
 interface RequestActionsProps {
   thread: Thread;
   onDeclined?: () => void;
 }
 
-export function RequestActions({ thread: { id, inviter }, onDeclined }: RequestActionsProps) {
+export function RequestActions({ thread, onDeclined }: RequestActionsProps) {
+  const { id, inviter } = thread;
   const { t } = useTranslation();
   const runRequest = useRequest();
   const [acceptThread, { isLoading: isAccepting }] = api.useAcceptThreadMutation();
   const [leaveThread, { isLoading: isDeclining }] = api.useLeaveThreadMutation();
+  const title = getThreadTitle(t, thread);
 
   function acceptRequest() {
     void runRequest(() => acceptThread({ id }).unwrap(), {
@@ -36,6 +39,7 @@ export function RequestActions({ thread: { id, inviter }, onDeclined }: RequestA
     <Row gap="sm" wrap>
       <Button
         label={t('messaging.request.accept')}
+        accessibilityLabel={`${t('messaging.request.accept')}: ${title}`}
         size="pill"
         isLoading={isAccepting}
         isDisabled={isDeclining}
@@ -44,6 +48,7 @@ export function RequestActions({ thread: { id, inviter }, onDeclined }: RequestA
       />
       <Button
         label={t('messaging.request.decline')}
+        accessibilityLabel={`${t('messaging.request.decline')}: ${title}`}
         size="pill"
         variant="outline"
         isLoading={isDeclining}

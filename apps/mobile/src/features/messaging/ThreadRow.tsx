@@ -29,7 +29,8 @@ function usePreview(thread: Thread): { status?: 'failed' | 'sending' | 'draft'; 
 
   if (failedMessage) return { status: 'failed', text: getMessageExcerpt(t, failedMessage) };
   if (pendingMessage) return { status: 'sending', text: getMessageExcerpt(t, pendingMessage) };
-  if (draft && thread.unreadCount === 0)
+  const hasDraft = draft && (draft.body.trim() !== '' || draft.attachments.length > 0);
+  if (hasDraft && thread.unreadCount === 0)
     return { status: 'draft', text: getMessageExcerpt(t, draft) };
   return { text: getThreadPreview(t, thread, account.id) };
 }

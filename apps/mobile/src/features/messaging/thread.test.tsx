@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { HttpResponse } from 'msw';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Message, Thread } from '../../api/generated';
@@ -59,6 +59,15 @@ describe('thread content', () => {
     await renderScreen(['Thread', { id: THREAD_ID }]);
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  it('announces an incoming message to the screen reader', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderThread();
+
+    emitServerEvent({ type: 'message', message: secondMessage });
+
+    expect(announce).toHaveBeenLastCalledWith('Tomas Keller: Message 2');
   });
 
   it('invites a first message in an empty thread', async () => {
@@ -180,7 +189,7 @@ describe('read state', () => {
     const afterAccept = mockThread();
     mockSuccess('put', `${THREAD_PATH}/membership`);
 
-    await pressButton('Accept');
+    await pressButton('Accept: Tomas Keller');
 
     await waitFor(() => expect(afterAccept.readRequests).toHaveLength(1));
     expect(beforeAccept.readRequests).toHaveLength(0);
@@ -248,7 +257,7 @@ describe('safety', () => {
     await renderThread({ state: 'requested', inviter: peer });
     mockSuccess('delete', `${THREAD_PATH}/membership`);
 
-    await pressButton('Decline');
+    await pressButton('Decline: Tomas Keller');
 
     expect(await waitForScreenClose()).toBeVisible();
   });
