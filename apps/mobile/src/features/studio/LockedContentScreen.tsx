@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Divider } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
+import { PagedList, usePagedItems } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useNavigator } from '../../navigation/useNavigator';
 import { LockedContentRow } from './LockedContentRow';
@@ -12,8 +13,16 @@ export function LockedContentScreen() {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const query = api.usePaidContributionsInfiniteQuery({});
+  const createAction = {
+    label: t('studio.createContribution'),
+    onPress: () => openScreen('Create'),
+  };
+  const hasItems = usePagedItems(query).length > 0;
   return (
-    <Screen title={t('studio.lockedContent.title')}>
+    <Screen
+      title={t('studio.lockedContent.title')}
+      trailing={hasItems && <IconButton icon="plus" {...createAction} />}
+    >
       <PagedList
         query={query}
         renderItem={({ item }) => <LockedContentRow contribution={item} />}
@@ -24,7 +33,7 @@ export function LockedContentScreen() {
             iconColor="coin"
             title={t('studio.lockedContent.emptyTitle')}
             description={t('studio.lockedContent.emptyDescription')}
-            action={{ label: t('studio.createContribution'), onPress: () => openScreen('Create') }}
+            action={createAction}
           />
         }
       />

@@ -52,14 +52,15 @@ function ExistingTierForm({ tierId }: { tierId: string }) {
 
 function TierForm({ tier, isPriceLocked = false }: { tier?: Tier; isPriceLocked?: boolean }) {
   const { t } = useTranslation();
-  const { control, isSubmitting, submitForm } = useTierForm(tier);
+  const { form, submitForm } = useTierForm(tier);
+  const { control, formState } = form;
   return (
     <FormScreen
       title={t(tier ? 'tier.form.editTitle' : 'tier.form.createTitle')}
       footer={
         <Button
           label={t(tier ? 'common.save' : 'tier.form.create')}
-          isLoading={isSubmitting}
+          isLoading={formState.isSubmitting}
           onPress={submitForm}
         />
       }
@@ -72,7 +73,9 @@ function TierForm({ tier, isPriceLocked = false }: { tier?: Tier; isPriceLocked?
         lengthLimit={limits.TierName.maxLength}
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType="done"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus(isPriceLocked ? 'perks' : 'monthlyCoins')}
       />
       <Controller
         control={control}

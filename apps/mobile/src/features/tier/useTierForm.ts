@@ -49,5 +49,5 @@ export function useTierForm(tier: Tier | undefined) {
     goBack();
   });
 
-  return { control: form.control, isSubmitting: form.formState.isSubmitting, submitForm };
+  return { form, submitForm };
 }

@@ -42,7 +42,7 @@ export function LedgerEntryRow({ entry }: { entry: CoinLedgerEntry }) {
   const { openScreen } = useNavigator();
   const route = getEntryRoute(entry);
   return (
-    <Column paddingHorizontal="lg">
+    <Column accessible={!route} paddingHorizontal="lg">
       <ListRow
         icon={REASON_ICONS[entry.reason]}
         iconColor="coin"

@@ -76,7 +76,7 @@ export const tier = {
     createTitle: 'New tier',
     editTitle: 'Edit tier',
     name: 'Name',
-    namePlaceholder: 'What should members be called?',
+    namePlaceholder: 'For example, Supporters',
     price: 'Coins a month',
     perks: 'Perks',
     perksPlaceholder: 'What do members get?',

@@ -78,7 +78,7 @@ export const tier: typeof english = {
     createTitle: 'Nuevo nivel',
     editTitle: 'Editar nivel',
     name: 'Nombre',
-    namePlaceholder: '¿Cómo se llamarán sus miembros?',
+    namePlaceholder: 'Por ejemplo, Mecenas',
     price: 'Monedas al mes',
     perks: 'Ventajas',
     perksPlaceholder: '¿Qué reciben los miembros?',
