@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/capture';
 import { createCommunity, findOwnCommunity, publishInCommunity } from '../support/community';
+import { captureLoadedScreen } from '../support/loadedScreen';
 import { createMember, signInMember } from '../support/member';
 import { failRequests, holdRequests } from '../support/network';
 import { test } from '../support/test';
@@ -28,6 +31,14 @@ test('Communities tab and Create community', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Create community' }).click();
   await expect(page.getByText('Fill this in to continue.')).toHaveCount(2);
   await captureScreen(page, 'community-create-invalid');
+});
+
+test('Communities tab loading', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/communities', (newPage) =>
+    holdRequests(newPage, '/me/communities'),
+  );
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'community-tab-loading');
 });
 
 test('Communities tab error', async ({ openApp }) => {
@@ -86,6 +97,26 @@ test('Community management', async ({ openApp }) => {
   await memberMenu.click();
   await expect(page.getByRole('button', { name: 'Remove member' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'community-manage-member');
+});
+
+test('New community', async ({ openApp }) => {
+  const owner = await createMember();
+  const { id } = await createCommunity(owner, { visibility: 'private' });
+  const page = await openApp(owner, `/communities/${id}`);
+  await captureLoadedScreen(page, 'No posts yet', 'community-home-empty');
+
+  await page.getByRole('button', { name: 'Manage' }).click();
+  await page.getByRole('button', { name: 'Join requests' }).click();
+  await captureLoadedScreen(page, 'No one is waiting', 'community-requests-empty');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Invite people' }).click();
+  await captureLoadedScreen(page, 'can ask to join', 'community-invite');
+});
+
+test('Deleted community', async ({ openApp }) => {
+  const page = await openApp(await createMember(), `/communities/${randomUUID()}`);
+  await captureLoadedScreen(page, "This isn't available", 'community-home-unavailable');
 });
 
 test('Join requests', async ({ openApp }) => {

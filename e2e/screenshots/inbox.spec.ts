@@ -42,6 +42,18 @@ test('empty inbox', async ({ openApp }) => {
   }
 });
 
+test('inbox while loading and after an error', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/inbox', (newPage) =>
+    Promise.all([holdRequests(newPage, '/threads'), failRequests(newPage, '/activity')]),
+  );
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'inbox-messages-loading');
+
+  await openInbox(page, 'Activity');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'inbox-activity-error');
+});
+
 test('collaboration thread while offline', async ({ openApp }) => {
   const page = await openApp(await signInMember('tomas@example.com'));
   const messages = await openThread(page, 'Teach a radiator session');

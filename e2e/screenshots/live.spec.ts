@@ -5,7 +5,9 @@ import { expect } from '@playwright/test';
 import type { LiveRoom } from '../../apps/mobile/src/api/generated';
 import { captureScreen } from '../support/capture';
 import { createLiveSession } from '../support/live';
+import { captureLoadedScreen } from '../support/loadedScreen';
 import { createMember, signInMember } from '../support/member';
+import { holdRequests } from '../support/network';
 import { test } from '../support/test';
 
 async function createBusyRoom() {
@@ -43,6 +45,10 @@ test('room as a viewer', async ({ openApp }) => {
   await expect(page.getByText('Priya sent a Coffee')).toBeVisible();
   await captureScreen(page, 'live-room-viewer');
 
+  await page.getByRole('button', { name: 'Trophy' }).click();
+  await captureLoadedScreen(page, 'Send a Trophy?', 'live-room-gift-confirmation');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await page.getByRole('checkbox', { name: 'Gifts' }).click();
   await hostPage.close();
   await expect(page.getByText('The host is reconnecting')).toBeVisible({ timeout: 30_000 });
@@ -79,6 +85,31 @@ test('room as the host', async ({ openApp }) => {
   await captureScreen(page, 'live-room-ended');
 });
 
+test('room while loading', async ({ openApp }) => {
+  const path = `/live/${randomUUID()}`;
+  const page = await openApp(await createMember(), path, (newPage) => holdRequests(newPage, path));
+  await expect(page.getByRole('button', { name: 'Close' })).toBeVisible();
+  await captureScreen(page, 'live-room-loading');
+});
+
+test('empty room and extreme content', async ({ openApp }) => {
+  const host = await createMember({
+    displayName: 'Wolfeschlegelsteinhausenbergerdorff-Papadopoulos',
+  });
+  const path = await createLiveSession(host, undefined, {
+    title: 'Rebinding cookbooks, atlases and family bibles. '.repeat(3),
+  });
+  const page = await openApp(host, path);
+  await captureLoadedScreen(page, 'No messages yet', 'live-room-empty');
+
+  for (const kind of ['stage', 'chat']) {
+    for (const body of ['W'.repeat(80), 'مرحبا، هل يمكنك مساعدتي في تجليد هذا الكتاب القديم؟'])
+      await host.sendRequest('POST', `${path}/messages`, { id: randomUUID(), kind, body });
+  }
+  await expect(page.getByText('مرحبا')).toHaveCount(2);
+  await captureScreen(page, 'live-room-extreme');
+});
+
 test('scheduled room', async ({ openApp }) => {
   const host = await createMember({
     displayName: 'Maximiliana Wolkenstein-Papadopoulos de la Fuente',
@@ -99,6 +130,17 @@ test('scheduled room', async ({ openApp }) => {
   await host.sendRequest('POST', `${path}/cancel`);
   await expect(page.getByText('This Live was cancelled')).toBeVisible();
   await captureScreen(page, 'live-room-cancelled');
+});
+
+test('first Live', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/studio/lives');
+  await captureLoadedScreen(page, 'No Lives yet', 'live-hosted-empty');
+
+  await page.getByRole('button', { name: 'Host a Live' }).first().click();
+  await page.getByLabel('Title').fill('Ask me about solar quotes');
+  await holdRequests(page, '/live');
+  await page.getByRole('button', { name: 'Go Live now' }).click();
+  await captureScreen(page, 'live-form-submitting');
 });
 
 test('hosted Lives and the form', async ({ openApp }) => {

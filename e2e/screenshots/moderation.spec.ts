@@ -35,8 +35,12 @@ test('Report', async ({ openApp }) => {
   const page = await openApp(await createMember(), `/c/${post.id}`);
   await page.getByRole('button', { name: /options/i }).click();
   await page.getByRole('button', { name: 'Report' }).click();
-  await page.getByRole('radio', { name: 'Scam or fraud' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'moderation-report-invalid');
+
+  await page.getByRole('radio', { name: 'Scam or fraud' }).click();
   await captureScreen(page, 'moderation-report');
 
   await page.getByRole('button', { name: 'Send report' }).click();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Eligibility, Payout, Studio } from '../../apps/mobile/src/api/generated';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
+import { captureLoadedScreen } from '../support/loadedScreen';
 import { createCreator, signInMember } from '../support/member';
 import { failRequests, holdRequests } from '../support/network';
 import { test } from '../support/test';
@@ -19,8 +20,7 @@ const SEEDED_SCREENS = [
 for (const { name, user, path, text } of SEEDED_SCREENS) {
   test(name, async ({ openApp }) => {
     const page = await openApp(await signInMember(`${user}@example.com`), path);
-    await page.getByText(text).filter({ visible: true }).first().waitFor();
-    await captureScreen(page, name);
+    await captureLoadedScreen(page, text, name);
   });
 }
 
@@ -80,6 +80,41 @@ test('new creator', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Create tier' }).click();
   await page.getByText('Fill this in').waitFor();
   await captureScreen(page, 'tier-form-invalid');
+});
+
+const EMPTY_SCREENS = [
+  { name: 'studio-earnings-empty', path: '/studio/earnings', text: 'No Earnings yet' },
+  { name: 'studio-payouts-empty', path: '/studio/payouts', text: 'No payouts yet' },
+  { name: 'studio-locked-content-empty', path: '/studio/content', text: 'Nothing locked yet' },
+  { name: 'tier-list-empty', path: '/studio/tiers', text: 'No tiers yet' },
+];
+
+for (const { name, path, text } of EMPTY_SCREENS) {
+  test(name, async ({ openApp }) => {
+    await captureLoadedScreen(await openApp(await createCreator(), path), text, name);
+  });
+}
+
+test('studio with large amounts', async ({ openApp }) => {
+  const creator = await signInMember('tomas@example.com');
+  const studio = await creator.sendRequest<Studio>('GET', '/studio');
+  const earnings: Studio['earnings'] = {
+    ...studio.earnings,
+    availableMinor: 12_345_678,
+    pendingMinor: 4_567_890,
+    paidMinor: 123_456_789,
+    byMonth: studio.earnings.byMonth.map((entry, index) => ({
+      ...entry,
+      amountMinor: (index + 1) * 1_234_567,
+    })),
+  };
+  const page = await openApp(creator, '/studio', (newPage) =>
+    newPage.route(`${API_URL}/studio`, (route) => route.fulfill({ json: { ...studio, earnings } })),
+  );
+  await captureLoadedScreen(page, 'Eligible creator', 'studio-eligible-extreme');
+
+  await page.getByRole('button', { name: 'Get paid' }).click();
+  await captureLoadedScreen(page, 'Request payout', 'studio-payout-confirmation');
 });
 
 test('locked content', async ({ openApp }) => {

@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { ContributionPage } from '../../apps/mobile/src/api/generated';
 import { captureScreen } from '../support/capture';
 import { createBuyer, publishPaidContribution } from '../support/coins';
+import { captureLoadedScreen } from '../support/loadedScreen';
 import { createCreator, createMember, signInMember } from '../support/member';
 import { failRequests, holdRequests } from '../support/network';
 import { test } from '../support/test';
+
+const WALLET_PATHS = ['/coins/balance', '/coins/packs', '/coins/ledger'];
 
 async function findPaidContributionPath(titlePrefix: string): Promise<string> {
   const creator = await signInMember('tomas@example.com');
@@ -49,12 +52,17 @@ test('no unlocked items and no memberships', async ({ openApp }) => {
 
 test('wallet while loading', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/wallet', (newPage) =>
-    Promise.all(
-      ['balance', 'packs', 'ledger'].map((name) => holdRequests(newPage, `/coins/${name}`)),
-    ),
+    Promise.all(WALLET_PATHS.map((path) => holdRequests(newPage, path))),
   );
   await page.getByRole('heading', { name: 'Wallet' }).waitFor();
   await captureScreen(page, 'wallet-balance-loading');
+});
+
+test('wallet after an error', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/wallet', (newPage) =>
+    Promise.all(WALLET_PATHS.map((path) => failRequests(newPage, path))),
+  );
+  await captureLoadedScreen(page, "Couldn't load your balance", 'wallet-balance-error');
 });
 
 test('wallet with a pending purchase and no history', async ({ openApp }) => {
