@@ -4,6 +4,7 @@ import type { LiveRoom } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 function getNoticeKey({ role, isHostConnected }: LiveRoom, isOffline: boolean) {
@@ -15,12 +16,14 @@ function getNoticeKey({ role, isHostConnected }: LiveRoom, isOffline: boolean) {
 export function ConnectionNotice({ room }: { room: LiveRoom }) {
   const { t } = useTranslation();
   const noticeKey = getNoticeKey(room, useIsOffline());
-  if (!noticeKey) return null;
+  const notice = noticeKey && t(`live.connection.${noticeKey}`);
+  useAnnouncement(notice);
+  if (!notice) return null;
   return (
-    <Row role="status" aria-live="polite" gap="sm" paddingHorizontal="lg">
+    <Row role="status" gap="sm" paddingHorizontal="lg">
       <Icon name="timer-sand" size={18} color="live" />
       <Text variant="caption" color="live">
-        {t(`live.connection.${noticeKey}`)}
+        {notice}
       </Text>
     </Row>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { LiveStatistics } from '../../api/generated';
 import { Card, Column, Row } from '../../components/Layout';
@@ -12,9 +13,9 @@ export function HostSummary({ statistics }: { statistics: LiveStatistics }) {
   const { formatNumber } = useFormat();
   return (
     <Card paddingVertical="md">
-      <Row justify="space-between" gap="sm" wrap>
+      <Row gap="sm" wrap>
         {FIGURES.map((figure) => (
-          <Column key={figure} accessible>
+          <Column key={figure} accessible style={styles.figure}>
             <Text variant="title" color={figure === 'giftCoins' ? 'coin' : 'textPrimary'}>
               {formatNumber(statistics[figure])}
             </Text>
@@ -27,3 +28,5 @@ export function HostSummary({ statistics }: { statistics: LiveStatistics }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

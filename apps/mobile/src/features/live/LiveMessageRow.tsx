@@ -58,9 +58,9 @@ export const LiveMessageRow = memo(function LiveMessageRow({
           <Text variant="content">{message.body}</Text>
         </Column>
       ) : (
-        <Row gap="sm">
+        <Row align="flex-start" gap="sm">
           <Avatar user={message.user} size={28} />
-          <Text>
+          <Text style={styles.chatText}>
             <Text isBold color="textSecondary">{`${name}  `}</Text>
             <Text>{message.body}</Text>
           </Text>
@@ -77,6 +77,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: GUTTER,
     paddingVertical: spacing.xs,
   },
+  chatText: { alignSelf: 'center' },
   gift: {
     alignSelf: 'flex-start',
     maxWidth: '90%',

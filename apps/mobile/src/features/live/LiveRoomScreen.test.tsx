@@ -117,6 +117,17 @@ describe('room states', () => {
     expect(await screen.findByText(/host is reconnecting/)).toBeOnTheScreen();
   });
 
+  it("announces the host's lost connection to the screen reader", async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderRoom();
+
+    emitServerEvent({ type: 'live.viewers', sessionId, viewerCount: 3, isHostConnected: false });
+
+    await waitFor(() =>
+      expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/host is reconnecting/)),
+    );
+  });
+
   it('tells an offline host when the room ends', async () => {
     const { setOffline } = await renderRoom({ role: 'host' });
 
@@ -163,7 +174,7 @@ describe('room states', () => {
 
   it('keeps a message that is sent while offline', async () => {
     const { setOffline } = await renderRoom();
-    fireEvent.changeText(screen.getByLabelText('Say something'), 'Hello');
+    fillField('Say something', 'Hello');
     setOffline(true);
 
     await pressButton('Send');

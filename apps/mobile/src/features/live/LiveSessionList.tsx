@@ -4,7 +4,7 @@ import { api } from '../../api/api';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Divider } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
+import { PagedList, usePagedItems } from '../../components/PagedList';
 import { useNavigator } from '../../navigation/useNavigator';
 import { LiveSessionRow } from './LiveSessionRow';
 import { useLiveListPolling } from './useLiveListPolling';
@@ -13,6 +13,8 @@ export function LiveSessionList() {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const query = api.useLiveSessionsInfiniteQuery({}, useLiveListPolling());
+  // Only creators have Studio's link to their Lives, but any member can host.
+  const hasHosted = usePagedItems(api.useHostedLiveSessionsInfiniteQuery({ limit: 1 })).length > 0;
   return (
     <PagedList
       query={query}
@@ -27,6 +29,14 @@ export function LiveSessionList() {
               subtitle={t('live.explanation')}
               onPress={() => openScreen('LiveForm')}
             />
+            {hasHosted && (
+              <ListRow
+                icon="history"
+                title={t('live.hosted.title')}
+                subtitle={t('live.hosted.summary')}
+                onPress={() => openScreen('HostedLives')}
+              />
+            )}
           </Column>
           <Divider />
         </>

@@ -7,9 +7,9 @@ import { Icon } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useFormat } from '../../i18n/useFormat';
 import { useNavigator } from '../../navigation/useNavigator';
 import { StageAvatar } from './StageAvatar';
+import { useSessionSummary } from './useSessionSummary';
 
 export function LiveSessionRow({ session }: { session: LiveSession }) {
   return (
@@ -28,15 +28,9 @@ export function LiveSessionLink({
   style?: StyleProp<ViewStyle>;
 }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
   const { openScreen } = useNavigator();
   const isLive = session.state === 'live';
-  const detail =
-    session.state === 'live'
-      ? t('live.viewersHere', { value: session.viewerCount })
-      : t(`live.rowDetail.${session.state}`, {
-          time: formatDateTime(session.startedAt ?? session.scheduledAt),
-        });
+  const summary = useSessionSummary(session);
 
   return (
     <Touchable onPress={() => openScreen('LiveRoom', { id: session.id })} style={style}>
@@ -49,7 +43,7 @@ export function LiveSessionLink({
           <Text
             variant="caption"
             color="textTertiary"
-          >{`${session.host.displayName} · ${detail}`}</Text>
+          >{`${session.host.displayName} · ${summary}`}</Text>
         </Column>
         {isLive ? (
           <Badge icon="access-point" color="live" label={t('live.state.live')} />

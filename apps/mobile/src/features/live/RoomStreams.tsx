@@ -63,7 +63,7 @@ export function RoomStreams({ room }: { room: LiveRoom }) {
 const useStyles = createStyles((colors) => ({
   // At large text sizes the details scroll instead of displacing the streams.
   details: { flexGrow: 0, maxHeight: '40%' },
-  detailsContent: { gap: spacing.md, paddingTop: spacing.xs },
+  detailsContent: { gap: spacing.md, paddingTop: spacing.sm },
   streams: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   stage: {

@@ -18,12 +18,17 @@ import { ReminderPrompt } from './ReminderPrompt';
 import { formatClock, useSecondsUntil } from './useSecondsUntil';
 
 const SECONDS_PER_DAY = 86_400;
+/** A longer title uses the smaller style, which keeps the main action on a small screen. */
+const MAX_DISPLAY_TITLE_LENGTH = 40;
 
 export function ScheduledRoom({ room: { session, role } }: { room: LiveRoom }) {
   const { t } = useTranslation();
   return (
     <ScrollContent>
-      <Text role="heading" variant="display">
+      <Text
+        role="heading"
+        variant={session.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+      >
         {session.title}
       </Text>
       <Countdown scheduledAt={session.scheduledAt} isHost={role === 'host'} />

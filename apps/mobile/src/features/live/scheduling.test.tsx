@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { LiveReminder } from '../../api/generated';
 import { endSession } from '../../store/session';
 import { buildLiveRoom, buildLiveSession } from '../../testing/factories/live';
 import { emitServerEvent } from '../../testing/FakeSocket';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { mockSuccess } from '../../testing/mockApi';
 import { createMockServices } from '../../testing/mockServices';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
@@ -104,7 +104,7 @@ describe('Live form', () => {
   it('starts now without a start time', async () => {
     const requests = mockSuccess('post', '/live', buildLiveSession());
     await renderScreen(['LiveForm']);
-    fireEvent.changeText(screen.getByLabelText('Title'), ' Solar quotes ');
+    fillField('Title', ' Solar quotes ');
 
     await pressButton('Go Live now');
 
@@ -116,7 +116,7 @@ describe('Live form', () => {
 
   it('requires a start time to schedule', async () => {
     await renderScreen(['LiveForm']);
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Solar quotes');
+    fillField('Title', 'Solar quotes');
     await userEvent.press(screen.getByRole('radio', { name: /Schedule for later/ }));
 
     await pressButton('Schedule');
@@ -146,7 +146,34 @@ describe('hosted Lives', () => {
 
     await renderScreen(['HostedLives']);
 
-    expect(await screen.findByText('Maya Okafor · 128 here')).toBeOnTheScreen();
+    expect(await screen.findByText('128 here')).toBeOnTheScreen();
+  });
+
+  it('opens from Discover for a host who is not a creator', async () => {
+    mockSuccess('get', '/me/live-sessions', { items: [buildLiveSession({ state: 'ended' })] });
+    await renderTab(['Discover', { segment: 'live' }]);
+
+    await pressButton(/Your Lives/);
+
+    expect(await screen.findByRole('heading', { name: 'Past' })).toBeOnTheScreen();
+  });
+
+  it('lists the next Live first and past ones last', async () => {
+    const items = [
+      buildLiveSession({ state: 'scheduled', title: 'Later session' }),
+      buildLiveSession({ state: 'cancelled', title: 'Cancelled session' }),
+      buildLiveSession({ state: 'scheduled', title: 'Next session' }),
+    ];
+    mockSuccess('get', '/me/live-sessions', { items });
+
+    await renderScreen(['HostedLives']);
+
+    const titles = await screen.findAllByText(/session$/);
+    expect(titles.flatMap((title) => title.children)).toEqual([
+      'Next session',
+      'Later session',
+      'Cancelled session',
+    ]);
   });
 
   it('has an empty state', async () => {

@@ -2,7 +2,7 @@ export const live = {
   host: 'Host a Live',
   start: 'Go Live now',
   explanation: 'A Live is a text room: the host writes on stage and everyone can chat.',
-  viewersHere: '{{value, number}} here',
+  viewersHere: '{{value, number}}\u00a0here',
   viewerCount_one: '{{count, number}} viewer',
   viewerCount_other: '{{count, number}} viewers',
   viewHost: "View host's profile",
@@ -23,7 +23,7 @@ export const live = {
     ended: 'This Live has ended.',
   },
   connection: {
-    hostReconnecting: 'The host is reconnecting. The room stays open for 2 minutes.',
+    hostReconnecting: 'The host is reconnecting. The room stays open for 2\u00a0minutes.',
     offlineAsHost: 'Reconnect within 2 minutes, or your Live ends.',
     offlineAsViewer: 'New messages appear when you reconnect.',
   },
@@ -48,6 +48,9 @@ export const live = {
   },
   hosted: {
     title: 'Your Lives',
+    summary: 'Your schedule and transcripts',
+    current: 'Now and upcoming',
+    past: 'Past',
     emptyTitle: 'No Lives yet',
     emptyDescription: 'Answer questions in real time on something you know well.',
   },

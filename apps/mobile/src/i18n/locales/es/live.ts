@@ -5,7 +5,7 @@ export const live: typeof english = {
   start: 'Empezar ahora',
   explanation:
     'Un Directo es una sala de texto: quien organiza escribe en el escenario y todos pueden chatear.',
-  viewersHere: '{{value, number}} aquí',
+  viewersHere: '{{value, number}}\u00a0aquí',
   viewerCount_one: '{{count, number}} espectador',
   viewerCount_other: '{{count, number}} espectadores',
   viewHost: 'Ver el perfil de quien organiza',
@@ -26,7 +26,7 @@ export const live: typeof english = {
     ended: 'Este Directo ha terminado.',
   },
   connection: {
-    hostReconnecting: 'Quien organiza se está reconectando. La sala sigue abierta 2 minutos.',
+    hostReconnecting: 'Quien organiza se está reconectando. La sala sigue abierta 2\u00a0minutos.',
     offlineAsHost: 'Si no te reconectas en 2 minutos, tu Directo termina.',
     offlineAsViewer: 'Verás los mensajes nuevos cuando te reconectes.',
   },
@@ -51,6 +51,9 @@ export const live: typeof english = {
   },
   hosted: {
     title: 'Tus Directos',
+    summary: 'Tu agenda y tus transcripciones',
+    current: 'En curso y próximos',
+    past: 'Anteriores',
     emptyTitle: 'Aún no tienes Directos',
     emptyDescription: 'Responde en tiempo real sobre algo que conoces bien.',
   },
