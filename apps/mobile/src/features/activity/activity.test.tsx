@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import type { Activity, ActivityKind } from '../../api/generated';
@@ -10,7 +10,7 @@ import { buildContribution } from '../../testing/factories/contribution';
 import { buildProfile } from '../../testing/factories/profile';
 import { buildAccount, buildUser, viewer } from '../../testing/factories/user';
 import { acceptSocket, emitServerEvent } from '../../testing/FakeSocket';
-import { pressText } from '../../testing/interactions';
+import { pressTab, pressText } from '../../testing/interactions';
 import { mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 import { ACTIVITY_KINDS } from './activityKinds';
@@ -142,7 +142,7 @@ describe('list', () => {
     mockSuccess('get', `/contributions/${guide.id}`, buildContribution({ title: 'The source' }));
     await renderActivity([buildActivity({ kind: 'mention', contribution: guide })]);
 
-    await userEvent.press(await screen.findByText('Joon mentioned you'));
+    await pressText('Joon mentioned you');
 
     expect(await screen.findByText('The source')).toBeOnTheScreen();
   });
@@ -162,7 +162,7 @@ describe('read state', () => {
   it('leaves an item unread while another segment is selected', async () => {
     const requests = mockSuccess('put', '/activity/read');
     await renderActivity([]);
-    await userEvent.press(screen.getByRole('tab', { name: 'Messages' }));
+    await pressTab('Messages');
     mockSuccess('get', '/activity', { items: [buildActivity({ read: false })] });
     mockSuccess('get', '/activity/unread-count', { count: 1 });
 
@@ -177,8 +177,8 @@ describe('read state', () => {
     await renderActivity([buildActivity({ read: false })]);
     await screen.findByLabelText('Unread');
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Messages' }));
-    await userEvent.press(screen.getByRole('tab', { name: 'Activity' }));
+    await pressTab('Messages');
+    await pressTab('Activity');
 
     await screen.findByText('Joon followed you');
     expect(screen.queryByLabelText('Unread')).toBeNull();

@@ -1,13 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Divider } from '../../components/Layout';
 import { SkeletonBlock } from '../../components/Skeleton';
-import { createStyles } from '../../theme/theme';
+import { palettes } from '../../theme/colors';
 import { ContributionListSkeleton } from '../contribution/ContributionList';
 import { useHeroMinHeight } from './CommunityHero';
 
 export function CommunitySkeleton() {
-  const styles = useStyles();
   const height = useHeroMinHeight();
   return (
     <View style={styles.container}>
@@ -23,7 +22,8 @@ export function CommunitySkeleton() {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  hero: { backgroundColor: colors.divider },
-}));
+  // The header's scrim and white controls assume a dark hero in both themes.
+  hero: { backgroundColor: palettes.dark.divider },
+});

@@ -1,7 +1,6 @@
 import {
   fireEvent,
   screen,
-  userEvent,
   waitFor,
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
@@ -20,7 +19,13 @@ import {
 } from '../../testing/factories/thread';
 import { buildUser, viewer } from '../../testing/factories/user';
 import { emitServerEvent } from '../../testing/FakeSocket';
-import { pressButton } from '../../testing/interactions';
+import {
+  fillField,
+  pressButton,
+  pressCheckbox,
+  pressTab,
+  pressText,
+} from '../../testing/interactions';
 import { mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab, waitForScreenClose } from '../../testing/renderScreen';
 import { saveMessageDraft } from '../messaging/messageQueueSlice';
@@ -116,7 +121,7 @@ describe('Requests', () => {
 
     await pressButton('Accept: Tomas Keller');
     await screen.findByText('No requests');
-    await userEvent.press(screen.getByRole('tab', { name: 'Messages' }));
+    await pressTab('Messages');
 
     expect(await screen.findByText('Tomas Keller')).toBeOnTheScreen();
   });
@@ -149,8 +154,8 @@ describe('new message', () => {
     mockThread();
     await renderScreen(['NewThread']);
 
-    fireEvent.changeText(screen.getByLabelText('Search by name or handle'), 'joon');
-    await userEvent.press(await screen.findByText('Joon Park'));
+    fillField('Search by name or handle', 'joon');
+    await pressText('Joon Park');
 
     await screen.findByLabelText('Message');
     expect(requests).toMatchObject([{ body: { memberIds: [person.id] } }]);
@@ -160,7 +165,7 @@ describe('new message', () => {
     mockSuccess('get', '/search', { items: [] });
     await renderScreen(['NewThread']);
 
-    fireEvent.changeText(screen.getByLabelText('Search by name or handle'), 'zzz');
+    fillField('Search by name or handle', 'zzz');
 
     expect(await screen.findByText('No one found')).toBeVisible();
   });
@@ -170,7 +175,7 @@ describe('groups', () => {
   async function submitNewGroup(name: string) {
     await renderScreen(['NewThread']);
     await pressButton('New group');
-    await userEvent.press(await screen.findByRole('checkbox', { name: /Priya Nair/ }));
+    await pressCheckbox(/Priya Nair/);
     await pressButton('Continue');
     fireEvent.changeText(await screen.findByLabelText('Group name'), name);
     await pressButton('Create group');
@@ -209,7 +214,7 @@ describe('groups', () => {
     mockThread(group);
     await renderScreen(['AddThreadMembers', { id: THREAD_ID }]);
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: /Priya Nair/ }));
+    await pressCheckbox(/Priya Nair/);
     await pressButton('Add to group');
 
     await waitForScreenClose();
@@ -228,7 +233,7 @@ describe('groups', () => {
     mockThread({ ...group, members });
     await renderScreen(['AddThreadMembers', { id: THREAD_ID }]);
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: /Priya Nair/ }));
+    await pressCheckbox(/Priya Nair/);
 
     expect(screen.getByText('A group can have up to 50 people.')).toBeOnTheScreen();
   });

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import type { UserSummary } from '../../api/generated';
-import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useRequest } from '../../hooks/useRequest';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigator } from '../../navigation/useNavigator';
 import { MemberPicker } from './MemberPicker';
+import { PickerFooter } from './PickerFooter';
 
 export function AddThreadMembersScreen({ route }: ScreenProps<'AddThreadMembers'>) {
   const { id } = route.params;
@@ -34,14 +33,12 @@ export function AddThreadMembersScreen({ route }: ScreenProps<'AddThreadMembers'
       title={t('messaging.group.addPeople')}
       footer={
         query.currentData && (
-          <Column paddingHorizontal="lg" paddingVertical="md">
-            <Button
-              label={t('messaging.group.addToGroup')}
-              isDisabled={users.length === 0}
-              isLoading={isLoading}
-              onPress={addUsers}
-            />
-          </Column>
+          <PickerFooter
+            label={t('messaging.group.addToGroup')}
+            isDisabled={users.length === 0}
+            isLoading={isLoading}
+            onPress={addUsers}
+          />
         )
       }
     >

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components/ActionMenu';
-import { useToast } from '../../components/Toast';
 import { useAccount } from '../../hooks/useAccount';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useFormat } from '../../i18n/useFormat';
 import { useSafetyActions } from '../people/useSafetyActions';
 import type { MessageItem } from './messageItems';
@@ -12,18 +11,11 @@ export function MessageSheet({ message, onClose }: { message: MessageItem; onClo
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const account = useAccount();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const safetyActions = useSafetyActions(message.sender ?? account, {
     targetType: 'message',
     targetId: message.id,
   });
-
-  function copyText() {
-    setStringAsync(message.body).then(
-      () => showToast(t('messaging.textCopied')),
-      () => showToast(t('errors.unknown'), 'error'),
-    );
-  }
 
   return (
     <ActionSheet
@@ -33,7 +25,7 @@ export function MessageSheet({ message, onClose }: { message: MessageItem; onClo
         message.body !== '' && {
           label: t('messaging.copyText'),
           icon: 'content-copy',
-          onPress: copyText,
+          onPress: () => copyText(message.body, t('messaging.textCopied')),
         },
         ...safetyActions,
       ]}

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import type { UserSummary } from '../../api/generated';
-import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { BackButton } from '../../components/ScreenHeader';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useNavigator } from '../../navigation/useNavigator';
 import { GroupNameSheet } from './GroupNameSheet';
 import { MemberPicker } from './MemberPicker';
+import { PickerFooter } from './PickerFooter';
 
 export function NewGroupStep({ onBack }: { onBack: () => void }) {
   const { t } = useTranslation();
@@ -33,13 +32,11 @@ export function NewGroupStep({ onBack }: { onBack: () => void }) {
       title={t('messaging.group.new')}
       leading={<BackButton onPress={onBack} />}
       footer={
-        <Column paddingHorizontal="lg" paddingVertical="md">
-          <Button
-            label={t('common.continue')}
-            isDisabled={users.length === 0}
-            onPress={() => setIsNameSheetOpen(true)}
-          />
-        </Column>
+        <PickerFooter
+          label={t('common.continue')}
+          isDisabled={users.length === 0}
+          onPress={() => setIsNameSheetOpen(true)}
+        />
       }
     >
       <MemberPicker value={users} onChange={setUsers} />

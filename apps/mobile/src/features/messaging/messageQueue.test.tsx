@@ -16,7 +16,7 @@ import {
 } from '../../testing/factories/thread';
 import { buildAccount } from '../../testing/factories/user';
 import { emitServerEvent } from '../../testing/FakeSocket';
-import { pressButton } from '../../testing/interactions';
+import { fillField, pressButton, pressText } from '../../testing/interactions';
 import {
   mockError,
   mockNetworkError,
@@ -42,7 +42,7 @@ async function renderThread() {
 }
 
 async function sendText(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  fillField('Message', text);
   await pressButton('Send');
 }
 
@@ -258,11 +258,11 @@ describe('composer', () => {
     mockThread();
     mockThreadLists([buildThread()]);
     await renderTab(['Inbox']);
-    await userEvent.press(await screen.findByText('Tomas Keller'));
+    await pressText('Tomas Keller');
     fireEvent.changeText(await screen.findByLabelText('Message'), 'Half a thought');
 
     await pressButton('Back');
-    await userEvent.press(await screen.findByText('Draft: Half a thought'));
+    await pressText('Draft: Half a thought');
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
   });

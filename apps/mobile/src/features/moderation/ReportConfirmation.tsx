@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { api } from '../../api/api';
 import type { UserSummary } from '../../api/generated';
@@ -11,6 +9,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { Card, Row } from '../../components/Layout';
 import { BackButton } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRequest } from '../../hooks/useRequest';
 import { useNavigator } from '../../navigation/useNavigator';
 
@@ -19,9 +18,7 @@ export function ReportConfirmation({ author }: { author: UserSummary | undefined
   const { t } = useTranslation();
   const { goBack } = useNavigator();
   const title = t('moderation.report.successTitle');
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <FormScreen
@@ -45,13 +42,13 @@ function BlockOffer({ user }: { user: UserSummary }) {
   const runRequest = useRequest();
   const [blockUser, { isLoading, isSuccess: isBlocked }] = api.useBlockUserMutation();
   const { id, displayName: name } = user;
+  const title = t(isBlocked ? 'people.block.success' : 'people.block.title', { name });
+  useAnnouncement(isBlocked ? title : undefined);
   return (
-    <Card aria-live="polite">
+    <Card>
       <Row gap="md">
         <Avatar user={user} />
-        <Text variant="heading">
-          {t(isBlocked ? 'people.block.success' : 'people.block.title', { name })}
-        </Text>
+        <Text variant="heading">{title}</Text>
       </Row>
       <Text color="textSecondary">
         {t(isBlocked ? 'moderation.report.unblockHint' : 'people.block.description')}

@@ -5,7 +5,7 @@ import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
 import { buildAuditEntry, buildReport } from '../../testing/factories/report';
-import { fillField, pressButton } from '../../testing/interactions';
+import { fillField, pressButton, pressTab } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
 
@@ -115,7 +115,7 @@ describe('All posts', () => {
     mockSuccess('get', `${communityPath}/reports`, { items: [] });
     mockSuccess('get', `${communityPath}/moderated-contributions`, { items: [post] });
     await renderScreen(['ModerationQueue', { communityId }]);
-    await userEvent.press(screen.getByRole('tab', { name: 'All posts' }));
+    await pressTab('All posts');
   }
 
   it('shows the steps of a guide', async () => {
@@ -198,7 +198,7 @@ describe('Staff review', () => {
     await screen.findByText('No open reports');
     const requests = mockSuccess('get', '/staff/reports', { items: [report] });
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Upheld' }));
+    await pressTab('Upheld');
 
     expect(await screen.findByText(report.snapshot)).toBeOnTheScreen();
     expect(requests[0]?.url.searchParams.get('state')).toBe('upheld');

@@ -31,20 +31,28 @@ export function CreatorTools({ studio }: { studio: Studio }) {
         icon="lock-outline"
         iconColor="coin"
         title={t('studio.lockedContent.title')}
-        subtitle={[
-          t('studio.tools.itemCount', { count: studio.lockedContributionCount }),
-          t('studio.unlockCount', { count: studio.unlockCount }),
-        ].join(' · ')}
+        subtitle={
+          studio.lockedContributionCount === 0
+            ? t('studio.toolHints.lockedContent')
+            : [
+                t('studio.tools.itemCount', { count: studio.lockedContributionCount }),
+                t('studio.unlockCount', { count: studio.unlockCount }),
+              ].join(' · ')
+        }
         onPress={() => openScreen('LockedContent')}
       />
       <ListRow
         icon={SOURCE_ICONS.tier}
         iconColor="coin"
         title={t('tier.list.title')}
-        subtitle={[
-          t('studio.tools.tierCount', { count: studio.activeTierCount }),
-          t('tier.memberCount', { count: studio.tierMemberCount }),
-        ].join(' · ')}
+        subtitle={
+          studio.activeTierCount + studio.tierMemberCount === 0
+            ? t('studio.toolHints.tiers')
+            : [
+                t('studio.tools.tierCount', { count: studio.activeTierCount }),
+                t('tier.memberCount', { count: studio.tierMemberCount }),
+              ].join(' · ')
+        }
         onPress={() => openScreen('Tiers')}
       />
       <ListRow
@@ -81,22 +89,22 @@ export function DisabledCreatorTools() {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <SectionTitle>{t('studio.disabledTools.title')}</SectionTitle>
+      <SectionTitle>{t('studio.toolHints.title')}</SectionTitle>
       <View>
         <DisabledTool
           icon="lock-outline"
           title={t('studio.lockedContent.title')}
-          subtitle={t('studio.disabledTools.lockedContent')}
+          subtitle={t('studio.toolHints.lockedContent')}
         />
         <DisabledTool
           icon={SOURCE_ICONS.tier}
           title={t('tier.list.title')}
-          subtitle={t('studio.disabledTools.tiers')}
+          subtitle={t('studio.toolHints.tiers')}
         />
         <DisabledTool
           icon={SOURCE_ICONS.gift}
           title={t('studio.earnings.source.gift')}
-          subtitle={t('studio.disabledTools.gifts')}
+          subtitle={t('studio.toolHints.gifts')}
         />
       </View>
     </Column>

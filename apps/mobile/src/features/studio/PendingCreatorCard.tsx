@@ -77,8 +77,10 @@ function TopSupporters({ creator: { user, topSupporters } }: { creator: PendingC
   const fraction = supporterPoints / Math.max(user.reputation, supporterPoints, 1);
   return (
     <Column gap="sm">
-      <Row accessible justify="space-between" gap="sm" wrap>
-        <Text variant="label">{t('studio.reviewCreators.concentration')}</Text>
+      <Row accessible align="flex-end" gap="sm">
+        <Column flex={1}>
+          <Text variant="label">{t('studio.reviewCreators.concentration')}</Text>
+        </Column>
         <Text variant="label" color="reputation">
           {t('studio.reviewCreators.percentage', { value: Math.round(fraction * 100) })}
         </Text>

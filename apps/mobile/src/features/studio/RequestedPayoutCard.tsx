@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
@@ -7,7 +6,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useFormat } from '../../i18n/useFormat';
 import { ReviewCard } from './ReviewCard';
 import { StaffDecisionButton } from './StaffDecisionButton';
@@ -18,7 +17,7 @@ const OUTCOMES: PayoutOutcome[] = ['paid', 'failed'];
 export function RequestedPayoutCard({ payout }: { payout: Payout }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const [decidePayout] = api.useDecidePayoutMutation();
   const { creator, creatorEmail = '' } = payout;
   // The contract shares Payout with the creator's own list; the staff list always has `creator`.
@@ -28,13 +27,6 @@ export function RequestedPayoutCard({ payout }: { payout: Payout }) {
 
   const recordOutcome = (state: PayoutOutcome, reference: string) =>
     decidePayout({ id: payout.id, payoutDecisionInput: { state, reference } }).unwrap();
-
-  function copyEmail() {
-    setStringAsync(creatorEmail).then(
-      () => showToast(t('studio.reviewPayouts.emailCopied')),
-      () => showToast(t('errors.unknown'), 'error'),
-    );
-  }
 
   return (
     <ReviewCard
@@ -64,7 +56,7 @@ export function RequestedPayoutCard({ payout }: { payout: Payout }) {
             size={18}
             color="textSecondary"
             label={t('studio.reviewPayouts.copyEmail', { email: creatorEmail })}
-            onPress={copyEmail}
+            onPress={() => copyText(creatorEmail, t('studio.reviewPayouts.emailCopied'))}
           />
         </Row>
       </Column>

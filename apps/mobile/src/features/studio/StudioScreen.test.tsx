@@ -12,7 +12,7 @@ import {
 } from '../../testing/factories/studio';
 import { buildTier } from '../../testing/factories/tier';
 import { buildAccount, viewer } from '../../testing/factories/user';
-import { fillField, pressButton } from '../../testing/interactions';
+import { fillField, pressButton, pressText } from '../../testing/interactions';
 import { mockError, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -214,7 +214,7 @@ describe('locked content', () => {
     const requests = mockSuccess('patch', '/contributions/:id', buildContribution());
     await openAccessForm();
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Free' }));
+    await pressText('Free');
     await pressButton('Save');
 
     await screen.findByText("It's free to read now");
@@ -227,7 +227,7 @@ describe('locked content', () => {
     const requests = mockSuccess('patch', '/contributions/:id', { ...contribution, tier });
     await openAccessForm();
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Members' }));
+    await pressText('Members');
     await userEvent.press(await screen.findByRole('radio', { name: /Workshop Circle/ }));
     await pressButton('Save');
 

@@ -7,6 +7,7 @@ import type { TierSubscription } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRequest } from '../../hooks/useRequest';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppDispatch } from '../../store/hooks';
@@ -29,11 +30,13 @@ export function RenewalControls({ subscription, children }: RenewalControlsProps
   const { formatDate } = useFormat();
   const dispatch = useAppDispatch();
   const runRequest = useRequest();
-  const [updateSubscription, { isLoading }] = api.useUpdateTierSubscriptionMutation();
+  const [updateSubscription, { isLoading, isSuccess }] = api.useUpdateTierSubscriptionMutation();
   const { id, tier } = subscription;
   const status = getRenewalStatus(subscription);
   const date = formatDate(subscription.renewsAt);
   const action = status === 'renewing' ? 'cancel' : 'resume';
+  const statusText = t(`tier.renewal.status.${status}`, { date });
+  useAnnouncement(isSuccess ? statusText : undefined);
 
   async function sendUpdate() {
     const tierSubscriptionUpdate = { isCancelled: action === 'cancel' };
@@ -54,9 +57,7 @@ export function RenewalControls({ subscription, children }: RenewalControlsProps
 
   return (
     <Column gap="sm">
-      <Text color="textSecondary" aria-live="polite">
-        {t(`tier.renewal.status.${status}`, { date })}
-      </Text>
+      <Text color="textSecondary">{statusText}</Text>
       <Row gap="sm" wrap>
         {(status === 'renewing' || status === 'cancelled') && (
           <Button

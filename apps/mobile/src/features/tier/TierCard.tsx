@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Tier, TierSummary } from '../../api/generated';
 import { IconDisc } from '../../components/IconDisc';
@@ -41,7 +42,7 @@ export function TierHeading({ tier, detail, isMuted, trailing }: TierHeadingProp
           )}
         </Row>
       </Column>
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Row>
   );
 }
@@ -88,5 +89,6 @@ export function TierCardsSkeleton() {
 const useStyles = createStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.surface },
   details: { columnGap: spacing.sm },
+  trailing: { marginRight: -spacing.md },
   highlighted: { borderColor: colors.coin },
 }));

@@ -41,7 +41,7 @@ export function WalletBalance({ query }: { query: QueryResult<CoinBalance> }) {
 
   return (
     <Column gap="md">
-      <Column align="center">
+      <Column align="center" gap="xs">
         {renderBalance()}
         <Text color="textSecondary" isCentered>
           {t('wallet.balanceCaption')}

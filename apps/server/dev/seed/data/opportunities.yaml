@@ -6,6 +6,7 @@ opportunities:
     messages:
       - { author: tomas, body: Every valve has a tag now. The diagram is on the door. }
       - { author: omar, body: The committee is delighted. Thank you. }
+      - { author: tomas, body: A pleasure. Call me if the pressure drops again. }
     body: Nobody on the committee knows what half of the valves do. We would like them labelled
       and explained.
     skills: [heating]

@@ -46,7 +46,7 @@ export const studio = {
     findQuestions: 'Find questions to answer',
     readGuidelines: 'Read the guidelines',
   },
-  disabledTools: {
+  toolHints: {
     title: 'When you are a creator',
     lockedContent: 'Set a Coin price on a contribution',
     tiers: 'Offer monthly perks',

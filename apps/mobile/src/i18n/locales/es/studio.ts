@@ -50,7 +50,7 @@ export const studio: typeof english = {
     findQuestions: 'Buscar preguntas que responder',
     readGuidelines: 'Leer las normas',
   },
-  disabledTools: {
+  toolHints: {
     title: 'Cuando seas creador',
     lockedContent: 'Pon un precio en Monedas a una aportación',
     tiers: 'Ofrece ventajas mensuales',
