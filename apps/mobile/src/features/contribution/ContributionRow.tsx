@@ -3,8 +3,10 @@ import { Pressable, View } from 'react-native';
 
 import type { Contribution } from '../../api/generated';
 import { Column } from '../../components/Layout';
+import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { useNavigator } from '../../navigation/useNavigator';
 import { createStyles } from '../../theme/theme';
 import { GUTTER, sizes, spacing } from '../../theme/tokens';
@@ -39,6 +41,7 @@ export const ContributionRow = memo(function ContributionRow({
   const styles = useStyles();
   const { openScreen } = useNavigator();
   const { id, title, poll, challenge, url } = contribution;
+  const isOpen = useIsOpenInPane(id);
   const excerpt = title && contribution.isLocked ? undefined : getExcerpt(contribution);
   const openDetail = () => openScreen('Contribution', { id });
 
@@ -51,6 +54,7 @@ export const ContributionRow = memo(function ContributionRow({
       onPress={openDetail}
       style={styles.row}
     >
+      {isOpen && <RowHighlight />}
       <Column gap="sm">
         <AuthorLine
           contribution={contribution}
@@ -61,7 +65,11 @@ export const ContributionRow = memo(function ContributionRow({
           </View>
         </AuthorLine>
         {(title ?? excerpt) !== undefined && (
-          <Touchable onPress={openDetail} style={styles.text}>
+          <Touchable
+            accessibilityState={{ selected: isOpen }}
+            onPress={openDetail}
+            style={styles.text}
+          >
             {title !== undefined && (
               <Text variant="title" numberOfLines={3}>
                 {title}

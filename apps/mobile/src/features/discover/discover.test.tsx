@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { setWindowSize, TABLET_LANDSCAPE_SIZE } from '../../testing/device';
 import { buildCommunity } from '../../testing/factories/community';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildLiveSession } from '../../testing/factories/live';
 import { buildPerson } from '../../testing/factories/profile';
 import { buildAccount } from '../../testing/factories/user';
-import { pressButton, pressCheckbox, pressTab } from '../../testing/interactions';
+import { pressButton, pressCheckbox, pressTab, pressText } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -148,6 +149,29 @@ describe('segments', () => {
     await pressButton('Find people to follow');
 
     expect(await screen.findByRole('tab', { name: 'People', selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe('two panes', () => {
+  beforeEach(() => setWindowSize(TABLET_LANDSCAPE_SIZE));
+
+  it('marks only the open contribution as selected', async () => {
+    const items = ['Which boiler?', 'Which pump?'].map((title) => buildContribution({ title }));
+    mockSuccess('get', '/feed/following', { items });
+    await renderTab(['Discover', { segment: 'following' }]);
+
+    await pressButton('Which pump?');
+
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent('Which pump?');
+  });
+
+  it('marks the open person as selected', async () => {
+    mockSuccess('get', '/suggestions/people', { items: [buildPerson()] });
+    await renderTab(['Discover', { segment: 'people' }]);
+
+    await pressText('Tomas Keller');
+
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Tomas Keller/);
   });
 });
 

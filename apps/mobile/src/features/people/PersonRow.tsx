@@ -6,9 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Person } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
+import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { UserLine } from '../../components/UserLine';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { spacing } from '../../theme/tokens';
 import { FollowButton } from './FollowButton';
 
@@ -38,13 +40,15 @@ export const PersonRow = memo(function PersonRow({ person, children }: PersonRow
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isViewer = useAccount().id === person.id;
+  const isOpen = useIsOpenInPane(person.id);
   const relevance = getRelevance(t, person, isViewer);
   return (
     <>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
+        {isOpen && <RowHighlight />}
         <Row wrap gap="sm" justify="flex-end">
           <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_USER_LINE_WIDTH * fontScale }}>
-            <UserLine user={person} avatarSize={AVATAR_SIZE} />
+            <UserLine user={person} avatarSize={AVATAR_SIZE} isSelected={isOpen} />
           </View>
           {children ?? <FollowButton user={person} isPrimary />}
         </Row>
