@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Contribution } from '../../api/generated';
 import { limits } from '../../api/limits.generated';
 import { stripMarkdown } from '../richText/markdownSyntax';
+import { collapseWhitespace, truncateText } from '../richText/plainText';
 
 /** Names the type. A media contribution is named after what it holds, unless it is locked. */
 export function describeType(t: TFunction, { type, media }: Contribution): string {
@@ -15,7 +16,7 @@ export function describeType(t: TFunction, { type, media }: Contribution): strin
 /** Returns the body without markup, or the preview of a locked contribution. */
 export function getExcerpt({ type, body, preview }: Contribution): string | undefined {
   if (!body) return preview;
-  return type === 'guide' ? stripMarkdown(body) : body.replace(/\s+/g, ' ');
+  return type === 'guide' ? stripMarkdown(body) : collapseWhitespace(body);
 }
 
 /** States who can open a link to the contribution. Returns undefined if everyone can. */
@@ -34,6 +35,6 @@ export function describeLinkAudience(
 export function getHeadline(t: TFunction, contribution: Contribution): string {
   // The body of a paid contribution must not reach the people with whom a buyer shares it.
   const summary = contribution.access === 'free' ? getExcerpt(contribution) : contribution.preview;
-  const characters = Array.from(contribution.title ?? summary ?? describeType(t, contribution));
-  return characters.slice(0, limits.Title.maxLength).join('');
+  const headline = contribution.title ?? summary ?? describeType(t, contribution);
+  return truncateText(headline, limits.Title.maxLength);
 }

@@ -8,18 +8,14 @@ import { i18n } from '../../i18n/i18n';
 import { accessSchema } from '../access/accessValue';
 import type { AudienceValue } from '../audience/audienceValue';
 import type { Attachment } from '../media/attachment';
+import { collapseWhitespace } from '../richText/plainText';
 import { parseWebUrl } from '../richText/webUrl';
 import type { ContributionValues } from './contributionValues';
 import { type ContentFieldName, isFieldRequired } from './formLayouts';
 
-const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\/\//i;
-
-/** Accepts what the server does: an http or https URL, or a dotted host name with no scheme. */
+/** The URL parser encodes white space, which the server refuses. */
 function isResourceUrl(text: string): boolean {
-  const hasScheme = SCHEME_PATTERN.test(text);
-  const url = parseWebUrl(hasScheme ? text : `https://${text}`);
-  if (!url || url.username !== '' || /\s/.test(text)) return false;
-  return hasScheme || url.hostname.includes('.');
+  return !/\s/.test(text) && parseWebUrl(text) !== null;
 }
 
 function reportDuplicateOptions(options: { label: string }[], context: z.RefinementCtx) {
@@ -48,7 +44,10 @@ export function createContributionSchema(
   return z.object({
     type: z.literal(type),
     kind: z.custom<OpportunityKind>(),
-    title: createTextSchema({ ...limits.Title, minLength: getMinimum('title') }),
+    // The title's input wraps, so pasted text keeps its line breaks.
+    title: createTextSchema({ ...limits.Title, minLength: getMinimum('title') }).overwrite(
+      collapseWhitespace,
+    ),
     body: createTextSchema({ ...limits.Body, minLength: getMinimum('body') }),
     url: createTextSchema({ ...limits.ResourceUrl, minLength: getMinimum('url') }).refine(
       (url) => url === '' || isResourceUrl(url),

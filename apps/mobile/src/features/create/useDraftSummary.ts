@@ -3,21 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
 import { useAppSelector } from '../../store/hooks';
+import { collapseWhitespace, truncateText } from '../richText/plainText';
 import { findSummaryText, listAttachments } from './contributionValues';
 import { type Draft, selectIsPublishing } from './draftsSlice';
 
 const MAX_TITLE_LENGTH = 60;
 
-function truncateText(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
-  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis;
-}
-
 export function useDraftSummary({ id, values, updatedAt, hasPublishFailed = false }: Draft) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const isPublishing = useAppSelector((state) => selectIsPublishing(state, id));
+  const summaryText = findSummaryText(values) ?? t('create.draft.untitled');
   const hasFailedUpload = listAttachments(values).some((attachment) => attachment.failure);
 
   function describeStatus() {
@@ -32,7 +28,7 @@ export function useDraftSummary({ id, values, updatedAt, hasPublishFailed = fals
   }
 
   return {
-    title: truncateText(findSummaryText(values) ?? t('create.draft.untitled')),
+    title: truncateText(collapseWhitespace(summaryText), MAX_TITLE_LENGTH, '…'),
     subtitle: `${t(`common.contributionType.${values.type}`)} · ${describeStatus()}`,
     hasFailure: !isPublishing && (hasFailedUpload || hasPublishFailed),
     isPublishing,

@@ -1,6 +1,5 @@
 import { Text, type TextProps } from '../../components/Text';
-import { useNavigator } from '../../navigation/useNavigator';
-import { InlineLink } from './InlineLink';
+import { InlineLink, MentionLink } from './InlineLink';
 import { splitTextSegments } from './textSegments';
 
 interface LinkedTextProps extends TextProps {
@@ -20,23 +19,15 @@ export function LinkedText({ children, ...props }: LinkedTextProps) {
       {splitTextSegments(children).map(({ kind, text }, index) => {
         if (kind === 'text') return text;
         return kind === 'mention' ? (
-          <Mention key={index} {...linkProps}>
+          <MentionLink key={index} {...linkProps}>
             {text}
-          </Mention>
+          </MentionLink>
         ) : (
-          <InlineLink key={index} {...linkProps} url={text.replace(/^www\./i, 'https://$&')}>
+          <InlineLink key={index} {...linkProps} url={text}>
             {text}
           </InlineLink>
         );
       })}
     </Text>
-  );
-}
-
-function Mention(props: LinkedTextProps) {
-  const { openScreen } = useNavigator();
-  const handle = props.children.slice(1).toLowerCase();
-  return (
-    <Text {...props} role="link" isBold onPress={() => openScreen('HandleProfile', { handle })} />
   );
 }

@@ -13,10 +13,14 @@ import { radius, sizes, spacing } from '../../theme/tokens';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** Search also matches bios and tags. NFD separates accents from their letters. */
+/** Removes case and accents. NFD separates accents from their letters. */
+function foldText(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+/** Search also matches bios and tags. */
 function isNameMatch({ handle, displayName }: Person, prefix: string): boolean {
-  const names = `${handle} ${displayName}`.normalize('NFD').replace(/\p{M}/gu, '');
-  return names.toLowerCase().includes(prefix.toLowerCase());
+  return foldText(`${handle} ${displayName}`).includes(foldText(prefix));
 }
 
 interface MentionSuggestionsProps {

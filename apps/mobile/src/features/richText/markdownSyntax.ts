@@ -1,5 +1,7 @@
 import { MarkedLexer, MarkedTokenizer } from 'react-native-marked';
 
+import { collapseWhitespace } from './plainText';
+
 const MAX_NESTING_DEPTH = 6;
 
 /**
@@ -59,5 +61,5 @@ function getTokenText({ type, text = '', tokens, items }: TextToken): string {
 /** Returns the text of `markdown` on one line, without its markup. */
 export function stripMarkdown(markdown: string): string {
   const tokens = MarkedLexer(markdown, { gfm: true, tokenizer: new GuideTokenizer() });
-  return tokens.map(getTokenText).join('').replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(tokens.map(getTokenText).join(''));
 }

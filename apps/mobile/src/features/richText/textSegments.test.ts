@@ -1,4 +1,5 @@
 import {
+  appendMention,
   completeMention,
   findMentionPrefix,
   splitTextSegments,
@@ -16,6 +17,10 @@ it.each([
   ['(www.example.com)', ['www.example.com']],
   ['https://example.com/wiki/Pump_(heat), then', ['https://example.com/wiki/Pump_(heat)']],
   ['javascript:alert(1) and ftp://example.com', []],
+  ['Try Example.com, or (example.co.uk/grants?a=1).', ['Example.com', 'example.co.uk/grants?a=1']],
+  ['ana@example.com and ana.es@example.com', []],
+  ['Edit index.html in Node.js', []],
+  ['Está bien.Es fácil y.está hecho', []],
 ])('finds the web links in %j', (text, expectedLinks) => {
   expect(extractSegments(text, 'link')).toEqual(expectedLinks);
 });
@@ -44,4 +49,12 @@ it('completes a mention in the middle of the text', () => {
     text: 'Ask @tomas_k today',
     cursorIndex: 13,
   });
+});
+
+it.each([
+  ['', '@joon_p '],
+  ['Thanks ', 'Thanks @joon_p '],
+  ['@joon_p thanks', '@joon_p thanks'],
+])('appends a mention to %j once', (text, expectedText) => {
+  expect(appendMention(text, 'joon_p')).toBe(expectedText);
 });

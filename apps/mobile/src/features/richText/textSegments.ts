@@ -4,27 +4,37 @@ export interface TextSegment {
 }
 
 // A link keeps balanced parentheses and excludes the punctuation that ends its sentence.
-const LINK_PATTERN =
-  /(\b(?:https?:\/\/|www\.)(?:[^\s<>"()]|\([^\s<>"()]*\))*(?:[^\s<>"().,;:!?'’”\]]|\([^\s<>"()]*\)))/i;
+const URL_SUFFIX_PATTERN =
+  /(?:[^\s<>"()]|\([^\s<>"()]*\))*(?:[^\s<>"().,;:!?'’”\]]|\([^\s<>"()]*\))/;
+const LINK_PATTERN = new RegExp(`(\\b(?:https?://|www\\.)${URL_SUFFIX_PATTERN.source})`, 'i');
+// Only common top-level domains in lower case, which excludes "index.html" and "done.Net result".
+const HOST_PATTERN =
+  /(?<![^\s("“«])(?:[A-Za-z\d-]+\.)+(?:com|org|net|edu|gov|info|io|dev|eu|uk|es)(?![\p{L}\p{N}@-]|\.\w)/u;
+const SCHEMELESS_LINK_PATTERN = new RegExp(
+  `(${HOST_PATTERN.source}(?:/${URL_SUFFIX_PATTERN.source})?)`,
+  HOST_PATTERN.flags,
+);
 // Matches what the server notifies, which excludes e-mail addresses, URL paths and "@jos" in "@josé".
 const MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])(@\w{3,20})(?![\w\p{Script=Latin}\p{M}])/u;
-const PARTIAL_MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])@(\w{1,20})$/u;
+// People also type a display name, such as "@María", to find its handle.
+const PARTIAL_MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])@([\w\p{L}\p{M}]{1,20})$/u;
 
 /** `pattern` has one capture group, so `split` puts the matches at odd indexes. */
-function splitByPattern(text: string, pattern: RegExp, kind: TextSegment['kind']): TextSegment[] {
-  return text
+function splitSegment(segment: TextSegment, pattern: RegExp, kind: TextSegment['kind']) {
+  if (segment.kind !== 'text') return [segment];
+  return segment.text
     .split(pattern)
     .map((part, index): TextSegment => ({ kind: index % 2 === 1 ? kind : 'text', text: part }))
-    .filter((segment) => segment.text !== '');
+    .filter(({ text }) => text !== '');
 }
 
 export function splitTextSegments(text: string): TextSegment[] {
-  return splitByPattern(text, LINK_PATTERN, 'link').flatMap((segment) =>
-    segment.kind === 'text' ? splitByPattern(segment.text, MENTION_PATTERN, 'mention') : segment,
-  );
+  return splitSegment({ kind: 'text', text }, LINK_PATTERN, 'link')
+    .flatMap((segment) => splitSegment(segment, SCHEMELESS_LINK_PATTERN, 'link'))
+    .flatMap((segment) => splitSegment(segment, MENTION_PATTERN, 'mention'));
 }
 
-/** Returns the handle prefix that ends at `cursorIndex`, without its at sign. */
+/** Returns the partial mention that ends at `cursorIndex`, without its at sign. */
 export function findMentionPrefix(text: string, cursorIndex: number): string | undefined {
   return PARTIAL_MENTION_PATTERN.exec(text.slice(0, cursorIndex))?.[1];
 }
@@ -34,4 +44,11 @@ export function completeMention(text: string, cursorIndex: number, handle: strin
   const textBefore = text.slice(0, cursorIndex).replace(PARTIAL_MENTION_PATTERN, `@${handle} `);
   const textAfter = text.slice(cursorIndex).replace(/^\w* ?/, '');
   return { text: textBefore + textAfter, cursorIndex: textBefore.length };
+}
+
+/** Ends `text` with a mention of `handle` and a space, unless it has that mention already. */
+export function appendMention(text: string, handle: string): string {
+  const mention = `@${handle}`;
+  if (splitTextSegments(text).some((segment) => segment.text === mention)) return text;
+  return `${text.trimEnd()} ${mention} `.trimStart();
 }

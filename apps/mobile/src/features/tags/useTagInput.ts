@@ -3,23 +3,16 @@ import { useState } from 'react';
 import { describeFieldError } from '../../api/errors';
 import { limits } from '../../api/limits.generated';
 import { countCodePoints } from '../../forms/schemas';
+import { normalizeTag } from './normalizeTag';
 
 const TAG_SEPARATOR = ',';
+/** The comma of any keyboard, a semicolon, a line break, or the space in "#solar #retrofit". */
+const SEPARATOR_PATTERN = /[,，、،;\n]|\s(?=#)/;
 
 export interface TagInputOptions {
   value: string[];
   onChange: (value: string[]) => void;
   maxCount: number;
-}
-
-/** Applies the server's normalization, so that a chip shows the tag as it will be stored. */
-function normalizeTag(text: string): string {
-  return text
-    .replace(/^[\s#]+/, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase()
-    .normalize('NFC');
 }
 
 const isTooLong = (tag: string) => countCodePoints(tag) > limits.Tag.maxLength;
@@ -45,7 +38,7 @@ export function useTagInput({ value, onChange, maxCount }: TagInputOptions) {
 
   /** Commits each part before a separator. A part past a limit stays in the input. */
   function changeText(text: string) {
-    const parts = text.split(TAG_SEPARATOR);
+    const parts = text.split(SEPARATOR_PATTERN);
     const lastPart = parts.pop() ?? '';
     const tags = [...committedTags];
     const rejectedParts: string[] = [];
