@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Contribution, Reply } from '../../api/generated';
 import * as pagedListModule from '../../components/PagedList';
@@ -8,7 +9,7 @@ import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildReply } from '../../testing/factories/reply';
 import { buildUser, viewer } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { pressButton, pressCheckbox } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -53,7 +54,7 @@ describe('replies', () => {
     await renderConversation([buildReply(), markedReply]);
     userLineSpy.mockClear();
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Helpful · 23' }));
+    await pressCheckbox('Helpful · 23');
     await screen.findByRole('checkbox', { name: 'Helpful · 24' });
     await waitFor(() => expect(requests).toHaveLength(1));
 
@@ -69,6 +70,17 @@ describe('replies', () => {
     await pressDialogButton('Delete');
 
     expect(await screen.findByText('No answers yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a removed contribution', () => {
+  it("offers no Edit on the viewer's reply", async () => {
+    await renderConversation([buildReply({ author: viewer })], { state: 'removed' });
+
+    await pressButton('Reply options');
+
+    await screen.findByRole('button', { name: 'Delete' });
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 });
 
@@ -194,6 +206,35 @@ describe('composer', () => {
     await pressButton('Mention Tomas Keller, @tomas_k');
 
     expect(getInput()).toHaveProp('value', 'Ask @tomas_k ');
+  });
+
+  it('completes a mention from an accented name', async () => {
+    const person = buildUser({ displayName: 'María Ruiz', handle: 'ruiz' });
+    mockSuccess('get', '/search', { items: [{ kind: 'people', person }] });
+    await renderConversation([]);
+
+    fireEvent.changeText(getInput(), 'Gracias @Marí');
+    await pressButton('Mention María Ruiz, @ruiz');
+
+    expect(getInput()).toHaveProp('value', 'Gracias @ruiz ');
+  });
+
+  it("mentions a reply's author on Reply", async () => {
+    await renderConversation([buildReply()]);
+
+    await pressButton('Reply to Joon Park');
+
+    expect(getInput()).toHaveProp('value', '@joon_p ');
+  });
+
+  it('announces a sent reply', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    mockSuccess('post', REPLIES_PATH, ownReply);
+    await renderConversation([]);
+
+    await sendText(ownReply.body);
+
+    await waitFor(() => expect(announceSpy).toHaveBeenCalledWith('Reply sent'));
   });
 
   it('suggests people by name, not by bio', async () => {

@@ -1,13 +1,5 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import {
-  type RefObject,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { type RefObject, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,6 +13,7 @@ import { GUTTER, spacing } from '../../theme/tokens';
 import { buildConversationRows, type ConversationRow } from './conversationRows';
 import { ReplyComposer, type ReplyComposerHandle } from './ReplyComposer';
 import { ReplyRow } from './ReplyRow';
+import { useRowScroll } from './useRowScroll';
 
 interface ConversationProps extends Pick<
   PagedListProps<Reply>,
@@ -71,21 +64,6 @@ export function Conversation({ contribution, composerRef, ...listProps }: Conver
       )}
     </>
   );
-}
-
-/** Scrolls to a row by id, after the render that adds it to `rows`. */
-function useRowScroll(rows: ConversationRow[]) {
-  const listRef = useRef<FlashListRef<ConversationRow>>(null);
-  const [targetId, setTargetId] = useState<string>();
-  const index = rows.findIndex((row) => row.id === targetId);
-  const isTargetListed = index >= 0;
-  const scrollToTarget = useEffectEvent(() =>
-    listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 }),
-  );
-  useEffect(() => {
-    if (isTargetListed) void scrollToTarget();
-  }, [targetId, isTargetListed]);
-  return { listRef, scrollToRow: setTargetId };
 }
 
 function NoReplies({ contribution }: { contribution: Contribution }) {

@@ -12,12 +12,15 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { actionStyles } from '../contribution/actionStyles';
 import { useRemainingMinutes } from '../contribution/useRemainingMinutes';
+import { appendMention } from '../richText/textSegments';
 import { useMentionAutocomplete } from '../richText/useMentionAutocomplete';
 import { useReplyInput } from './useReplyInput';
 
 export interface ReplyComposerHandle {
   focusInput: () => void;
   editReply: (reply: Reply) => void;
+  /** Adds a mention to the typed text and gives the input focus. */
+  mentionUser: (handle: string) => void;
   /** Discards the edit of `replyId`, if there is one, without a confirmation. */
   closeEdit: (replyId: string) => void;
   /** Lets the next navigation discard the typed text without a confirmation. */
@@ -61,6 +64,11 @@ export function ReplyComposer({ contribution, onCreated, ref }: ReplyComposerPro
       closeEdit,
       releaseGuard,
       editReply: (reply) => void selectEditedReply(reply).then(focusInput),
+      mentionUser: (handle) => {
+        setText(appendMention(text, handle));
+        setIsEntrySelected(false);
+        focusInput();
+      },
     };
   });
 

@@ -49,11 +49,12 @@ export function ReplyMenu({ reply, contribution, composerRef }: ReplyProps) {
       title={t('reply.menuTitle')}
       label={t('reply.menuLabel')}
       actions={[
-        isOwn && {
-          label: t('common.edit'),
-          icon: 'pencil-outline',
-          onPress: () => composerRef.current?.editReply(reply),
-        },
+        isOwn &&
+          contribution.state !== 'removed' && {
+            label: t('common.edit'),
+            icon: 'pencil-outline',
+            onPress: () => composerRef.current?.editReply(reply),
+          },
         isOwn && {
           label: t('common.delete'),
           icon: 'trash-can-outline',

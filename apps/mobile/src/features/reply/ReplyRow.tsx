@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { UserLine } from '../../components/UserLine';
 import { useAccount } from '../../hooks/useAccount';
 import { createStyles } from '../../theme/theme';
 import { GUTTER, radius, spacing } from '../../theme/tokens';
-import { actionStyles } from '../contribution/actionStyles';
+import { ACTION_ICON_SIZE, actionStyles } from '../contribution/actionStyles';
 import { LinkedText } from '../richText/LinkedText';
 import { AcceptButton } from './AcceptButton';
 import { ReplyHelpfulButton } from './ReplyHelpfulButton';
@@ -21,9 +22,10 @@ export const ReplyRow = memo(function ReplyRow({ reply, contribution, composerRe
   const { t } = useTranslation();
   const styles = useStyles();
   const age = useReplyAge(reply);
-  const isOwnQuestion =
-    useAccount().id === contribution.author.id && contribution.type === 'question';
-  const { authorTagPoints, isAccepted } = reply;
+  const account = useAccount();
+  const isOwnQuestion = account.id === contribution.author.id && contribution.type === 'question';
+  const { author, authorTagPoints, isAccepted } = reply;
+  const canReply = author.id !== account.id && contribution.state !== 'removed';
   const caption = authorTagPoints ? `${t('reply.tagPoints', authorTagPoints)} · ${age}` : age;
 
   return (
@@ -36,7 +38,7 @@ export const ReplyRow = memo(function ReplyRow({ reply, contribution, composerRe
           </Text>
         </Row>
       )}
-      <UserLine user={reply.author} caption={caption} avatarSize={32}>
+      <UserLine user={author} caption={caption} avatarSize={32}>
         <View style={actionStyles.trailingIcon}>
           <ReplyMenu
             key={reply.id}
@@ -50,7 +52,18 @@ export const ReplyRow = memo(function ReplyRow({ reply, contribution, composerRe
         {reply.body}
       </LinkedText>
       <Row wrap justify="space-between" style={styles.actions}>
-        <ReplyHelpfulButton reply={reply} />
+        <Row gap="md">
+          <ReplyHelpfulButton reply={reply} />
+          {canReply && (
+            <IconButton
+              icon="reply-outline"
+              label={t('reply.replyTo', { name: author.displayName })}
+              size={ACTION_ICON_SIZE}
+              color="textSecondary"
+              onPress={() => composerRef.current?.mentionUser(author.handle)}
+            />
+          )}
+        </Row>
         {isOwnQuestion && !isAccepted && (
           <AcceptButton key={reply.id} question={contribution} reply={reply} />
         )}
@@ -71,5 +84,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   acceptedLabel: { paddingTop: spacing.xs },
-  actions: { minHeight: spacing.sm, columnGap: spacing.md },
+  actions: { minHeight: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Contribution, Reply } from '../../api/generated';
 import { useConfirm } from '../../components/ConfirmDialog';
@@ -47,6 +48,7 @@ export function useReplyInput(contribution: Contribution, onCreated: (replyId: s
     // Keeps whatever was typed while the request was in progress.
     setDraftText((currentText) => currentText.replace(draftText, '').trimStart());
     playSuccessHaptic();
+    AccessibilityInfo.announceForAccessibility(t('reply.sent'));
     onCreated(reply.id);
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { useAccount } from '../../hooks/useAccount';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNavigator } from '../../navigation/useNavigator';
 import { TagSection } from './TagSection';
 
@@ -18,11 +19,13 @@ export function NoResults({ term, isFiltered, onClearFilter }: NoResultsProps) {
   const { openScreen } = useNavigator();
   const { tags } = useAccount();
   const variant = isFiltered ? 'filtered' : 'unfiltered';
+  const title = t('search.noResults.title', { term });
+  useAnnouncement(title);
   return (
     <Column>
       <EmptyState
         icon="magnify"
-        title={t('search.noResults.title', { term })}
+        title={title}
         description={t(`search.noResults.${variant}.description`)}
         action={{
           label: t(`search.noResults.${variant}.action`),

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { PagedRows } from '../../components/PagedList';
 import { ContributionListSkeleton } from '../contribution/ContributionList';
+import { MatchingTags } from './MatchingTags';
 import { NoResults } from './NoResults';
 import { SearchResultRow } from './SearchResultRow';
 import { getSearchRowType, type SearchRow } from './searchRows';
@@ -32,6 +33,7 @@ export function SearchResultList({ term, filter, onChangeFilter }: SearchResultL
       renderItem={({ item }) => (
         <SearchResultRow row={item} onSelectKind={(kind) => onChangeFilter({ kind })} />
       )}
+      header={filter.kind === undefined && <MatchingTags term={term} />}
       skeleton={hasContributionRows ? <ContributionListSkeleton /> : undefined}
       empty={
         <NoResults

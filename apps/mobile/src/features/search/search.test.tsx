@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { SearchResult } from '../../api/generated';
 import { PagedRows } from '../../components/PagedList';
@@ -59,6 +60,15 @@ describe('results', () => {
     await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?query=heat&kind=people'));
   });
 
+  it('opens a tag that starts with the term', async () => {
+    mockSuccess('get', '/tag-suggestions', { items: ['heating'] });
+    await renderResults([personResult], '#Heat');
+
+    await pressButton('#heating');
+
+    expect(await screen.findByRole('heading', { name: '#heating' })).toBeOnTheScreen();
+  });
+
   it('filters contributions by type', async () => {
     const { requests } = await renderResults([personResult]);
 
@@ -72,6 +82,14 @@ describe('results', () => {
     await renderResults([]);
 
     expect(screen.getByRole('button', { name: 'Ask a question' })).toBeOnTheScreen();
+  });
+
+  it('announces that nothing matches', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+    await renderResults([]);
+
+    await waitFor(() => expect(announceSpy).toHaveBeenCalledWith('No results for “heat”'));
   });
 
   it('lists the question that the viewer has just asked', async () => {

@@ -4,11 +4,11 @@ import { useEffect, useState } from 'react';
 import { limits } from '../../api/limits.generated';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAppDispatch } from '../../store/hooks';
+import { truncateText } from '../richText/plainText';
 import { addRecentSearch } from './recentSearchesSlice';
 
-/** Trims `text` and truncates it to the API's limit, which counts code points. */
 function toSearchTerm(text: string): string {
-  return Array.from(text.trim()).slice(0, limits.SearchQuery.maxLength).join('');
+  return truncateText(text.trim(), limits.SearchQuery.maxLength);
 }
 
 /**

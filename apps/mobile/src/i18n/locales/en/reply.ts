@@ -17,6 +17,8 @@ export const reply = {
   menuTitle: 'Reply',
   menuLabel: 'Reply options',
   accepted: 'Accepted',
+  replyTo: 'Reply to {{name}}',
+  sent: 'Reply sent',
   composer: {
     answer: 'Write an answer',
     reply: 'Write a reply',

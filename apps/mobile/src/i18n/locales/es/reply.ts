@@ -19,6 +19,8 @@ export const reply: typeof english = {
   menuTitle: 'Respuesta',
   menuLabel: 'Opciones de la respuesta',
   accepted: 'Aceptada',
+  replyTo: 'Responder a {{name}}',
+  sent: 'Respuesta enviada',
   composer: {
     answer: 'Escribe una respuesta',
     reply: 'Escribe una respuesta',
