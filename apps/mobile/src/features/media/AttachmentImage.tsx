@@ -28,7 +28,7 @@ export function AttachmentImage({ attachment, style }: AttachmentImageProps) {
     return <MediaImage media={attachment.media} size="medium" style={style} />;
   }
   return (
-    <View style={[styles.frame, style]}>
+    <View accessibilityIgnoresInvertColors style={[styles.frame, style]}>
       {localUri !== null && (
         <Image
           source={localUri}

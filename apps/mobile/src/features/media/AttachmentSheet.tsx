@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { countCodePoints } from '../../forms/schemas';
 import { radius } from '../../theme/tokens';
+import { truncateText } from '../richText/plainText';
 import type { Attachment } from './attachment';
 import { AttachmentImage } from './AttachmentImage';
 import { getMediaName } from './mediaText';
@@ -29,7 +30,7 @@ function AltTextField({ initialText, onChange }: AltTextFieldProps) {
 
   function changeText(nextText: string) {
     setText(nextText);
-    onChange(Array.from(nextText.trim()).slice(0, MAX_LENGTH).join(''));
+    onChange(truncateText(nextText.trim(), MAX_LENGTH));
   }
 
   return (

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 
 import { buildAttachment, buildMedia, buildPickerAsset } from '../../testing/factories/media';
+import { pressButton } from '../../testing/interactions';
 import { createMockServices } from '../../testing/mockServices';
 import * as picker from '../../testing/modules/expoImagePicker';
 import { renderComponent } from '../../testing/renderComponent';
@@ -30,10 +31,6 @@ function ControlledField({ initialValue }: { initialValue: Attachment[] }) {
 
 function renderField(initialValue: Attachment[] = [], services = createMockServices()) {
   return renderComponent(<ControlledField initialValue={initialValue} />, services);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function selectSource(name: string) {

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
+import { useTabIndex } from '../../components/InertView';
 import { Row } from '../../components/Layout';
 import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -28,6 +29,7 @@ export function GalleryControls({
   onShowPage,
 }: GalleryControlsProps) {
   const { t } = useTranslation();
+  const tabIndex = useTabIndex();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const position = t('media.viewer.position', { position: pageIndex + 1, total: pageCount });
@@ -50,7 +52,7 @@ export function GalleryControls({
         {caption && !isZoomed ? (
           <ScrollView
             key={pageIndex}
-            tabIndex={0}
+            tabIndex={tabIndex}
             alwaysBounceVertical={false}
             style={styles.captionArea}
           >

@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { renderComponent } from '../../testing/renderComponent';
 import { buildUploadError } from '../../testing/services/files';
 import { ImageField } from './ImageField';
@@ -21,8 +22,8 @@ function renderField() {
 }
 
 async function pickPhoto() {
-  await userEvent.press(screen.getByRole('button', { name: 'Change: Profile photo' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose from library' }));
+  await pressButton('Change: Profile photo');
+  await pressButton('Choose from library');
 }
 
 it('reports the uploaded image', async () => {
@@ -41,7 +42,7 @@ it('reports the start and the end of an upload', async () => {
 
 it('reports null on Remove', async () => {
   await renderField();
-  await userEvent.press(screen.getByRole('button', { name: 'Remove: Profile photo' }));
+  await pressButton('Remove: Profile photo');
 
   expect(onChange).toHaveBeenCalledWith(null);
 });
@@ -50,7 +51,7 @@ it('keeps the previous image when a failed upload is removed', async () => {
   const { files } = await renderField();
   files.uploadFile.mockResolvedValue(buildUploadError(422, 'corrupt_media'));
   await pickPhoto();
-  await userEvent.press(await screen.findByRole('button', { name: 'Remove: Photo' }));
+  await pressButton('Remove: Photo');
 
   expect(onChange).not.toHaveBeenCalled();
 });

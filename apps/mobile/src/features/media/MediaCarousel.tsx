@@ -65,6 +65,7 @@ function CarouselPager({ media }: { media: Media[] }) {
         ref={scrollViewRef}
         horizontal
         pagingEnabled
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onScroll={(event) => setPageIndex(getPageIndex(event.nativeEvent, media.length))}

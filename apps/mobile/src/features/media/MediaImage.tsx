@@ -37,7 +37,7 @@ export function MediaImage({ media, size, style }: MediaImageProps) {
   }
 
   return (
-    <View style={[styles.frame, style]}>
+    <View accessibilityIgnoresInvertColors style={[styles.frame, style]}>
       {failure ? (
         <Icon name="image-off-outline" size={28} color="textTertiary" />
       ) : (

@@ -1,11 +1,14 @@
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { AccessibilityInfo } from 'react-native';
 import { type PanGesture, type PinchGesture, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Media } from '../../api/generated';
+import { PHONE_SIZE, setWindowSize } from '../../testing/device';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
+import { pressButton } from '../../testing/interactions';
 import { API_URL, mockSuccess } from '../../testing/mockApi';
 import { mockVideoPlayer, useVideoPlayer } from '../../testing/modules/expoVideo';
 import { renderScreen, waitForScreenClose } from '../../testing/renderScreen';
@@ -45,7 +48,7 @@ function pinchGallery(scale: number) {
 describe('carousel', () => {
   it('opens the viewer at the pressed photo', async () => {
     await renderContribution(photos);
-    await userEvent.press(await findButton('Photo 2 of 3: A lagged pipe'));
+    await pressButton('Photo 2 of 3: A lagged pipe');
 
     expect(await screen.findByRole('heading', { name: '2 of 3' })).toBeVisible();
   });
@@ -70,7 +73,7 @@ describe('carousel', () => {
 describe('photo viewer', () => {
   it('shows the alt text of the next photo after Next', async () => {
     await renderViewer(photos);
-    await userEvent.press(await findButton('Next photo'));
+    await pressButton('Next photo');
 
     expect(await screen.findByText('A lagged pipe')).toBeVisible();
   });
@@ -112,11 +115,38 @@ describe('photo viewer', () => {
     expect(screen.getByRole('heading', { name: '1 of 3' })).toBeVisible();
   });
 
+  it('resets the zoom when the window rotates', async () => {
+    await renderViewer(photos);
+    pinchGallery(2);
+    await findButton('Zoom out');
+
+    setWindowSize({ width: PHONE_SIZE.height, height: PHONE_SIZE.width });
+
+    expect(await findButton('Zoom in')).toBeVisible();
+  });
+
+  it('announces the next photo', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderViewer(photos);
+
+    await pressButton('Next photo');
+
+    await waitFor(() => expect(announceSpy).toHaveBeenCalledWith('Photo 2 of 3: A lagged pipe'));
+  });
+
+  it("closes on VoiceOver's escape gesture", async () => {
+    await renderViewer(photos);
+
+    fireEvent(screen.getByRole('heading', { name: '1 of 3' }), 'accessibilityEscape');
+
+    expect(await waitForScreenClose()).toBeVisible();
+  });
+
   it('requests a failed photo again on Retry', async () => {
     await renderViewer([firstPhoto]);
     fireEvent(screen.UNSAFE_getByType(Image), 'error');
     await screen.findByText("This photo didn't load");
-    await userEvent.press(await findButton('Retry'));
+    await pressButton('Retry');
 
     expect(await screen.findByRole('img', { name: 'Photo' })).toBeVisible();
   });
@@ -148,7 +178,7 @@ describe('video player', () => {
     await renderViewer([video]);
     act(() => mockVideoPlayer.emitStatus('error'));
     await screen.findByText("This video didn't play");
-    await userEvent.press(await findButton('Retry'));
+    await pressButton('Retry');
 
     expect(await screen.findByLabelText('Loading')).toBeVisible();
   });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type { Media } from '../../api/generated';
+import { InertView } from '../../components/InertView';
 import { useNavigator } from '../../navigation/useNavigator';
 import { GalleryControls } from './GalleryControls';
 import { GalleryPhoto } from './GalleryPhoto';
@@ -29,17 +30,24 @@ export function PhotoGallery({ photos, initialIndex }: { photos: Media[]; initia
     frame,
     pageIndex,
     pageCount: photos.length,
-    onPageChange: setPageIndex,
+    onPageChange: changePage,
     onTap: () => setHasControls(!hasControls),
     onDismiss: goBack,
   });
 
+  function changePage(index: number) {
+    setPageIndex(index);
+    const photo = photos[index];
+    if (photo)
+      AccessibilityInfo.announceForAccessibility(describeMedia(t, photo, index, photos.length));
+  }
+
   function renderPage(photo: Media, index: number) {
     if (!isNearPage(index, pageIndex) || failedIds.includes(photo.id)) return null;
     return (
-      <View
+      <InertView
         key={photo.id}
-        aria-hidden={index !== pageIndex}
+        isInert={index !== pageIndex}
         style={[styles.page, { left: index * (width + PAGE_GAP) }]}
       >
         <GalleryPhoto
@@ -47,7 +55,7 @@ export function PhotoGallery({ photos, initialIndex }: { photos: Media[]; initia
           label={describeMedia(t, photo, index, photos.length)}
           onError={() => setFailedIds((ids) => [...ids, photo.id])}
         />
-      </View>
+      </InertView>
     );
   }
 

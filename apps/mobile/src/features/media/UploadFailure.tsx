@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { describeError, type RequestError } from '../../api/errors';
 import type { ErrorCode } from '../../api/generated';
@@ -8,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Card, Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** Refusals of the file's content, which a retry would repeat. */
 const PERMANENT_ERROR_CODES: readonly ErrorCode[] = [
@@ -31,7 +30,7 @@ export function UploadFailure({ name, failure, onRetry, onRemove }: UploadFailur
   const title = t('media.upload.failedItem', { name });
   const canRetry = !PERMANENT_ERROR_CODES.some((code) => code === failure.code);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <Card padding="md">

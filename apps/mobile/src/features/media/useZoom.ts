@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -78,6 +78,12 @@ export function useZoom(image: Size, frame: Size) {
     x.set(withDecay({ velocity: velocity.x, clamp: [-maxOffset.x, maxOffset.x] }));
     y.set(withDecay({ velocity: velocity.y, clamp: [-maxOffset.y, maxOffset.y] }));
   }
+
+  // The offsets belong to one frame size, so a rotation would leave the image out of view.
+  const handleResize = useEffectEvent(() => {
+    if (isZoomed) resetZoom();
+  });
+  useEffect(() => handleResize(), [frame.width, frame.height]);
 
   return {
     style,

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import QRCode from 'react-native-qrcode-svg';
 
+import { pressButton } from '../../testing/interactions';
 import { renderComponent } from '../../testing/renderComponent';
 import { ShareSheet } from './ShareSheet';
 
@@ -22,7 +23,7 @@ it("encodes the account's base URL and the path in the QR code", async () => {
 
 it('copies the link', async () => {
   await renderSheet();
-  await userEvent.press(await screen.findByRole('button', { name: 'Copy link' }));
+  await pressButton('Copy link');
 
   expect(await screen.findByText('Link copied')).toBeOnTheScreen();
   expect(setStringAsync).toHaveBeenCalledWith(EXPECTED_URL);
@@ -30,7 +31,7 @@ it('copies the link', async () => {
 
 it("passes the link to the system's share sheet", async () => {
   const { sharing } = await renderSheet();
-  await userEvent.press(await screen.findByRole('button', { name: 'Share link' }));
+  await pressButton('Share link');
 
   expect(sharing.shareLink).toHaveBeenCalledWith('Tomas Keller', EXPECTED_URL);
 });
@@ -38,7 +39,7 @@ it("passes the link to the system's share sheet", async () => {
 it("reports a failure of the system's share sheet", async () => {
   const { sharing } = await renderSheet();
   sharing.shareLink.mockRejectedValue(new Error('no activity handles the intent'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Share link' }));
+  await pressButton('Share link');
 
   expect(await screen.findByText("That didn't work. Try again.")).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
-import { playToggleHaptic } from '../../services/haptics';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../services/services';
 import { fixedColors } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
@@ -22,7 +21,7 @@ const QR_CODE_SIZE = 184;
 const QR_CODE_FILE_NAME = 'goodturn-qr-code.png';
 
 interface ShareSheetProps {
-  /** The name of the shared contribution, person or community. */
+  /** The name of the shared contribution, person, community or Live. */
   title: string;
   /** The link's path, such as `/c/ID` or `/u/HANDLE`. */
   path: string;
@@ -36,15 +35,14 @@ interface ShareSheetProps {
 export function ShareSheet({ title, path, audienceNote, onClose, children }: ShareSheetProps) {
   const { t } = useTranslation();
   const { sharing } = useServices();
+  const copyText = useCopyText();
   const showToast = useToast();
   const url = useAccount().shareBaseUrl + path;
   const qrCodeRef = useRef<Svg>(null);
   const showFailure = () => showToast(t('errors.unknown'), 'error');
 
-  async function copyLink() {
-    await setStringAsync(url);
-    playToggleHaptic();
-    showToast(t('share.linkCopied'));
+  function copyLink() {
+    copyText(url, t('share.linkCopied'));
     onClose();
   }
 
@@ -57,7 +55,13 @@ export function ShareSheet({ title, path, audienceNote, onClose, children }: Sha
   return (
     <Sheet title={t('share.title')} onClose={onClose}>
       <Card align="center" padding="xl">
-        <View accessible role="img" aria-label={t('share.qrCode', { url })} style={styles.qrCode}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('share.qrCode', { url })}
+          accessibilityIgnoresInvertColors
+          style={styles.qrCode}
+        >
           {/* Dark on light in both themes: some scanners cannot read an inverted code. */}
           <QRCode
             value={url}
@@ -85,11 +89,7 @@ export function ShareSheet({ title, path, audienceNote, onClose, children }: Sha
         )}
       </Card>
       <Row align="flex-start" gap="sm">
-        <ShareAction
-          icon="link-variant"
-          label={t('share.copyLink')}
-          onPress={() => void copyLink().catch(showFailure)}
-        />
+        <ShareAction icon="link-variant" label={t('share.copyLink')} onPress={copyLink} />
         <ShareAction
           icon="export-variant"
           label={t('share.shareLink')}

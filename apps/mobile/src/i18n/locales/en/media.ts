@@ -34,7 +34,7 @@ export const media = {
   },
   field: {
     photoLimit: 'Up to {{maxCount}} photos',
-    photoOrVideoLimit: 'Up to {{maxCount}} photos, or one video of up to 3 minutes',
+    photoOrVideoLimit: 'Up to {{maxCount}} photos, or one 3-minute video',
     editHint: 'Tap a photo to describe it or change its order.',
     add: 'Add: {{name}}',
     change: 'Change: {{name}}',

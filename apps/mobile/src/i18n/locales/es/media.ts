@@ -36,7 +36,7 @@ export const media: typeof english = {
   },
   field: {
     photoLimit: 'Hasta {{maxCount}} fotos',
-    photoOrVideoLimit: 'Hasta {{maxCount}} fotos o un vídeo de hasta 3 minutos',
+    photoOrVideoLimit: 'Hasta {{maxCount}} fotos o un vídeo de 3 minutos',
     editHint: 'Toca una foto para describirla o cambiar su orden.',
     add: 'Añadir: {{name}}',
     change: 'Cambiar: {{name}}',
