@@ -202,3 +202,17 @@ test('placeholder states', async ({ openApp }) => {
   await expect(unavailablePage.getByText("This isn't available")).toBeVisible();
   await captureScreen(unavailablePage, 'contribution-detail-unavailable');
 });
+
+test('replies that fail to load, and a reply past the limit', async ({ openApp }) => {
+  const viewer = await createMember();
+  const { id } = await findContribution(viewer, TITLES.question);
+  const page = await openApp(viewer, `/c/${id}`, (newPage) =>
+    failRequests(newPage, `/contributions/${id}/replies`),
+  );
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'contribution-detail-replies-error');
+
+  await page.getByPlaceholder('Write an answer').fill('Do the loft first. '.repeat(300));
+  await expect(page.getByText(/^Use at most/)).toBeVisible();
+  await captureScreen(page, 'contribution-detail-reply-invalid');
+});

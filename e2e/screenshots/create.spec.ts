@@ -114,10 +114,14 @@ test('guide editor', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Add a step' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'create-guide-step-image');
 
-  await page.getByRole('checkbox', { name: 'Coin' }).click();
+  await page.getByRole('radio', { name: 'Coin price' }).click();
   await page.getByRole('textbox', { name: 'Price' }).fill('5');
   await page.getByRole('textbox', { name: 'Preview' }).fill('A ten-minute fix for cold radiators.');
   await captureScreen(page, 'create-access');
+
+  await page.getByRole('radio', { name: /^Members/ }).click();
+  await page.getByRole('radio', { name: 'Coins' }).first().click();
+  await captureScreen(page, 'create-access-tier');
 
   await pressButton(page, 'Preview');
   await expect(page.getByRole('heading', { name: 'Bleeding a radiator' })).toBeVisible();

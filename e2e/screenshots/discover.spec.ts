@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { createLiveSession } from '../support/live';
 import { captureLoadedScreen } from '../support/loadedScreen';
 import { createMember, signInMember } from '../support/member';
@@ -51,12 +52,6 @@ test('Discover segments', async ({ openApp }) => {
   await captureLoadedScreen(page, 'Clear filters', 'discover-opportunities-no-matches');
 });
 
-test('Discover with an open item', async ({ openApp }) => {
-  const page = await openApp(await signInMember('ana@example.com'));
-  await page.getByText('Is a heat pump worth it in a 1930s house?').click();
-  await captureLoadedScreen(page, 'Accepted', 'discover-open-item');
-});
-
 test('Discover while offline', async ({ openApp }) => {
   const page = await openApp(await signInMember('ana@example.com'), '/?segment=following');
   await page.getByText('Helpful').first().waitFor();
@@ -95,6 +90,8 @@ test('search', async ({ openApp }) => {
 
   await searchField.fill('heat');
   await searchField.press('Enter');
+  await captureLoadedScreen(page, '#heating', 'search-results-tags');
+
   await page.getByRole('tab', { name: 'Contributions' }).click();
   await page.getByRole('checkbox', { name: 'Guide' }).click();
   await captureLoadedScreen(page, 'Size a heat pump', 'search-type-filter');
@@ -105,4 +102,31 @@ test('search', async ({ openApp }) => {
 
   await searchField.clear();
   await captureLoadedScreen(page, 'Recent searches', 'search-recent');
+});
+
+test('search while loading, after a failure and offline', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'), '/search');
+  const searchField = page.getByRole('searchbox');
+
+  await holdRequests(page, '/search');
+  await searchField.fill('heat');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'search-loading');
+
+  await failRequests(page, '/search');
+  await searchField.fill('loft boards');
+  await captureLoadedScreen(page, "This didn't load", 'search-error');
+
+  await page.route(`${API_URL}/search?*`, (route) => route.abort());
+  await page.context().setOffline(true);
+  await searchField.fill('loft ladder');
+  await captureLoadedScreen(page, "You're offline", 'search-offline');
+});
+
+test('empty feeds', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/?segment=following');
+  await captureLoadedScreen(page, 'Nothing to read yet', 'discover-following-empty');
+
+  await page.goto('/tags/mechanical ventilation systems');
+  await captureLoadedScreen(page, 'Nothing here yet', 'discover-tag-empty-extreme');
 });

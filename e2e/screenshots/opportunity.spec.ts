@@ -2,14 +2,9 @@ import { expect } from '@playwright/test';
 
 import type { Contribution, ContributionPage } from '../../apps/mobile/src/api/generated';
 import { captureScreen } from '../support/capture';
-import {
-  createResponse,
-  fillFields,
-  pressButton,
-  pressDialogButton,
-  publishOpportunity,
-} from '../support/create';
+import { fillFields, pressButton, pressDialogButton } from '../support/create';
 import { createMember, signInMember } from '../support/member';
+import { createResponse, publishOpportunity } from '../support/opportunity';
 import { test } from '../support/test';
 
 test('open opportunity', async ({ openApp }) => {
@@ -32,6 +27,10 @@ test('open opportunity', async ({ openApp }) => {
   await expect(memberPage.getByRole('button', { name: 'Respond', exact: true })).toBeVisible();
   await captureScreen(memberPage, 'opportunity-open');
   await pressButton(memberPage, 'Respond');
+  await pressButton(memberPage, 'Send response');
+  await expect(memberPage.getByText('Fill this in')).toBeVisible();
+  await captureScreen(memberPage, 'opportunity-respond-invalid');
+
   await fillFields(memberPage, { 'Your message': 'I can borrow a camera on the 23rd.' });
   await captureScreen(memberPage, 'opportunity-respond');
 });

@@ -2,8 +2,8 @@ import type { Profile } from '../../apps/mobile/src/api/generated';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { captureLoadedScreen } from '../support/loadedScreen';
-import { createMember, signInMember } from '../support/member';
-import { holdRequests } from '../support/network';
+import { createMember, createUniqueHandle, signInMember } from '../support/member';
+import { failRequests, holdRequests } from '../support/network';
 import { test } from '../support/test';
 
 test('own profile', async ({ openApp }) => {
@@ -89,4 +89,48 @@ test('profile while loading', async ({ openApp }) => {
   );
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'profile-loading');
+});
+
+test('profile that fails to load or does not exist', async ({ openApp }) => {
+  const member = await signInMember('ana@example.com');
+  const page = await openApp(member, '/profile', (newPage) =>
+    failRequests(newPage, `/users/${member.account.id}`),
+  );
+  await captureLoadedScreen(page, "This didn't load", 'profile-error');
+
+  await page.goto(`/u/${createUniqueHandle()}`);
+  await captureLoadedScreen(page, "This isn't available", 'profile-unavailable');
+});
+
+test('Saved while offline', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'), '/profile');
+  const savedTab = page.getByRole('tab', { name: 'Saved' });
+  await savedTab.click();
+  await page.getByRole('checkbox', { name: 'Save', checked: true }).first().waitFor();
+  await savedTab.evaluate((tab) => tab.scrollIntoView());
+  await page.context().setOffline(true);
+  await captureLoadedScreen(page, 'Offline', 'profile-saved-offline');
+});
+
+test("a new member's empty lists", async ({ openApp }) => {
+  const member = await createMember();
+  const profilePath = `/users/${member.account.id}`;
+  const page = await openApp(member, `${profilePath}/following`);
+  await captureLoadedScreen(page, 'Not following anyone yet', 'profile-following-empty');
+
+  await page.goto('/settings/blocked');
+  await captureLoadedScreen(page, "You haven't blocked anyone", 'people-blocked-empty');
+
+  await page.goto(`${profilePath}/reputation`);
+  await captureLoadedScreen(page, 'No points yet', 'reputation-empty');
+});
+
+test('reputation while loading', async ({ openApp }) => {
+  const member = await signInMember('ana@example.com');
+  const profilePath = `/users/${member.account.id}`;
+  const page = await openApp(member, `${profilePath}/reputation`, (newPage) =>
+    holdRequests(newPage, profilePath),
+  );
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'reputation-loading');
 });

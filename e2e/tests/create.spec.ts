@@ -117,7 +117,7 @@ test('publishes a resource for Coins', async ({ openApp }) => {
   const page = await openApp(creator, '/create');
   await openForm(page, 'Resource');
   await fillFields(page, { Link: 'example.com/grain', Description: 'Paper grain, explained.' });
-  await page.getByRole('checkbox', { name: 'Coin' }).click();
+  await page.getByRole('radio', { name: 'Coin price' }).click();
   await page.getByRole('textbox', { name: 'Price' }).fill('5');
   await page.getByRole('textbox', { name: 'Preview' }).fill('Why covers warp.');
 

@@ -1,14 +1,9 @@
 import { expect } from '@playwright/test';
 
 import type { Account } from '../../apps/mobile/src/api/generated';
-import {
-  createResponse,
-  fillFields,
-  pressButton,
-  pressDialogButton,
-  publishOpportunity,
-} from '../support/create';
+import { fillFields, pressButton, pressDialogButton } from '../support/create';
 import { createMember } from '../support/member';
+import { createResponse, publishOpportunity } from '../support/opportunity';
 import { test } from '../support/test';
 
 test('acceptance check 8: completing an opportunity gives both users 20 points', async ({

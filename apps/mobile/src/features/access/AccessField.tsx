@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Access } from '../../api/generated';
 import { limits } from '../../api/limits.generated';
-import { Chip, ChipGroup } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import type { IconName } from '../../components/Icon';
 import { Column } from '../../components/Layout';
+import { RadioRow } from '../../components/ListRow';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../hooks/useAccount';
 import { COIN_ICON, SOURCE_ICONS } from '../wallet/coinIcon';
@@ -36,20 +37,22 @@ export function AccessField({ value, onChange, errors = {} }: AccessFieldProps) 
     <Column gap="xl">
       <Field
         label={t('wallet.access.label')}
-        hint={t(isCreator ? `wallet.access.hint.${value.access}` : 'wallet.access.notEligible')}
+        hint={isCreator ? undefined : t('wallet.access.notEligible')}
         error={errors.access?.message}
       >
-        <ChipGroup>
+        <View role="radiogroup" aria-label={t('wallet.access.label')}>
           {ACCESS_OPTIONS.map(({ access, icon }) => (
-            <Chip
+            <RadioRow
               key={access}
               icon={icon}
-              label={t(`wallet.access.option.${access}`)}
+              iconColor={access === 'free' ? 'accent' : 'coin'}
+              title={t(`wallet.access.option.${access}`)}
+              subtitle={t(`wallet.access.hint.${access}`)}
               isSelected={access === value.access}
-              onPress={() => onChange({ ...value, access })}
+              onSelect={() => onChange({ ...value, access })}
             />
           ))}
-        </ChipGroup>
+        </View>
       </Field>
       {value.access === 'coins' && (
         <CoinPriceField

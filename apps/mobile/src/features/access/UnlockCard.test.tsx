@@ -5,7 +5,7 @@ import type { Contribution } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildTier, buildTierSubscription } from '../../testing/factories/tier';
-import { pressButton } from '../../testing/interactions';
+import { pressButton, pressText } from '../../testing/interactions';
 import { mockError, mockRoute, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -72,7 +72,7 @@ it('shows the feed row as unlocked after an unlock', async () => {
   mockSuccess('get', '/feed/following', { items: [contribution] });
   mockSpend('/coins/unlock', contribution, { balance: 5 });
   await renderTab(['Discover', { segment: 'following' }]);
-  await userEvent.press(await screen.findByText('Size a heat pump'));
+  await pressText('Size a heat pump');
   await userEvent.press(await findUnlockButton());
   await screen.findByText(BODY);
 
@@ -87,7 +87,7 @@ it('shows the tier in the feed row of an item that no longer has a price', async
   const staleRow = { ...contribution, access: 'coins', coinPrice: 5, tier: undefined };
   mockSuccess('get', '/feed/following', { items: [staleRow] });
   await renderTab(['Discover', { segment: 'following' }]);
-  await userEvent.press(await screen.findByText('Size a heat pump'));
+  await pressText('Size a heat pump');
   await screen.findByRole('button', { name: 'Join membership' });
 
   await pressButton('Back');

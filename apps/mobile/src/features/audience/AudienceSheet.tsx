@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api } from '../../api/api';
-import { Button } from '../../components/Button';
-import { InlineError } from '../../components/ErrorState';
 import { Column } from '../../components/Layout';
 import { RadioRow } from '../../components/ListRow';
 import { usePagedItems } from '../../components/PagedList';
+import { PageFooter } from '../../components/PageFooter';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton, SkeletonLine } from '../../components/Skeleton';
@@ -51,26 +50,20 @@ export function AudienceSheet({ value, onSelect, onClose }: AudienceSheetProps) 
           <SectionTitle>{t('create.audience.communities')}</SectionTitle>
         </Column>
         {communities.map((community) => renderOption(toAudienceValue(community)))}
-        {query.isLoading && (
-          <Skeleton>
-            <SkeletonLine />
-          </Skeleton>
-        )}
         {query.isSuccess && communities.length === 0 && (
           <Text color="textSecondary">{t('create.audience.noCommunities')}</Text>
         )}
       </View>
-      {query.isError && !query.currentData && (
-        <InlineError message={t('create.audience.loadFailed')} onRetry={query.refetch} />
-      )}
-      {query.hasNextPage && (
-        <Button
-          label={t('create.audience.showMore')}
-          variant="text"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <PageFooter
+        query={query}
+        skeleton={
+          <Skeleton>
+            <SkeletonLine />
+          </Skeleton>
+        }
+        nextPageLabel={t('create.audience.showMore')}
+        errorMessage={t('create.audience.loadFailed')}
+      />
     </Sheet>
   );
 }

@@ -32,13 +32,15 @@ export function ContributionActions({ contribution, onPressReplies }: Contributi
   const isRemoved = contribution.state === 'removed';
 
   return (
-    <Row wrap style={styles.actions}>
-      <HelpfulButton
-        target={contribution}
-        isReadOnly={contribution.isLocked || isRemoved}
-        sendMark={(isMarked) => (isMarked ? markHelpful({ id }) : unmarkHelpful({ id })).unwrap()}
-      />
-      <ReplyCount count={contribution.replyCount} onPress={onPressReplies} />
+    <Row wrap>
+      <Row wrap style={styles.counts}>
+        <HelpfulButton
+          target={contribution}
+          isReadOnly={contribution.isLocked || isRemoved}
+          sendMark={(isMarked) => (isMarked ? markHelpful({ id }) : unmarkHelpful({ id })).unwrap()}
+        />
+        <ReplyCount count={contribution.replyCount} onPress={onPressReplies} />
+      </Row>
       <Row style={[styles.trailingActions, actionStyles.trailingIcon]}>
         <SaveButton contribution={contribution} />
         {!isRemoved && <ShareButton key={id} contribution={contribution} />}
@@ -61,7 +63,7 @@ function ReplyCount({ count, onPress }: { count: number; onPress?: () => void })
     ),
   };
   if (onPress) return <Touchable {...props} onPress={onPress} />;
-  return count > 0 && <View {...props} accessible role="img" />;
+  return count > 0 && <View {...props} accessible role="group" />;
 }
 
 function SaveButton({ contribution }: { contribution: Contribution }) {
@@ -117,6 +119,6 @@ function ShareButton({ contribution }: { contribution: Contribution }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { columnGap: spacing.xxl },
+  counts: { maxWidth: '100%', columnGap: spacing.xl },
   trailingActions: { marginLeft: 'auto' },
 });

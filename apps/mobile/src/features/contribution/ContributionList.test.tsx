@@ -1,15 +1,16 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { openBrowserAsync } from 'expo-web-browser';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Contribution } from '../../api/generated';
 import * as userLineModule from '../../components/UserLine';
-import { setWindowSize } from '../../testing/device';
+import { setWindowSize, TABLET_LANDSCAPE_SIZE } from '../../testing/device';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
 import { viewer } from '../../testing/factories/user';
-import { pressButton } from '../../testing/interactions';
+import { pressButton, pressCheckbox, pressText } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderTab } from '../../testing/renderScreen';
 
@@ -54,7 +55,7 @@ describe('row', () => {
     mockSuccess('get', '/contributions/:id/replies', { items: [] });
     await renderFeed(contribution);
 
-    await userEvent.press(screen.getByText('Answered'));
+    await pressText('Answered');
 
     expect(await screen.findByRole('heading', { name: 'Which pump?' })).toBeVisible();
   });
@@ -103,7 +104,7 @@ describe('actions', () => {
     mockPending('put', '/contributions/:id/helpful');
     await renderFeed(buildContribution({ helpfulCount: 17 }));
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Helpful · 17' }));
+    await pressCheckbox('Helpful · 17');
 
     expect(await screen.findByRole('checkbox', { name: 'Helpful · 18' })).toBeChecked();
   });
@@ -112,7 +113,7 @@ describe('actions', () => {
     mockError('put', '/contributions/:id/helpful', 500, 'internal_error');
     await renderFeed(buildContribution({ helpfulCount: 17 }));
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Helpful · 17' }));
+    await pressCheckbox('Helpful · 17');
 
     expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Helpful · 17' })).not.toBeChecked();
@@ -125,7 +126,7 @@ describe('actions', () => {
     await screen.findByText('Last');
     userLineSpy.mockClear();
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Helpful · 17' }));
+    await pressCheckbox('Helpful · 17');
     await screen.findByRole('checkbox', { name: 'Helpful · 18' });
     await waitFor(() => expect(requests).toHaveLength(1));
 
@@ -144,7 +145,7 @@ describe('actions', () => {
     const requests = mockSuccess('put', '/contributions/:id/save');
     await renderFeed(buildContribution());
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Save' }));
+    await pressCheckbox('Save');
 
     await waitFor(() => expect(requests).toHaveLength(1));
     expect(screen.getByRole('checkbox', { name: 'Save' })).toBeChecked();
@@ -177,7 +178,7 @@ describe('actions', () => {
     mockSuccess('get', '/contributions/:id', contribution);
     mockSuccess('get', '/contributions/:id/replies', { items: [] });
     mockSuccess('delete', '/contributions/:id');
-    setWindowSize({ width: 1194, height: 834 });
+    setWindowSize(TABLET_LANDSCAPE_SIZE);
     await renderFeed(contribution);
     const rowMenu = screen.getByRole('button', { name: 'More options' });
     await pressButton(/^Obsolete question/);
@@ -219,6 +220,16 @@ describe('poll', () => {
 
     expect(await screen.findByLabelText('Walls, 75%, your vote')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Vote for/ })).toBeNull();
+  });
+
+  it('announces a counted vote', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    mockSuccess('post', '/contributions/:id/vote', { ...results, votedOptionId: wallOption.id });
+    await renderFeed(buildPoll());
+
+    await pressButton('Vote for Walls');
+
+    await waitFor(() => expect(announceSpy).toHaveBeenCalledWith('Your vote was counted'));
   });
 
   it('offers the options again after a vote fails', async () => {

@@ -44,7 +44,7 @@ export function PollOptionBar({ label, percentage, isVoted, onVote }: PollOption
       ) : (
         <View
           accessible
-          role="img"
+          role="group"
           aria-label={[label, result, isVoted && t('contribution.poll.ownVote')]
             .filter(Boolean)
             .join(', ')}

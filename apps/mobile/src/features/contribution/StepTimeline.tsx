@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -9,6 +9,8 @@ import { createStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 
 const MARKER_SIZE = 28;
+/** A larger marker would take too much width from the step's text. */
+const MAX_MARKER_SCALE = 1.4;
 
 interface StepTimelineProps<Step> {
   steps: Step[];
@@ -19,6 +21,7 @@ interface StepTimelineProps<Step> {
 export function StepTimeline<Step>({ steps, renderStep }: StepTimelineProps<Step>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const markerSize = MARKER_SIZE * Math.min(useWindowDimensions().fontScale, MAX_MARKER_SCALE);
   return (
     <Column gap="xs" paddingVertical="sm">
       {steps.map((step, index) => {
@@ -33,9 +36,9 @@ export function StepTimeline<Step>({ steps, renderStep }: StepTimelineProps<Step
                   number: index + 1,
                   total: steps.length,
                 })}
-                style={styles.marker}
+                style={[styles.marker, { minWidth: markerSize, minHeight: markerSize }]}
               >
-                <Text variant="label" color="accent">
+                <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_MARKER_SCALE}>
                   {index + 1}
                 </Text>
               </View>
@@ -53,8 +56,6 @@ export function StepTimeline<Step>({ steps, renderStep }: StepTimelineProps<Step
 
 const useStyles = createStyles((colors) => ({
   marker: {
-    minWidth: MARKER_SIZE,
-    minHeight: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
 import { api } from '../../api/api';
 import { patchCachedEntity } from '../../api/cachedEntities';
 import { describeError, hasErrorCode } from '../../api/errors';
@@ -8,6 +11,7 @@ import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../store/hooks';
 
 export function usePollActions(contribution: Contribution, poll: Poll) {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const runRequest = useRequest();
@@ -26,6 +30,7 @@ export function usePollActions(contribution: Contribution, poll: Poll) {
       try {
         const results = await sendVote({ id, voteInput: { optionId } }).unwrap();
         dispatch(patchCachedEntity(contribution, { poll: results }));
+        AccessibilityInfo.announceForAccessibility(t('contribution.poll.voteCounted'));
       } catch (error) {
         const isCacheStale =
           hasErrorCode(error, 'already_voted') || hasErrorCode(error, 'contribution_closed');

@@ -121,6 +121,18 @@ describe('fields', () => {
     expect(await submitForm()).toMatchObject({ coinPrice: 5, preview: 'A teaser' });
   });
 
+  it("offers a creator's access settings as radio buttons", async () => {
+    await renderForm({ access: paidAccess }, creator);
+
+    expect(screen.getByRole('radio', { name: /^Coin price/ })).toBeChecked();
+  });
+
+  it('sends a pasted title on one line', async () => {
+    await renderForm({ title: 'Which loft\ninsulation?' });
+
+    expect(await submitForm()).toMatchObject({ title: 'Which loft insulation?' });
+  });
+
   it('sends the date from the picker', async () => {
     const date = dayjs().add(5, 'day').startOf('hour').toDate();
     const { services } = await renderForm({ type: 'challenge', body: 'Read your meter daily.' });
@@ -190,6 +202,16 @@ describe('guide editor', () => {
     await pressButton('Bold');
 
     expect(await screen.findByDisplayValue('Turn **off** the pump')).toBeOnTheScreen();
+  });
+
+  it('replaces the toolbar with mention suggestions', async () => {
+    mockSuccess('get', '/search', { items: [{ kind: 'people', person: buildUser() }] });
+    await renderForm({ type: 'guide', steps: buildSteps('Ask @tom') });
+
+    selectText('Step 1', 8);
+
+    await screen.findByRole('button', { name: /^Mention/ });
+    expect(screen.queryByRole('button', { name: 'Bold' })).toBeNull();
   });
 
   it('renders Markdown in the preview', async () => {

@@ -2,6 +2,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isUploaded } from '../media/attachment';
 import { type ContributionValues, listAttachments } from './contributionValues';
 
@@ -13,10 +14,12 @@ function countPendingUploads(values: ContributionValues): number {
 export function UploadStatus({ control }: { control: Control<ContributionValues> }) {
   const { t } = useTranslation();
   const count = useWatch({ control, compute: countPendingUploads });
-  if (count === 0) return null;
+  const message = count > 0 ? t('create.pendingUploads', { count }) : undefined;
+  useAnnouncement(message);
+  if (message === undefined) return null;
   return (
-    <Text role="status" aria-live="polite" variant="caption" color="textSecondary" isCentered>
-      {t('create.pendingUploads', { count })}
+    <Text variant="caption" color="textSecondary" isCentered>
+      {message}
     </Text>
   );
 }

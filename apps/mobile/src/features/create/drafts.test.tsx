@@ -319,13 +319,12 @@ describe('publish', () => {
     expect(await screen.findByText("Retry or remove what didn't upload.")).toBeOnTheScreen();
   });
 
-  it('keeps the draft while offline', async () => {
-    const { store, setOffline } = await openDraft(buildDraft());
+  it('disables Publish and says why while offline', async () => {
+    const { setOffline } = await openDraft(buildDraft());
+
     setOffline(true);
 
-    await pressButton('Publish');
-
-    expect(await screen.findByText(/^You're offline/)).toBeOnTheScreen();
-    expect(selectDraftCount(store.getState())).toBe(1);
+    expect(await screen.findByText("You can publish when you're back online.")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   });
 });

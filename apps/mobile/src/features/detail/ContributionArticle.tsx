@@ -16,6 +16,7 @@ import { MediaCarousel } from '../media/MediaCarousel';
 import { OpportunitySection } from '../opportunity/OpportunitySection';
 import { OpportunityStatus } from '../opportunity/OpportunityStatus';
 import { FollowButton } from '../people/FollowButton';
+import { UserActionLine } from '../people/UserActionLine';
 import { LinkedText } from '../richText/LinkedText';
 import { MarkdownText } from '../richText/MarkdownText';
 import { TagChips } from '../tags/TagChips';
@@ -33,9 +34,9 @@ export function ContributionArticle({ contribution, onPressReplies }: Contributi
   return (
     <Column gap="md">
       {isRemoved && <RemovalNotice />}
-      <AuthorLine contribution={contribution} omittedPart="type">
-        <FollowButton user={contribution.author} />
-      </AuthorLine>
+      <UserActionLine action={<FollowButton user={contribution.author} />}>
+        <AuthorLine contribution={contribution} omittedPart="type" />
+      </UserActionLine>
       <OpportunityStatus contribution={contribution} />
       {title !== undefined && (
         <Text role="heading" variant="display" selectable>

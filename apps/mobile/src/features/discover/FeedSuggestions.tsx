@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { api } from '../../api/api';
 import { EmptyState } from '../../components/EmptyState';
+import { useTabIndex } from '../../components/InertView';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { spacing } from '../../theme/tokens';
 import { CommunityRow } from '../communityList/CommunityRow';
@@ -20,6 +21,7 @@ const SUGGESTION_PAGE = { limit: 3 };
 /** For you's empty state. `onRefresh` is also called on pull-to-refresh. */
 export function FeedSuggestions({ onRefresh }: { onRefresh: () => unknown }) {
   const { t } = useTranslation();
+  const tabIndex = useTabIndex();
   const peopleQuery = api.useSuggestedPeopleInfiniteQuery(SUGGESTION_PAGE);
   const communitiesQuery = api.useSuggestedCommunitiesInfiniteQuery(SUGGESTION_PAGE);
   const refreshControl = useRefreshControl(() =>
@@ -31,7 +33,7 @@ export function FeedSuggestions({ onRefresh }: { onRefresh: () => unknown }) {
   return (
     <ScrollView
       ref={scrollRef}
-      tabIndex={0}
+      tabIndex={tabIndex}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     >

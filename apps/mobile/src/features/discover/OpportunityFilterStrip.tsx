@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ListOpportunitiesApiArg, OpportunityKind } from '../../api/generated';
+import type { ListOpportunitiesApiArg } from '../../api/generated';
 import { Chip } from '../../components/Chip';
 import { ChipStrip } from '../../components/ChipStrip';
+import { OPPORTUNITY_KINDS } from '../opportunity/opportunityKinds';
 import { SkillSheet } from './SkillSheet';
-
-const KINDS: OpportunityKind[] = ['need', 'offer'];
 
 export type OpportunityFilter = Pick<ListOpportunitiesApiArg, 'kind' | 'skill'>;
 
@@ -27,10 +26,10 @@ export function OpportunityFilterStrip({ filter, onChange }: OpportunityFilterSt
   return (
     <>
       <ChipStrip>
-        {KINDS.map((kind) => (
+        {OPPORTUNITY_KINDS.map((kind) => (
           <Chip
             key={kind}
-            label={t(`discover.opportunities.kind.${kind}`)}
+            label={t(`opportunity.kind.${kind}`)}
             isSelected={kind === filter.kind}
             onPress={() => onChange({ ...filter, kind: kind === filter.kind ? undefined : kind })}
           />

@@ -1,11 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeError } from '../../api/errors';
-import { Button } from '../../components/Button';
-import { InlineError } from '../../components/ErrorState';
 import { Column } from '../../components/Layout';
 import { type PagedQuery, usePagedItems } from '../../components/PagedList';
+import { PageFooter } from '../../components/PageFooter';
 import { SectionTitle } from '../../components/SectionTitle';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../theme/tokens';
@@ -27,24 +25,6 @@ export function SuggestionSection<Item extends { id: string }>({
   const items = usePagedItems(query);
   if (query.currentData && items.length === 0) return null;
 
-  function renderFooter() {
-    if (query.error && !query.isFetching) {
-      const retryRequest = query.hasNextPage ? query.fetchNextPage : query.refetch;
-      return <InlineError message={describeError(query.error)} onRetry={retryRequest} />;
-    }
-    if (!query.currentData) return <RowsSkeleton />;
-    if (!query.hasNextPage) return null;
-    return (
-      <Button
-        variant="text"
-        size="pill"
-        label={nextPageLabel}
-        isLoading={query.isFetchingNextPage}
-        onPress={query.fetchNextPage}
-      />
-    );
-  }
-
   return (
     <View style={styles.section}>
       <Column paddingHorizontal="lg">
@@ -53,7 +33,7 @@ export function SuggestionSection<Item extends { id: string }>({
       {items.map((item) => (
         <Fragment key={item.id}>{renderItem(item)}</Fragment>
       ))}
-      {renderFooter()}
+      <PageFooter query={query} skeleton={<RowsSkeleton />} nextPageLabel={nextPageLabel} />
     </View>
   );
 }

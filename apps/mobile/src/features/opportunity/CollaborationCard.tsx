@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { api } from '../../api/api';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { InlineError } from '../../components/ErrorState';
-import { Card, Row } from '../../components/Layout';
+import { Card } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { useNavigator } from '../../navigation/useNavigator';
 import { COLLABORATION_POINTS, type OpportunityProps } from './opportunityRules';
@@ -42,14 +42,13 @@ export function CollaborationCard({ contribution, opportunity, isPoster }: Colla
       {query.isError && !query.currentData && (
         <InlineError message={t('opportunity.collaboration.loadFailed')} onRetry={query.refetch} />
       )}
-      <Row gap="sm" wrap>
+      <ButtonRow>
         <Button
           size="pill"
           variant={isPoster || isCompleted ? 'outline' : 'primary'}
           label={t('opportunity.collaboration.openThread')}
           isDisabled={threadId === undefined}
           onPress={() => threadId && openScreen('Thread', { id: threadId })}
-          style={styles.action}
         />
         {isPoster && !isCompleted && (
           <Button
@@ -57,12 +56,9 @@ export function CollaborationCard({ contribution, opportunity, isPoster }: Colla
             label={t('opportunity.complete.action')}
             isLoading={isUpdating}
             onPress={completeOpportunity}
-            style={styles.action}
           />
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -25,7 +25,7 @@ export function OpportunityProgress({ state }: { state: OpportunityState }) {
   return (
     <Row
       accessible
-      role="img"
+      role="group"
       aria-label={t('opportunity.status', { state: t(`opportunity.state.${state}`) })}
       align="flex-start"
       gap="sm"

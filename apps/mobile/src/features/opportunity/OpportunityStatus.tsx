@@ -5,9 +5,8 @@ import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
+import { OPPORTUNITY_ICONS } from './opportunityKinds';
 import { isPastDeadline } from './opportunityRules';
-
-export const KIND_ICONS = { need: 'handshake-outline', offer: 'hand-heart-outline' } as const;
 
 const STATE_BADGES = {
   in_progress: { icon: 'progress-clock', color: 'accent' },
@@ -25,7 +24,7 @@ export function OpportunityStatus({ contribution }: { contribution: Contribution
   const { kind, state } = opportunity;
   return (
     <Row gap="sm" wrap>
-      <Badge icon={KIND_ICONS[kind]} label={t(`opportunity.kind.${kind}`)} />
+      <Badge icon={OPPORTUNITY_ICONS[kind]} label={t(`opportunity.kind.${kind}`)} />
       {state !== 'open' && (
         <Badge {...STATE_BADGES[state]} label={t(`opportunity.state.${state}`)} />
       )}

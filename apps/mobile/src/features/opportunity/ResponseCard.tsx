@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { OpportunityResponse } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card, Row } from '../../components/Layout';
 import { UserLine } from '../../components/UserLine';
 import { useAccount } from '../../hooks/useAccount';
@@ -30,7 +30,7 @@ export function ResponseCard({ response, ...opportunityProps }: ResponseCardProp
       <UserLine user={responder} caption={collaborationRecord} />
       <LinkedText selectable>{response.message}</LinkedText>
       {state === 'pending' && !isOwn ? (
-        <Row gap="sm" wrap>
+        <ButtonRow>
           <Button
             size="pill"
             label={t('opportunity.accept.action')}
@@ -38,7 +38,6 @@ export function ResponseCard({ response, ...opportunityProps }: ResponseCardProp
             isLoading={actions.isAccepting}
             isDisabled={actions.isDeclining}
             onPress={actions.acceptResponse}
-            style={styles.decision}
           />
           <Button
             size="pill"
@@ -48,9 +47,8 @@ export function ResponseCard({ response, ...opportunityProps }: ResponseCardProp
             isLoading={actions.isDeclining}
             isDisabled={actions.isAccepting}
             onPress={actions.declineResponse}
-            style={styles.decision}
           />
-        </Row>
+        </ButtonRow>
       ) : (
         <Row gap="sm" justify="space-between" wrap>
           <ResponseStateBadge state={state} />
@@ -68,5 +66,3 @@ export function ResponseCard({ response, ...opportunityProps }: ResponseCardProp
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ decision: { flexGrow: 1 } });

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
-import { Button } from '../../components/Button';
-import { InlineError } from '../../components/ErrorState';
 import { Card, Column } from '../../components/Layout';
 import { usePagedItems } from '../../components/PagedList';
+import { PageFooter } from '../../components/PageFooter';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { sizes } from '../../theme/tokens';
@@ -28,19 +27,12 @@ export function ResponseList(props: OpportunityProps) {
       {responses.map((response) => (
         <ResponseCard key={response.id} {...props} response={response} />
       ))}
-      {responses.length === 0 && query.isFetching && <ResponseSkeleton />}
-      {responses.length === 0 && query.isError && (
-        <InlineError message={t('opportunity.responsesFailed')} onRetry={query.refetch} />
-      )}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          size="pill"
-          label={t(query.isFetchNextPageError ? 'common.retry' : 'opportunity.showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <PageFooter
+        query={query}
+        skeleton={<ResponseSkeleton />}
+        nextPageLabel={t('opportunity.showMore')}
+        errorMessage={t('opportunity.responsesFailed')}
+      />
     </Column>
   );
 }

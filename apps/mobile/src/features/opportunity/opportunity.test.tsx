@@ -1,11 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import type { Contribution, Opportunity, OpportunityResponse } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildOpportunity, buildOpportunityResponse } from '../../testing/factories/opportunity';
 import { buildUser, viewer } from '../../testing/factories/user';
-import { fillField, pressButton } from '../../testing/interactions';
+import { fillField, pressButton, pressTab } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -239,7 +239,7 @@ describe('own opportunities', () => {
     const items = [buildOpportunity({ viewerResponseState: 'declined' })];
     const requests = mockSuccess('get', '/me/opportunities', { items });
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Responded' }));
+    await pressTab('Responded');
 
     expect(await screen.findByText('Declined')).toBeOnTheScreen();
     expect(requests[0]?.url.searchParams.get('role')).toBe('responder');

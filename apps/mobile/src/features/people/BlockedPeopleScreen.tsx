@@ -9,6 +9,7 @@ import { PagedList, usePagedItems } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { UserLine } from '../../components/UserLine';
+import { UserActionLine } from './UserActionLine';
 import { useUnblockAction } from './useUnblockAction';
 
 function UnblockButton({ user }: { user: UserSummary }) {
@@ -19,9 +20,9 @@ function UnblockButton({ user }: { user: UserSummary }) {
 function renderBlockedUser({ item: user }: { item: UserSummary }) {
   return (
     <Column paddingHorizontal="lg" paddingVertical="md">
-      <UserLine user={user}>
-        <UnblockButton key={user.id} user={user} />
-      </UserLine>
+      <UserActionLine action={<UnblockButton key={user.id} user={user} />}>
+        <UserLine user={user} />
+      </UserActionLine>
     </Column>
   );
 }

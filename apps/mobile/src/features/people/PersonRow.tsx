@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Person } from '../../api/generated';
 import { Icon } from '../../components/Icon';
@@ -13,10 +13,9 @@ import { useAccount } from '../../hooks/useAccount';
 import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { spacing } from '../../theme/tokens';
 import { FollowButton } from './FollowButton';
+import { UserActionLine } from './UserActionLine';
 
 const AVATAR_SIZE = 40;
-/** Multiplied by the font scale. With less room for the name, the button wraps to its own line. */
-const MIN_USER_LINE_WIDTH = 170;
 
 interface PersonRowProps {
   person: Person;
@@ -38,7 +37,6 @@ function getRelevance(t: TFunction, { tagPoints, sharedTags }: Person, isViewer:
 /** A list row with its own padding and hairline. */
 export const PersonRow = memo(function PersonRow({ person, children }: PersonRowProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const isViewer = useAccount().id === person.id;
   const isOpen = useIsOpenInPane(person.id);
   const relevance = getRelevance(t, person, isViewer);
@@ -46,12 +44,9 @@ export const PersonRow = memo(function PersonRow({ person, children }: PersonRow
     <>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
         {isOpen && <RowHighlight />}
-        <Row wrap gap="sm" justify="flex-end">
-          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_USER_LINE_WIDTH * fontScale }}>
-            <UserLine user={person} avatarSize={AVATAR_SIZE} isSelected={isOpen} />
-          </View>
-          {children ?? <FollowButton user={person} isPrimary />}
-        </Row>
+        <UserActionLine action={children ?? <FollowButton user={person} isPrimary />}>
+          <UserLine user={person} avatarSize={AVATAR_SIZE} isSelected={isOpen} />
+        </UserActionLine>
         {person.bio !== '' && (
           <Text color="textSecondary" numberOfLines={2} style={styles.indented}>
             {person.bio}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Profile } from '../../api/generated';
 import { Button } from '../../components/Button';
-import { Column, Row } from '../../components/Layout';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Column } from '../../components/Layout';
 import { useNavigator } from '../../navigation/useNavigator';
-import { sizes, spacing } from '../../theme/tokens';
+import { sizes } from '../../theme/tokens';
 import { useOpenDirectThread } from '../messaging/useOpenDirectThread';
 import { FollowButton } from '../people/FollowButton';
 import { SOURCE_ICONS } from '../wallet/coinIcon';
@@ -17,18 +18,15 @@ export function VisitorActions({ profile }: { profile: Profile }) {
   const openDirectThread = useOpenDirectThread();
   return (
     <Column flex={1} style={styles.actions}>
-      <Row wrap style={styles.pair}>
-        <View style={styles.pairedButton}>
-          <FollowButton user={profile} isPrimary />
-        </View>
+      <ButtonRow>
+        <FollowButton user={profile} isPrimary />
         <Button
           variant="outline"
           size="pill"
           label={t('profile.message')}
           onPress={() => openDirectThread(profile)}
-          style={styles.pairedButton}
         />
-      </Row>
+      </ButtonRow>
       {profile.hasTiers && (
         <Button
           variant="outline"
@@ -43,8 +41,4 @@ export function VisitorActions({ profile }: { profile: Profile }) {
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { maxWidth: sizes.listPane },
-  pair: { columnGap: spacing.sm },
-  pairedButton: { flexGrow: 1, minWidth: '45%' },
-});
+const styles = StyleSheet.create({ actions: { maxWidth: sizes.listPane } });

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { limits } from '../../../api/limits.generated';
 import { Icon } from '../../../components/Icon';
 import { FormTextField } from '../../../components/TextField';
-import { sizes } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 import { AttachmentsField } from '../../media/AttachmentsField';
 import { type ContentFieldName, isFieldRequired } from '../formLayouts';
 import { EndDateField } from './EndDateField';
@@ -92,6 +92,7 @@ function UrlField({ control, setFocus, autoFocus }: ContributionFieldProps) {
       enterKeyHint="next"
       onSubmitEditing={() => setFocus('title')}
       autoFocus={autoFocus}
+      style={styles.url}
     />
   );
 }
@@ -114,4 +115,5 @@ function MediaField({ control }: ContributionFieldProps) {
 const styles = StyleSheet.create({
   title: { minHeight: sizes.button - 2, paddingTop: 14 },
   tallBody: { minHeight: 180 },
+  url: { marginLeft: spacing.xs },
 });

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
-import { createStyles } from '../../../theme/theme';
-import { radius } from '../../../theme/tokens';
+import { GUTTER, spacing } from '../../../theme/tokens';
 import {
   type EditorState,
   insertLink,
@@ -26,7 +25,6 @@ interface MarkdownToolbarProps {
 
 export function MarkdownToolbar({ onEdit }: MarkdownToolbarProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -50,7 +48,13 @@ export function MarkdownToolbar({ onEdit }: MarkdownToolbarProps) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  toolbar: { flexGrow: 0, borderRadius: radius.card, backgroundColor: colors.surface },
+const styles = StyleSheet.create({
+  // The seven touch targets need the full width of a 320-point screen.
+  toolbar: {
+    flexGrow: 0,
+    marginHorizontal: -GUTTER,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   buttons: { flexGrow: 1, justifyContent: 'space-evenly' },
-}));
+});

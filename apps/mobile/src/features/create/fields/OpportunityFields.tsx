@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { OpportunityKind } from '../../../api/generated';
 import { limits } from '../../../api/limits.generated';
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
@@ -11,11 +10,10 @@ import { Touchable } from '../../../components/Touchable';
 import { tintColor } from '../../../theme/colors';
 import { createStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
-import { KIND_ICONS, OpportunityStatus } from '../../opportunity/OpportunityStatus';
+import { OPPORTUNITY_ICONS, OPPORTUNITY_KINDS } from '../../opportunity/opportunityKinds';
+import { OpportunityStatus } from '../../opportunity/OpportunityStatus';
 import { TagsField } from '../../tags/TagsField';
 import type { ContributionFieldProps } from './fieldProps';
-
-const KINDS: OpportunityKind[] = ['need', 'offer'];
 
 export function KindField({ control, published }: ContributionFieldProps) {
   const { t } = useTranslation();
@@ -25,7 +23,7 @@ export function KindField({ control, published }: ContributionFieldProps) {
 
   return (
     <Row role="radiogroup" align="stretch" gap="sm">
-      {KINDS.map((kind) => {
+      {OPPORTUNITY_KINDS.map((kind) => {
         const isSelected = kind === field.value;
         return (
           <Touchable
@@ -36,7 +34,7 @@ export function KindField({ control, published }: ContributionFieldProps) {
             style={[styles.option, isSelected && styles.selected]}
           >
             <Icon
-              name={KIND_ICONS[kind]}
+              name={OPPORTUNITY_ICONS[kind]}
               size={26}
               color={isSelected ? 'accent' : 'textTertiary'}
             />

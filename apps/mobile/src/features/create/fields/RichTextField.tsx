@@ -15,7 +15,7 @@ interface RichTextFieldProps extends TextFieldProps {
   isMarkdown: boolean;
 }
 
-/** A multiline field with mention suggestions, and a Markdown toolbar, above the keyboard. */
+/** A multiline field with mention suggestions or a Markdown toolbar above the keyboard. */
 export function RichTextField({ control, name, isMarkdown, ...props }: RichTextFieldProps) {
   const {
     field: { ref, value, onChange, onBlur },
@@ -43,11 +43,9 @@ export function RichTextField({ control, name, isMarkdown, ...props }: RichTextF
     inputRef.current?.focus();
   }
 
+  // Both strips together would leave a small phone no room for the text.
   const handleFocus = useInputAccessory(
-    <>
-      {suggestionStrip}
-      {isMarkdown && <MarkdownToolbar onEdit={applyEdit} />}
-    </>,
+    suggestionStrip ?? (isMarkdown && <MarkdownToolbar onEdit={applyEdit} />),
   );
 
   return (

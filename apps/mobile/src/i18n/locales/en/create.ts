@@ -116,6 +116,7 @@ export const create = {
     tagsHint: 'Leave this empty to use the skills as tags.',
   },
   publish: 'Publish',
+  offline: "You can publish when you're back online.",
   published: 'Published',
   publishFailed: "That wasn't published. Open its draft in Create to try again.",
   pendingUploads_one: 'Waiting for {{count}} upload to finish',

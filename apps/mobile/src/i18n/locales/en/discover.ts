@@ -29,7 +29,6 @@ export const discover = {
   },
   opportunities: {
     own: { title: 'Your opportunities', subtitle: 'What you posted and responded to' },
-    kind: { need: 'Needs help', offer: 'Offers help' },
     skill: {
       label: 'Skill',
       placeholder: 'Type or pick a skill',

@@ -119,6 +119,7 @@ export const create: typeof english = {
     tagsHint: 'Déjalo vacío para usar las habilidades como etiquetas.',
   },
   publish: 'Publicar',
+  offline: 'Podrás publicar cuando tengas conexión.',
   published: 'Publicado',
   publishFailed: 'No se publicó. Abre el borrador en Crear para intentarlo de nuevo.',
   pendingUploads_one: 'Esperando a que termine {{count}} subida',

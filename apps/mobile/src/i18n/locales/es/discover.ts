@@ -31,7 +31,6 @@ export const discover: typeof english = {
   },
   opportunities: {
     own: { title: 'Tus oportunidades', subtitle: 'Las que publicaste y respondiste' },
-    kind: { need: 'Necesita ayuda', offer: 'Ofrece ayuda' },
     skill: {
       label: 'Habilidad',
       placeholder: 'Escribe o elige una',
