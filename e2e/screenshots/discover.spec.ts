@@ -47,7 +47,7 @@ test('Discover segments', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Skill', exact: true }).click();
   await captureLoadedScreen(page, 'Filter by skill', 'discover-opportunities-skill');
 
-  await page.getByRole('textbox', { name: 'Skill' }).fill('thatching');
+  await page.getByRole('searchbox', { name: 'Skill' }).fill('thatching');
   await page.getByRole('button', { name: 'Show opportunities' }).click();
   await captureLoadedScreen(page, 'Clear filters', 'discover-opportunities-no-matches');
 });

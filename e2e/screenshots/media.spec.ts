@@ -25,10 +25,7 @@ function expectUploadCount(page: Page, expectedCount: number) {
 
 test('photo field', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/create');
-  await getButton(page, /^Photo or video/).click();
-  await captureScreen(page, 'media-field-empty');
-
-  await getButton(page, 'Add photos or a video').click();
+  await openMediaPicker(page);
   await expect(getButton(page, 'Record a video')).toBeInViewport();
   await captureScreen(page, 'media-picker');
 

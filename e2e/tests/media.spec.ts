@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { fillIdentity, createUniqueEmail, verifyEmail } from '../support/auth';
+import { createUniqueEmail, fillIdentity, verifyEmail } from '../support/auth';
 import { APP_URL } from '../support/environment';
 import {
   openMediaPicker,
@@ -104,7 +104,7 @@ test("a profile's QR code is shared as an image", async ({ openApp }) => {
   await getButton(page, 'Share profile').click();
 
   const download = page.waitForEvent('download');
-  await getButton(page, 'Share QR code').click();
+  await getButton(page, 'Share QR').click();
 
   expect((await download).suggestedFilename()).toBe('goodturn-qr-code.png');
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
 import { ContributionForm } from './ContributionForm';
 import { useDraftForm } from './useDraftForm';
 
@@ -30,7 +32,7 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
 function SavedIndicator() {
   const { t } = useTranslation();
   return (
-    <Row flex={1} gap="xs" justify="flex-end" paddingHorizontal="md">
+    <Row flex={1} gap="xs" justify="flex-end" style={styles.indicator}>
       <Icon name="check" size={16} color="textTertiary" />
       <Text
         variant="caption"
@@ -43,3 +45,5 @@ function SavedIndicator() {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ indicator: { paddingRight: spacing.md } });

@@ -1,38 +1,63 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { limits } from '../../api/limits.generated';
 import { Button } from '../../components/Button';
+import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../hooks/useAccount';
-import { TagsField } from '../tags/TagsField';
+import { truncateText } from '../richText/plainText';
+import { normalizeTag } from '../tags/normalizeTag';
+import { TagSuggestions } from '../tags/TagSuggestions';
 
-const SUGGESTION_COUNT = 10;
+const SUGGESTION_COUNT = 8;
 
 interface SkillSheetProps {
-  onSelect: (skill: string | undefined) => void;
+  onSelect: (skill: string) => void;
   onClose: () => void;
 }
 
 export function SkillSheet({ onSelect, onClose }: SkillSheetProps) {
   const { t } = useTranslation();
-  const { tags } = useAccount();
-  const [skills, setSkills] = useState<string[]>([]);
   return (
     <Sheet title={t('discover.opportunities.skill.title')} onClose={onClose}>
-      <TagsField
-        label={t('discover.opportunities.skill.label')}
+      <SkillPicker onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+/** Holds its own text, because props reach a sheet's content one render late and move the cursor. */
+function SkillPicker({ onSelect }: Pick<SkillSheetProps, 'onSelect'>) {
+  const { t } = useTranslation();
+  const { tags } = useAccount();
+  const [text, setText] = useState('');
+  const skill = truncateText(normalizeTag(text), limits.Tag.maxLength);
+
+  function submitSkill() {
+    if (skill !== '') onSelect(skill);
+  }
+
+  return (
+    <>
+      <SearchField
+        aria-label={t('discover.opportunities.skill.label')}
         placeholder={t('discover.opportunities.skill.placeholder')}
-        value={skills}
-        onChange={setSkills}
-        maxCount={1}
-        suggestionCount={SUGGESTION_COUNT}
-        fallbackSuggestions={tags}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitSkill}
+      />
+      <TagSuggestions
+        prefix={skill}
+        excludedTags={[]}
+        fallbackTags={tags}
+        maxCount={SUGGESTION_COUNT}
+        onSelect={onSelect}
       />
       <Button
         label={t('discover.opportunities.skill.submit')}
-        isDisabled={skills.length === 0}
-        onPress={() => onSelect(skills[0])}
+        isDisabled={skill === ''}
+        onPress={submitSkill}
       />
-    </Sheet>
+    </>
   );
 }

@@ -201,6 +201,15 @@ describe('Opportunities', () => {
     await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?skill=surveying'));
   });
 
+  it('filters by a suggested skill in one press', async () => {
+    const requests = await renderOpportunities();
+
+    await pressButton('Skill');
+    await pressText('retrofit');
+
+    await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?skill=retrofit'));
+  });
+
   it('clears filters that match nothing', async () => {
     await renderOpportunities();
     await pressCheckbox('Needs help');

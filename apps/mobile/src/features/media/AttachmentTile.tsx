@@ -44,11 +44,12 @@ export function AttachmentTile({
         <AttachmentImage attachment={attachment} style={StyleSheet.absoluteFill} />
       </Touchable>
       {percentage !== null && <UploadProgress percentage={percentage} />}
-      {failure ? (
+      {failure && (
         <View style={[StyleSheet.absoluteFill, styles.failed]}>
           <ImageLabel side="left" icon="alert-circle" text={t('media.upload.failed')} />
         </View>
-      ) : (
+      )}
+      {!failure && percentage === null && (
         <ImageLabel side="left" icon={altText ? 'check' : 'plus'} text={t('media.altText.badge')} />
       )}
       {durationSec !== undefined && (

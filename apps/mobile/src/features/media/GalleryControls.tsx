@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +9,8 @@ import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { fixedColors } from '../../theme/colors';
 import { GUTTER, radius, sizes, spacing } from '../../theme/tokens';
+
+const MAX_CAPTION_HEIGHT_RATIO = 0.25;
 
 interface GalleryControlsProps {
   pageIndex: number;
@@ -30,6 +32,7 @@ export function GalleryControls({
 }: GalleryControlsProps) {
   const { t } = useTranslation();
   const tabIndex = useTabIndex();
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const position = t('media.viewer.position', { position: pageIndex + 1, total: pageCount });
@@ -54,7 +57,7 @@ export function GalleryControls({
             key={pageIndex}
             tabIndex={tabIndex}
             alwaysBounceVertical={false}
-            style={styles.captionArea}
+            style={[styles.captionArea, { maxHeight: height * MAX_CAPTION_HEIGHT_RATIO }]}
           >
             <Text variant="content" isCentered style={styles.caption}>
               {caption}
@@ -90,12 +93,7 @@ export function GalleryControls({
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   bar: { backgroundColor: fixedColors.backdrop },
-  captionArea: {
-    maxHeight: 140,
-    width: '100%',
-    maxWidth: sizes.contentColumn,
-    alignSelf: 'center',
-  },
+  captionArea: { width: '100%', maxWidth: sizes.contentColumn, alignSelf: 'center' },
   caption: { paddingHorizontal: GUTTER, paddingVertical: spacing.md },
   dot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: fixedColors.onImage },
   inactive: { opacity: 0.35 },

@@ -24,7 +24,10 @@ export function OpportunityStatus({ contribution }: { contribution: Contribution
   const { kind, state } = opportunity;
   return (
     <Row gap="sm" wrap>
-      <Badge icon={OPPORTUNITY_ICONS[kind]} label={t(`opportunity.kind.${kind}`)} />
+      <Badge
+        icon={OPPORTUNITY_ICONS[kind]}
+        label={t(`opportunity.${state === 'open' ? 'kind' : 'pastKind'}.${kind}`)}
+      />
       {state !== 'open' && (
         <Badge {...STATE_BADGES[state]} label={t(`opportunity.state.${state}`)} />
       )}

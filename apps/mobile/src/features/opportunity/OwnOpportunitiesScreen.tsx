@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../api/api';
 import type { OpportunityRole } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Column, Divider } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -23,7 +24,10 @@ export function OwnOpportunitiesScreen() {
   const openDiscover = () => openTab('Discover', { segment: 'opportunities' });
 
   return (
-    <Screen title={t('opportunity.own.title')}>
+    <Screen
+      title={t('opportunity.own.title')}
+      trailing={<IconButton icon="plus" label={t('opportunity.own.create')} onPress={openForm} />}
+    >
       <UnderlineTabs
         tabs={ROLES.map((key) => ({ key, label: t(`opportunity.own.${key}.tab`) }))}
         selectedKey={selectedRole}

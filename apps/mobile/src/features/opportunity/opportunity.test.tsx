@@ -225,6 +225,23 @@ describe('own opportunities', () => {
     expect(await screen.findByRole('radio', { name: 'I need help' })).toBeChecked();
   });
 
+  it('opens the form from the header of a filled list', async () => {
+    mockSuccess('get', '/me/opportunities', { items: [buildOpportunity()] });
+    await renderScreen(['OwnOpportunities']);
+
+    await pressButton('New opportunity');
+
+    expect(await screen.findByRole('radio', { name: 'I need help' })).toBeChecked();
+  });
+
+  it("names a completed opportunity's kind in the past tense", async () => {
+    mockSuccess('get', '/me/opportunities', { items: [buildOpportunity({ state: 'completed' })] });
+
+    await renderScreen(['OwnOpportunities']);
+
+    expect(await screen.findByText('Asked for help')).toBeOnTheScreen();
+  });
+
   it('lists posted opportunities with their response counts', async () => {
     mockSuccess('get', '/me/opportunities', { items: [buildOpportunity({ responseCount: 2 })] });
     await renderScreen(['OwnOpportunities']);

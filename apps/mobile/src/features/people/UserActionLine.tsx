@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Row } from '../../components/Layout';
 
 /** Multiplied by the font scale. */
-const MIN_USER_LINE_WIDTH = 170;
+const MIN_USER_LINE_WIDTH = 144;
 
 /** A UserLine and its button, which wraps to its own line when large text needs the width. */
 export function UserActionLine({ action, children }: { action: ReactNode; children: ReactNode }) {

@@ -23,13 +23,23 @@ describe('Followers', () => {
     expect(requests).toHaveLength(1);
   });
 
-  it("offers Follow instead of Remove for another user's followers", async () => {
+  it('lets the viewer follow a follower back', async () => {
+    mockSuccess('get', '/users/:id/followers', { items: [buildPerson()] });
+    const requests = mockSuccess('put', '/users/:id/follow');
+    await renderScreen(['Followers', { userId: viewer.id }]);
+
+    await pressButton('Follow Tomas Keller');
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  it("offers Follow without Remove for another user's followers", async () => {
     mockSuccess('get', '/users/:id/followers', { items: [buildPerson()] });
 
     await renderScreen(['Followers', { userId: buildUser().id }]);
 
     expect(await screen.findByRole('button', { name: 'Follow Tomas Keller' })).toBeOnTheScreen();
-    expect(screen.queryByText('Remove')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Remove Tomas Keller' })).toBeNull();
   });
 
   it("has no Follow button on the viewer's own row", async () => {

@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import type { Person } from '../../api/generated';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigator } from '../../navigation/useNavigator';
+import { ACTION_ICON_SIZE, actionStyles } from '../contribution/actionStyles';
+import { FollowButton } from '../people/FollowButton';
 import { PersonRow } from '../people/PersonRow';
 import { useRemoveFollower } from './useRemoveFollower';
 
@@ -24,7 +27,7 @@ export function FollowersScreen({ route }: ScreenProps<'Followers'>) {
         query={query}
         renderItem={({ item }) => (
           <PersonRow person={item}>
-            {isOwn ? <RemoveFollowerButton key={item.id} follower={item} /> : undefined}
+            {isOwn ? <FollowerActions key={item.id} follower={item} /> : undefined}
           </PersonRow>
         )}
         empty={
@@ -42,17 +45,20 @@ export function FollowersScreen({ route }: ScreenProps<'Followers'>) {
   );
 }
 
-function RemoveFollowerButton({ follower }: { follower: Person }) {
+function FollowerActions({ follower }: { follower: Person }) {
   const { t } = useTranslation();
   const { confirmRemoval, isRemoving } = useRemoveFollower(follower);
   return (
-    <Button
-      size="pill"
-      variant="outline"
-      label={t('common.remove')}
-      accessibilityLabel={t('profile.removeFollower.action', { name: follower.displayName })}
-      isLoading={isRemoving}
-      onPress={confirmRemoval}
-    />
+    <Row style={actionStyles.trailingIcon}>
+      <FollowButton user={follower} isPrimary />
+      <IconButton
+        icon="close"
+        size={ACTION_ICON_SIZE}
+        color="textSecondary"
+        label={t('profile.removeFollower.action', { name: follower.displayName })}
+        isDisabled={isRemoving}
+        onPress={confirmRemoval}
+      />
+    </Row>
   );
 }

@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { api } from '../../api/api';
 import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
 import { useAccount } from '../../hooks/useAccount';
 import { useNavigator } from '../../navigation/useNavigator';
+import { spacing } from '../../theme/tokens';
 import { COIN_ICON } from '../wallet/coinIcon';
 
-const OUTLINE_PILL = { variant: 'outline', size: 'pill' } as const;
+const styles = StyleSheet.create({ row: { columnGap: spacing.sm }, button: { flexGrow: 1 } });
+
+const OUTLINE_PILL = { variant: 'outline', size: 'pill', style: styles.button } as const;
 
 /** The buttons on the viewer's own profile. */
 export function OwnerActions() {
@@ -14,7 +19,7 @@ export function OwnerActions() {
   const { openScreen } = useNavigator();
   const { isStaff } = useAccount();
   return (
-    <>
+    <Row wrap style={styles.row}>
       <Button
         {...OUTLINE_PILL}
         label={t('profile.edit')}
@@ -34,7 +39,7 @@ export function OwnerActions() {
         onPress={() => openScreen('Studio')}
       />
       {isStaff && <ReviewButton />}
-    </>
+    </Row>
   );
 }
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import type { Profile } from '../../api/generated';
-import { Column, Row } from '../../components/Layout';
-import { spacing } from '../../theme/tokens';
+import { Column } from '../../components/Layout';
+import { sizes } from '../../theme/tokens';
 import { ReputationCard } from '../reputation/ReputationCard';
 import { OwnerActions } from './OwnerActions';
 import { ProfileIdentity } from './ProfileIdentity';
@@ -14,9 +14,9 @@ export function ProfileHeader({ profile, isOwn }: { profile: Profile; isOwn: boo
     <>
       <Column gap="sm" paddingHorizontal="lg">
         <ProfileIdentity profile={profile} />
-        <Row wrap justify="center" style={styles.actions}>
+        <Column style={styles.actions}>
           {isOwn ? <OwnerActions /> : <VisitorActions profile={profile} />}
-        </Row>
+        </Column>
         <ReputationCard profile={profile} />
       </Column>
       <ProfileTags profile={profile} />
@@ -24,4 +24,6 @@ export function ProfileHeader({ profile, isOwn }: { profile: Profile; isOwn: boo
   );
 }
 
-const styles = StyleSheet.create({ actions: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  actions: { width: '100%', maxWidth: sizes.listPane, alignSelf: 'center' },
+});

@@ -67,7 +67,7 @@ export function ProfileIdentity({ profile }: { profile: Profile }) {
 function CountLink({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable onPress={onPress} style={styles.link}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" isBold>
         {label}
       </Text>
     </Touchable>

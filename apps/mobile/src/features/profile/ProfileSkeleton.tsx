@@ -12,7 +12,7 @@ export function ProfileSkeleton() {
           <SkeletonBlock width="40%" height={22} />
           <SkeletonBlock width="65%" />
           <SkeletonBlock width="85%" />
-          <SkeletonBlock width="60%" height={sizes.pill} corner="full" />
+          <SkeletonBlock width="80%" height={sizes.pill} corner="full" />
         </Column>
         <SkeletonBlock height={132} corner="card" />
         <SkeletonBlock width="75%" height={32} corner="full" />

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Profile } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Column } from '../../components/Layout';
 import { useNavigator } from '../../navigation/useNavigator';
-import { sizes } from '../../theme/tokens';
 import { useOpenDirectThread } from '../messaging/useOpenDirectThread';
 import { FollowButton } from '../people/FollowButton';
 import { SOURCE_ICONS } from '../wallet/coinIcon';
@@ -17,7 +14,7 @@ export function VisitorActions({ profile }: { profile: Profile }) {
   const { openScreen } = useNavigator();
   const openDirectThread = useOpenDirectThread();
   return (
-    <Column flex={1} style={styles.actions}>
+    <>
       <ButtonRow>
         <FollowButton user={profile} isPrimary />
         <Button
@@ -37,8 +34,6 @@ export function VisitorActions({ profile }: { profile: Profile }) {
           onPress={() => openScreen('JoinMembership', { creatorId: profile.id })}
         />
       )}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { maxWidth: sizes.listPane } });

@@ -62,7 +62,7 @@ describe('any profile', () => {
     });
 
     expect(screen.getByRole('button', { name: /Helped 87 people/ })).toHaveTextContent(
-      /1,200.*1,230Answers0Helpful.*-30Reports/,
+      /1,200.*\+1,230Answers0Helpful.*−30Reports/,
     );
   });
 

@@ -4,8 +4,7 @@ import type { ReputationSummary } from '../../api/generated';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
-import { useFormat } from '../../i18n/useFormat';
+import { KindPoints } from './KindPoints';
 import {
   getKindPoints,
   getPointsColor,
@@ -16,7 +15,6 @@ import {
 /** Lists each rule that changes reputation, with the points that the user has from it. */
 export function PointsByKind({ summary }: { summary: ReputationSummary }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   return (
     <Column gap="xs">
       <SectionTitle>{t('reputation.byKind')}</SectionTitle>
@@ -30,11 +28,7 @@ export function PointsByKind({ summary }: { summary: ReputationSummary }) {
               iconColor={getPointsColor(points)}
               title={t(`reputation.kind.${kind}.name`)}
               subtitle={t(`reputation.kind.${kind}.rule`)}
-              trailing={
-                <Text variant="heading" color={points === 0 ? 'textTertiary' : 'textPrimary'}>
-                  {formatNumber(points)}
-                </Text>
-              }
+              trailing={<KindPoints points={points} variant="heading" />}
             />
           );
         })}

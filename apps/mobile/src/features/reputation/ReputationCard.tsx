@@ -5,8 +5,8 @@ import { Icon } from '../../components/Icon';
 import { Card, Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useFormat } from '../../i18n/useFormat';
 import { useNavigator } from '../../navigation/useNavigator';
+import { KindPoints } from './KindPoints';
 import { ReputationBar } from './ReputationBar';
 import { EARNING_KINDS, getKindPoints, REPUTATION_KINDS } from './reputationKinds';
 import { ReputationScore } from './ReputationScore';
@@ -14,7 +14,6 @@ import { ReputationScore } from './ReputationScore';
 /** A profile's score with its points by kind. Opens the Reputation screen. */
 export function ReputationCard({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   const { openScreen } = useNavigator();
   const summary = profile.reputationSummary;
   // The figures always sum to the score, so a penalty is listed when there is one.
@@ -30,9 +29,7 @@ export function ReputationCard({ profile }: { profile: Profile }) {
         <Row wrap gap="sm" justify="space-between">
           {kinds.map((kind) => (
             <Column key={kind}>
-              <Text variant="label" color={kind === 'report_upheld' ? 'danger' : 'textPrimary'}>
-                {formatNumber(getKindPoints(summary, kind))}
-              </Text>
+              <KindPoints points={getKindPoints(summary, kind)} variant="label" />
               <Text variant="caption" color="textTertiary">
                 {t(`reputation.kind.${kind}.shortName`)}
               </Text>

@@ -38,7 +38,7 @@ it('shows the number of people helped', async () => {
 it("shows each kind's points with the rule that earns them", async () => {
   await renderReputation({ byKind: [{ kind: 'helpful_mark', points: 338 }] });
 
-  expect(screen.getByText('338')).toBeOnTheScreen();
+  expect(screen.getByText('+338')).toBeOnTheScreen();
   expect(screen.getByText('+2 each, up to 20 points a day')).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ export const contribution = {
   photos_one: 'Photo',
   photos_other: 'Photos',
   video: 'Video',
-  followersOnly: 'Followers',
+  followersOnly: 'Followers only',
   edited: 'Edited',
   answered: 'Answered',
   helpful: 'Helpful',

@@ -1,5 +1,6 @@
 export const opportunity = {
   kind: { need: 'Needs help', offer: 'Offers help' },
+  pastKind: { need: 'Asked for help', offer: 'Offered help' },
   state: {
     open: 'Open',
     in_progress: 'In progress',
@@ -99,6 +100,7 @@ export const opportunity = {
   },
   own: {
     title: 'Your opportunities',
+    create: 'New opportunity',
     responseTo: 'Your response to {{name}}',
     poster: {
       tab: 'Posted',

@@ -4,5 +4,5 @@ export const share = {
   copyLink: 'Copy link',
   linkCopied: 'Link copied',
   shareLink: 'Share link',
-  shareQrCode: 'Share QR code',
+  shareQrCode: 'Share QR',
 };

@@ -4,7 +4,7 @@ export const contribution: typeof english = {
   photos_one: 'Foto',
   photos_other: 'Fotos',
   video: 'Vídeo',
-  followersOnly: 'Seguidores',
+  followersOnly: 'Solo seguidores',
   edited: 'Editado',
   answered: 'Resuelta',
   helpful: 'Útil',

@@ -2,6 +2,7 @@ import type { opportunity as english } from '../en/opportunity';
 
 export const opportunity: typeof english = {
   kind: { need: 'Busca ayuda', offer: 'Ofrece ayuda' },
+  pastKind: { need: 'Pidió ayuda', offer: 'Ofreció ayuda' },
   state: {
     open: 'Abierta',
     in_progress: 'En curso',
@@ -96,6 +97,7 @@ export const opportunity: typeof english = {
   },
   own: {
     title: 'Tus oportunidades',
+    create: 'Nueva oportunidad',
     responseTo: 'Tu propuesta a {{name}}',
     poster: {
       tab: 'Publicadas',
