@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"goodturn/server/internal/api"
+	"goodturn/server/internal/database"
 	"goodturn/server/internal/pagination"
 	"goodturn/server/internal/visibility"
 )
@@ -36,9 +37,9 @@ func (s *Service) ListItems(ctx context.Context, viewerID uuid.UUID, request pag
 	}
 	position := lo.FromPtrOr(decoded, listPosition{Snapshot: unboundedSnapshot})
 
-	var rows []itemRow
 	query := selectGroupedItems(s.db.WithContext(ctx), viewerID, position.Snapshot)
-	if err := itemOrder.Apply(query, position.After).Limit(request.Limit + 1).Find(&rows).Error; err != nil {
+	rows, err := database.FindRows[itemRow](itemOrder.Apply(query, position.After).Limit(request.Limit+1), request.Limit+1)
+	if err != nil {
 		return api.ActivityPage{}, fmt.Errorf("select activity of user %s: %w", viewerID, err)
 	}
 	if len(rows) <= request.Limit {

@@ -14,11 +14,6 @@ const listBodyLength = 400
 // Each optional part of a contribution is one JSON column, so that any mix of types loads in one
 // statement. The CASE skips the subquery for the rows that lack the part.
 const (
-	communityColumn = `CASE WHEN contributions.community_id IS NOT NULL THEN (
-		SELECT json_build_object('id', id, 'name', name, 'visibility', visibility)
-		FROM communities WHERE id = contributions.community_id
-	) END AS community`
-
 	tierColumn = `CASE WHEN contributions.access = 'tier' THEN (
 		SELECT json_build_object('id', id, 'name', name, 'monthlyCoins', monthly_coins)
 		FROM tiers WHERE id = contributions.tier_id
@@ -86,7 +81,7 @@ const (
 var (
 	sharedColumns = joinColumns(
 		storedColumns, user.BuildSummaryColumns("author"), visibility.UnlockedCondition+" AS is_unlocked",
-		viewerStateColumns, communityColumn, tierColumn, buyerFeedbackColumn,
+		viewerStateColumns, visibility.CommunitySummaryColumns, tierColumn, buyerFeedbackColumn,
 		pollColumn, challengeColumn, opportunityColumn)
 
 	listColumns = joinColumns(

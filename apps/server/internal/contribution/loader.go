@@ -53,12 +53,12 @@ func FetchModeratedPage(db *gorm.DB, viewerID, communityID uuid.UUID, request pa
 // LoadByIDs returns the list form of the contributions in the order of contributionIDs, without the
 // ones that fail visibility.ListedCondition. It costs one statement.
 func LoadByIDs(db *gorm.DB, viewerID uuid.UUID, contributionIDs []uuid.UUID) ([]api.Contribution, error) {
-	var rows []contributionRow
-	err := selectRows(db.Table("contributions"), viewerID, listColumns).
+	query := selectRows(db.Table("contributions"), viewerID, listColumns).
 		Joins(`JOIN unnest(CAST(? AS uuid[])) WITH ORDINALITY AS requested (id, position)
 			ON requested.id = contributions.id`, model.UUIDArray(contributionIDs)).
 		Where(visibility.ListedCondition, visibility.BindViewer(viewerID)).
-		Order("requested.position").Find(&rows).Error
+		Order("requested.position")
+	rows, err := database.FindRows[contributionRow](query, len(contributionIDs))
 	if err != nil {
 		return nil, fmt.Errorf("select %d contributions by id: %w", len(contributionIDs), err)
 	}
@@ -91,18 +91,16 @@ func fetchFilteredPage(
 	}
 	pageRows := order.Apply(query, after).Select("contributions.*, " + order.BuildKeyColumns()).Limit(request.Limit + 1)
 	source := query.Session(&gorm.Session{NewDB: true}).Table("(?) AS contributions", pageRows)
-	keyOrder := pagination.Order{
-		RankColumn: "key__rank", TimeColumn: "key__time", IDColumn: "key__id", IsAscending: order.IsAscending,
-	}
 	rows, nextCursor, err := pagination.FetchPage(
-		selectRows(source, viewerID, columns), pagination.Request{Limit: request.Limit}, keyOrder,
+		selectRows(source, viewerID, columns), pagination.Request{Limit: request.Limit}, order.ToKeyOrder(),
 		func(row contributionRow) pagination.Key { return row.Key })
 	return api.ContributionPage{Items: convertRows(rows, viewerID, query.NowFunc()), NextCursor: nextCursor}, err
 }
 
 func selectRows(source *gorm.DB, viewerID uuid.UUID, columns string) *gorm.DB {
 	return source.Select(columns, visibility.BindViewer(viewerID)).
-		Joins("JOIN users AS author ON author.id = contributions.author_id")
+		Joins("JOIN users AS author ON author.id = contributions.author_id").
+		Joins("LEFT JOIN communities ON communities.id = contributions.community_id")
 }
 
 func convertRows(rows []contributionRow, viewerID uuid.UUID, now time.Time) []api.Contribution {

@@ -11,20 +11,21 @@ import (
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/pagination"
 	"goodturn/server/internal/user"
+	"goodturn/server/internal/visibility"
 )
 
 // contributionRow receives listColumns or detailColumns.
 type contributionRow struct {
 	model.Contribution
-	Author          user.SummaryRow       `gorm:"embedded;embeddedPrefix:author__"`
-	Key             pagination.Key        `gorm:"embedded;embeddedPrefix:key__"`
-	Community       *api.CommunitySummary `gorm:"serializer:json"`
-	Tier            *api.TierSummary      `gorm:"serializer:json"`
-	BuyerFeedback   *api.BuyerFeedback    `gorm:"serializer:json"`
-	Poll            *api.Poll             `gorm:"serializer:json"`
-	Challenge       *api.Challenge        `gorm:"serializer:json"`
-	Opportunity     *api.Opportunity      `gorm:"serializer:json"`
-	Media           []model.Media         `gorm:"serializer:json"`
+	Author          user.SummaryRow                `gorm:"embedded;embeddedPrefix:author__"`
+	Key             pagination.Key                 `gorm:"embedded;embeddedPrefix:key__"`
+	Community       visibility.CommunitySummaryRow `gorm:"embedded;embeddedPrefix:communities__"`
+	Tier            *api.TierSummary               `gorm:"serializer:json"`
+	BuyerFeedback   *api.BuyerFeedback             `gorm:"serializer:json"`
+	Poll            *api.Poll                      `gorm:"serializer:json"`
+	Challenge       *api.Challenge                 `gorm:"serializer:json"`
+	Opportunity     *api.Opportunity               `gorm:"serializer:json"`
+	Media           []model.Media                  `gorm:"serializer:json"`
 	IsUnlocked      bool
 	IsMarkedHelpful bool
 	IsSaved         bool
@@ -73,7 +74,7 @@ func (r *contributionRow) toLockedContribution(now time.Time) api.Contribution {
 		Opportunity:     r.Opportunity,
 		Tags:            r.Tags,
 		Audience:        r.Audience,
-		Community:       r.Community,
+		Community:       r.Community.ToOptionalSummary(),
 		Access:          r.Access,
 		CoinPrice:       r.CoinPrice,
 		Tier:            r.Tier,

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"goodturn/server/internal/contribution"
+	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/visibility"
 )
@@ -101,8 +102,8 @@ func loadCandidates(db *gorm.DB, viewerID uuid.UUID, cursor *forYouCursor, limit
 	for index, source := range forYouSources {
 		arguments = append(arguments, source.bindPosition(cursor.Positions[index])...)
 	}
-	var candidates []candidate
-	if err := db.Raw(candidateQuery, arguments...).Find(&candidates).Error; err != nil {
+	candidates, err := database.FindRows[candidate](db.Raw(candidateQuery, arguments...), sourceCount*limit)
+	if err != nil {
 		return nil, fmt.Errorf("select For you candidates of user %s: %w", viewerID, err)
 	}
 	return candidates, nil

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"goodturn/server/internal/api"
+	"goodturn/server/internal/database"
 	"goodturn/server/internal/media"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/pagination"
@@ -46,10 +47,10 @@ func (s *Service) ListMessages(
 		// The cast accepts any sequence that a client puts in a cursor.
 		pageQuery = pageQuery.Where("messages.sequence < ?::bigint", before.Sequence)
 	}
-	var rows []messageRow
-	err = selectViewerThreads(db, viewerID).Select(messageColumns).
+	query := selectViewerThreads(db, viewerID).Select(messageColumns).
 		Joins("CROSS JOIN LATERAL (?) AS messages", pageQuery).Joins(senderJoin).
-		Where("threads.id = ?", threadID).Order("messages.sequence DESC").Find(&rows).Error
+		Where("threads.id = ?", threadID).Order("messages.sequence DESC")
+	rows, err := database.FindRows[messageRow](query, request.Limit+1)
 	if err != nil {
 		return api.MessagePage{}, fmt.Errorf("select messages of thread %s: %w", threadID, err)
 	}
@@ -71,13 +72,13 @@ func (s *Service) ListMessages(
 
 // loadMessages returns messages by id. The caller has checked that the viewer can read them.
 func loadMessages(db *gorm.DB, viewerID uuid.UUID, messageIDs model.UUIDArray) (map[uuid.UUID]api.Message, error) {
-	var rows []messageRow
-	if len(messageIDs) > 0 {
-		err := db.Table("messages").Select(messageColumns).Joins(senderJoin).
-			Where("messages.id = ANY(?)", messageIDs).Find(&rows).Error
-		if err != nil {
-			return nil, fmt.Errorf("select %d messages: %w", len(messageIDs), err)
-		}
+	if len(messageIDs) == 0 {
+		return map[uuid.UUID]api.Message{}, nil
+	}
+	query := db.Table("messages").Select(messageColumns).Joins(senderJoin).Where("messages.id = ANY(?)", messageIDs)
+	rows, err := database.FindRows[messageRow](query, len(messageIDs))
+	if err != nil {
+		return nil, fmt.Errorf("select %d messages: %w", len(messageIDs), err)
 	}
 	messages, err := hydrateMessages(db, viewerID, rows)
 	return lo.KeyBy(messages, func(message api.Message) uuid.UUID { return message.ID }), err

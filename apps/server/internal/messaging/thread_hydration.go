@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"goodturn/server/internal/api"
+	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/user"
 	"goodturn/server/internal/visibility"
@@ -58,15 +59,16 @@ func hydrateThreads(db *gorm.DB, viewerID uuid.UUID, rows []threadRow) ([]api.Th
 
 // loadMembers returns the members other than the viewer, by thread id.
 func loadMembers(db *gorm.DB, viewerID uuid.UUID, threadIDs model.UUIDArray) (map[uuid.UUID][]api.ThreadMember, error) {
-	var rows []memberRow
-	if len(threadIDs) > 0 {
-		err := db.Table("thread_members").Select(memberColumns, visibility.BindViewer(viewerID)).
-			Joins("JOIN users ON users.id = thread_members.user_id").
-			Where("thread_members.thread_id = ANY(?) AND thread_members.user_id <> ?", threadIDs, viewerID).
-			Order("thread_members.created_at, thread_members.user_id").Find(&rows).Error
-		if err != nil {
-			return nil, fmt.Errorf("select members of %d threads: %w", len(threadIDs), err)
-		}
+	if len(threadIDs) == 0 {
+		return map[uuid.UUID][]api.ThreadMember{}, nil
+	}
+	query := db.Table("thread_members").Select(memberColumns, visibility.BindViewer(viewerID)).
+		Joins("JOIN users ON users.id = thread_members.user_id").
+		Where("thread_members.thread_id = ANY(?) AND thread_members.user_id <> ?", threadIDs, viewerID).
+		Order("thread_members.created_at, thread_members.user_id")
+	rows, err := database.FindRows[memberRow](query, len(threadIDs))
+	if err != nil {
+		return nil, fmt.Errorf("select members of %d threads: %w", len(threadIDs), err)
 	}
 	return lo.GroupByMap(rows, func(row memberRow) (uuid.UUID, api.ThreadMember) {
 		return row.ThreadID, api.ThreadMember{User: row.User.ToSummary(), ReadSequence: row.ReadSequence}

@@ -15,6 +15,7 @@ import (
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
+	"goodturn/server/internal/database"
 )
 
 const defaultLimit = 20
@@ -52,6 +53,16 @@ func (o Order) BuildKeyColumns() string {
 	return cmp.Or(o.RankColumn, "0") + " AS key__rank, " + o.TimeColumn + " AS key__time, " + o.IDColumn + " AS key__id"
 }
 
+// ToKeyOrder returns the same order for a query that reads the columns of BuildKeyColumns from a
+// subquery. It omits a constant rank, which would make PostgreSQL sort the rows again.
+func (o Order) ToKeyOrder() Order {
+	keyOrder := Order{TimeColumn: "key__time", IDColumn: "key__id", IsAscending: o.IsAscending}
+	if o.RankColumn != "" {
+		keyOrder.RankColumn = "key__rank"
+	}
+	return keyOrder
+}
+
 // Apply sorts query and, unless after is nil, keeps only the rows that sort after it.
 func (o Order) Apply(query *gorm.DB, after *Key) *gorm.DB {
 	columns := lo.Compact([]string{o.RankColumn, o.TimeColumn, o.IDColumn})
@@ -78,8 +89,8 @@ func FetchPage[Row any](query *gorm.DB, request Request, order Order, getKey fun
 	if err != nil {
 		return nil, nil, err
 	}
-	var rows []Row
-	if err := order.Apply(query, after).Limit(request.Limit + 1).Find(&rows).Error; err != nil {
+	rows, err := database.FindRows[Row](order.Apply(query, after).Limit(request.Limit+1), request.Limit+1)
+	if err != nil {
 		return nil, nil, fmt.Errorf("select page of %T: %w", rows, err)
 	}
 	if len(rows) <= request.Limit {
