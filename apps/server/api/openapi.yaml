@@ -2522,6 +2522,48 @@ paths:
             text/html: {}
         default:
           $ref: "#/components/responses/Error"
+  /g/{id}:
+    get:
+      operationId: getCommunityPage
+      summary: Show a public community to a visitor without the app
+      tags:
+        - share
+        - raw
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html: {}
+        "404":
+          description: Not Found
+          content:
+            text/html: {}
+        default:
+          $ref: "#/components/responses/Error"
+  /l/{id}:
+    get:
+      operationId: getLiveSessionPage
+      summary: Show a public Live session to a visitor without the app
+      tags:
+        - share
+        - raw
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html: {}
+        "404":
+          description: Not Found
+          content:
+            text/html: {}
+        default:
+          $ref: "#/components/responses/Error"
   /.well-known/apple-app-site-association:
     get:
       operationId: getAppleAssociation

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -14,7 +15,9 @@ const sharePagePolicy = "default-src 'none'; img-src 'self'; media-src 'self'; s
 	"base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
 
 func (h *handler) registerShareRoutes(routes gin.IRoutes) {
-	routes.GET("/c/:id", h.getContributionPage)
+	routes.GET("/c/:id", newSharePageHandler(h.Share.RenderContributionPage))
+	routes.GET("/g/:id", newSharePageHandler(h.Share.RenderCommunityPage))
+	routes.GET("/l/:id", newSharePageHandler(h.Share.RenderLiveSessionPage))
 	routes.GET("/u/:handle", h.getProfilePage)
 	routes.GET("/.well-known/apple-app-site-association", func(c *gin.Context) {
 		c.JSON(http.StatusOK, h.Share.BuildAppleAssociation())
@@ -24,14 +27,16 @@ func (h *handler) registerShareRoutes(routes gin.IRoutes) {
 	})
 }
 
-func (h *handler) getContributionPage(c *gin.Context) {
-	contributionID, err := uuid.Parse(c.Param("id"))
-	if err != nil {
-		abortWithMalformedRequest(c, err)
-		return
+func newSharePageHandler(renderPage func(context.Context, uuid.UUID) (share.Page, error)) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		subjectID, err := uuid.Parse(c.Param("id"))
+		if err != nil {
+			abortWithMalformedRequest(c, err)
+			return
+		}
+		page, err := renderPage(c.Request.Context(), subjectID)
+		writeSharePage(c, page, err)
 	}
-	page, err := h.Share.RenderContributionPage(c.Request.Context(), contributionID)
-	writeSharePage(c, page, err)
 }
 
 func (h *handler) getProfilePage(c *gin.Context) {

@@ -7,7 +7,12 @@ func (s *Service) BuildAppleAssociation() map[string]any {
 	if apps := s.settings.Apps; apps.AppleTeamID != "" {
 		appIDs = append(appIDs, apps.AppleTeamID+"."+apps.IOSBundleID)
 	}
-	components := []map[string]string{{"/": contributionPathPrefix + "*"}, {"/": profilePathPrefix + "*"}}
+	components := []map[string]string{
+		{"/": contributionPathPrefix + "*"},
+		{"/": profilePathPrefix + "*"},
+		{"/": communityPathPrefix + "*"},
+		{"/": liveSessionPathPrefix + "*"},
+	}
 	return map[string]any{
 		"applinks":       map[string]any{"details": []map[string]any{{"appIDs": appIDs, "components": components}}},
 		"webcredentials": map[string]any{"apps": appIDs},

@@ -27,7 +27,7 @@ func TestAppleAssociationListsLinksAndCredentials(t *testing.T) {
 
 	assert.Contains(t, response.Header.Get("Content-Type"), "application/json")
 	assert.JSONEq(t, `{
-		"applinks": {"details": [{"appIDs": ["ABCDE12345.app.goodturn"], "components": [{"/": "/c/*"}, {"/": "/u/*"}]}]},
+		"applinks": {"details": [{"appIDs": ["ABCDE12345.app.goodturn"], "components": [{"/": "/c/*"}, {"/": "/u/*"}, {"/": "/g/*"}, {"/": "/l/*"}]}]},
 		"webcredentials": {"apps": ["ABCDE12345.app.goodturn"]}
 	}`, string(response.GetBody()))
 }

@@ -8,17 +8,21 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
+	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
 	"goodturn/server/internal/contribution"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/textinput"
 	"goodturn/server/internal/user"
+	"goodturn/server/internal/visibility"
 )
 
 const (
 	contributionPathPrefix = "/c/"
 	profilePathPrefix      = "/u/"
+	communityPathPrefix    = "/g/"
+	liveSessionPathPrefix  = "/l/"
 	maxDescriptionLength   = 200
 )
 
@@ -34,6 +38,12 @@ type profileRow struct {
 	user.SummaryRow
 	Bio  string
 	Tags model.StringArray
+}
+
+type liveSessionRow struct {
+	Host  user.SummaryRow `gorm:"embedded;embeddedPrefix:host__"`
+	Title string
+	State api.LiveState
 }
 
 // RenderContributionPage shows a contribution as an anonymous visitor sees it.
@@ -71,6 +81,48 @@ func (s *Service) RenderProfilePage(ctx context.Context, handle string) (Page, e
 		Description: truncateDescription(profile.Bio),
 		ImagePath:   lo.FromPtr(user.BuildAvatarURL(profile.AvatarMediaID)),
 		Subject:     profile,
+	})
+	return Page{HTML: html, IsFound: true}, err
+}
+
+// RenderCommunityPage shows the description of a public community.
+func (s *Service) RenderCommunityPage(ctx context.Context, communityID uuid.UUID) (Page, error) {
+	path := communityPathPrefix + communityID.String()
+	query := s.db.WithContext(ctx).Where("communities.id = ?", communityID).
+		Where(visibility.BuildCommunityContentCondition(visibility.Viewer, "communities.id"), visibility.BindViewer(uuid.Nil))
+	community, err := database.TakeRow[model.Community](query, "community", communityID)
+	if err != nil {
+		return s.renderRefusal(path, err)
+	}
+	html, err := s.renderView(communityTemplate, view{
+		Path:        path,
+		Type:        "website",
+		Title:       community.Name,
+		Description: truncateDescription(community.Description),
+		Subject:     community,
+	})
+	return Page{HTML: html, IsFound: true}, err
+}
+
+// RenderLiveSessionPage shows the title and host of a session that an anonymous visitor can see.
+func (s *Service) RenderLiveSessionPage(ctx context.Context, sessionID uuid.UUID) (Page, error) {
+	path := liveSessionPathPrefix + sessionID.String()
+	query := s.db.WithContext(ctx).Table("live_sessions").
+		Select("live_sessions.title, live_sessions.state, "+user.BuildSummaryColumns("host")).
+		Joins("JOIN users AS host ON host.id = live_sessions.host_id").
+		Where("live_sessions.id = ? AND live_sessions.state <> 'cancelled'", sessionID).
+		Where(visibility.LiveSessionCondition, visibility.BindViewer(uuid.Nil))
+	session, err := database.TakeRow[liveSessionRow](query, "Live session", sessionID)
+	if err != nil {
+		return s.renderRefusal(path, err)
+	}
+	html, err := s.renderView(liveSessionTemplate, view{
+		Path:        path,
+		Type:        "website",
+		Title:       session.Title,
+		Description: "A Live conversation with " + session.Host.DisplayName,
+		ImagePath:   lo.FromPtr(user.BuildAvatarURL(session.Host.AvatarMediaID)),
+		Subject:     session,
 	})
 	return Page{HTML: html, IsFound: true}, err
 }

@@ -157,3 +157,43 @@ func TestHTMLAndScriptURLsInFieldsStayInert(t *testing.T) {
 		assert.NotContains(t, html, `="javascript:`)
 	}
 }
+
+func TestCommunityPageShowsPublicCommunity(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	community := server.CreateUser().CreateCommunity(func(input *api.CommunityInput) { input.Name = "Bees & <Wasps>" })
+
+	html := fetchHTML(t, server, "/g/"+community.ID.String(), http.StatusOK)
+
+	assert.Contains(t, html, `<h1 dir="auto">Bees &amp; &lt;Wasps&gt;</h1>`)
+}
+
+func TestCommunityPageHidesPrivateCommunity(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	community := server.CreateUser().CreateCommunity(apptest.MakePrivate)
+
+	html := fetchHTML(t, server, "/g/"+community.ID.String(), http.StatusNotFound)
+
+	assert.NotContains(t, html, community.Name)
+}
+
+func TestLiveSessionPageShowsPublicSession(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	session := server.CreateUser().StartLive(func(input *api.LiveSessionInput) { input.Title = "Solar clinic" })
+
+	html := fetchHTML(t, server, "/l/"+session.ID.String(), http.StatusOK)
+
+	assert.Contains(t, html, `<h1 dir="auto">Solar clinic</h1>`)
+}
+
+func TestLiveSessionPageHidesSessionForFollowers(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	session := server.CreateUser().StartLive(func(input *api.LiveSessionInput) { input.Audience = api.AudienceFollowers })
+
+	html := fetchHTML(t, server, "/l/"+session.ID.String(), http.StatusNotFound)
+
+	assert.NotContains(t, html, session.Title)
+}

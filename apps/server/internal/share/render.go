@@ -20,6 +20,8 @@ var templateFiles embed.FS
 var (
 	contributionTemplate = parseTemplate("templates/contribution.gohtml")
 	profileTemplate      = parseTemplate("templates/profile.gohtml")
+	communityTemplate    = parseTemplate("templates/community.gohtml")
+	liveSessionTemplate  = parseTemplate("templates/live_session.gohtml")
 	notFoundTemplate     = parseTemplate("templates/not_found.gohtml")
 )
 
