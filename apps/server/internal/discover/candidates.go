@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"goodturn/server/internal/contribution"
 	"goodturn/server/internal/database"
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/visibility"
@@ -39,24 +38,21 @@ var forYouSources = [sourceCount]feedSource{
 	authorSourceIndex: {
 		name:      "author",
 		keyQuery:  followeeQuery,
-		tables:    "contributions",
+		table:     "contributions",
 		condition: "contributions.author_id = source.key",
-		order:     contribution.NewestFirst,
 	},
 	communitySourceIndex: {
 		name:      "community",
 		keyQuery:  joinedCommunityQuery,
-		tables:    "contributions",
+		table:     "contributions",
 		condition: "contributions.community_id = source.key AND " + otherAuthorCondition,
-		order:     contribution.NewestFirst,
 	},
 	tagSourceIndex: {
 		name:     "tag",
 		keyQuery: "SELECT unnest(users.tags) FROM users WHERE users.id = @viewer",
-		tables:   "contributions " + tagJoin,
-		condition: "contribution_tags.tag = source.key AND " + otherAuthorCondition +
+		table:    "(SELECT contribution_id AS id, * FROM contribution_tags) AS contributions",
+		condition: "contributions.tag = source.key AND " + otherAuthorCondition +
 			" AND (contributions.community_id IN (" + joinedCommunityQuery + ")) IS NOT TRUE",
-		order: tagOrder,
 	},
 }
 
@@ -76,6 +72,7 @@ type candidate struct {
 	IsOpenNeed   bool
 }
 
+// buildCandidateQuery joins opportunities on a key that is NULL for other types, which skips the index lookup.
 func buildCandidateQuery() string {
 	selections := make([]string, sourceCount)
 	for index, source := range forYouSources {
@@ -90,7 +87,8 @@ func buildCandidateQuery() string {
 				AND (contributions.ends_at IS NULL OR contributions.ends_at > @started_at)) IS TRUE AS is_open_need
 		FROM (` + strings.Join(selections, " UNION ALL ") + `) AS candidates
 		JOIN contributions ON contributions.id = candidates.id
-		LEFT JOIN opportunities ON opportunities.contribution_id = contributions.id
+		LEFT JOIN opportunities
+			ON opportunities.contribution_id = CASE contributions.type WHEN 'opportunity' THEN contributions.id END
 		ORDER BY contributions.created_at DESC, contributions.id DESC`
 }
 

@@ -14,10 +14,7 @@ import (
 	"goodturn/server/internal/visibility"
 )
 
-const (
-	unansweredCondition = "(contributions.type = 'question' AND contributions.accepted_reply_id IS NULL)"
-	tagJoin             = "JOIN contribution_tags ON contribution_tags.contribution_id = contributions.id"
-)
+const unansweredCondition = "(contributions.type = 'question' AND contributions.accepted_reply_id IS NULL)"
 
 var (
 	tagOrder = pagination.Order{TimeColumn: "contribution_tags.created_at", IDColumn: "contribution_tags.contribution_id"}
@@ -25,9 +22,8 @@ var (
 	followingSource = feedSource{
 		name:      "following",
 		keyQuery:  "SELECT followee_id FROM follows WHERE follower_id = @viewer UNION ALL SELECT CAST(@viewer AS uuid)",
-		tables:    "contributions",
+		table:     "contributions",
 		condition: "contributions.author_id = source.key",
-		order:     contribution.NewestFirst,
 	}
 )
 
@@ -69,7 +65,8 @@ func (s *Service) ListCommunityFeed(
 func (s *Service) ListTagFeed(
 	ctx context.Context, viewerID uuid.UUID, tag string, isUnansweredOnly bool, request pagination.Request,
 ) (api.ContributionPage, error) {
-	query := s.db.WithContext(ctx).Table("contributions").Joins(tagJoin).
+	query := s.db.WithContext(ctx).Table("contributions").
+		Joins("JOIN contribution_tags ON contribution_tags.contribution_id = contributions.id").
 		Where("contribution_tags.tag = ?", textinput.NormalizeTag(tag))
 	if isUnansweredOnly {
 		query = query.Where(unansweredCondition)

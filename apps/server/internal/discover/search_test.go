@@ -1,6 +1,7 @@
 package discover_test
 
 import (
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -160,6 +161,32 @@ func TestSearchFiltersContributionsByType(t *testing.T) {
 	})
 
 	assert.Equal(t, listIDs(question), lo.Map(page.Items, getResultID))
+}
+
+func TestContributionSearchReturnsOpportunitiesOnlyForTheirType(t *testing.T) {
+	t.Parallel()
+	author := apptest.NewServer(t).CreateUser()
+	opportunity := author.PublishOpportunity(apptest.WithSkills("solar"))
+
+	filteredPage := fetchSearchPage(t, author, api.ListSearchResultsParams{
+		Query: "solar", Kind: new(api.SearchKindContributions), Type: new(api.ContributionTypeOpportunity),
+	})
+
+	assert.Equal(t, listIDs(opportunity), lo.Map(filteredPage.Items, getResultID))
+	assert.Empty(t, searchIDs(t, author, api.SearchKindContributions, "solar"))
+}
+
+func TestOpportunitySearchPagesThroughMonthsNewestFirst(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	author := server.CreateUser()
+	var expectedIDs []uuid.UUID
+	for range 5 {
+		server.Clock.Advance(40 * 24 * time.Hour)
+		expectedIDs = slices.Insert(expectedIDs, 0, author.PublishOpportunity(apptest.WithSkills("solar")).ID)
+	}
+
+	assert.Equal(t, expectedIDs, searchIDs(t, author, api.SearchKindOpportunities, "solar"))
 }
 
 func TestSearchWithoutKindReturnsFirstResultsOfEachKind(t *testing.T) {

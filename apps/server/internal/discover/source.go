@@ -20,12 +20,10 @@ type feedSource struct {
 	name string
 	// keyQuery selects the keys.
 	keyQuery string
-	// tables is a FROM list that includes contributions.
-	tables string
+	// table is contributions, or a subquery of that name with the columns that the visibility rule reads.
+	table string
 	// condition selects the contributions of source.key.
 	condition string
-	// order names the columns that follow the key in the index.
-	order pagination.Order
 }
 
 // buildQuery returns a statement that selects id and created_at of the source's newest listed
@@ -34,10 +32,9 @@ type feedSource struct {
 // It first reads one row per key. Only the keys with the newest @limit of those rows can contribute,
 // and nothing older than the last of them, so the cost does not grow with the keys' history.
 func (s feedSource) buildQuery() string {
-	timeColumn, idColumn := s.order.TimeColumn, s.order.IDColumn
-	keyScan := `SELECT ` + idColumn + ` AS id, ` + timeColumn + ` AS created_at FROM ` + s.tables + `
+	keyScan := `SELECT contributions.id, contributions.created_at FROM ` + s.table + `
 		WHERE ` + s.condition + ` AND ` + visibility.ListedCondition + `
-			AND (` + timeColumn + `, ` + idColumn + `) < (@` + s.name + `_time, @` + s.name + `_id)`
+			AND (contributions.created_at, contributions.id) < (@` + s.name + `_time, @` + s.name + `_id)`
 	return `
 		WITH heads AS (
 			SELECT source.key, head.created_at
@@ -45,7 +42,7 @@ func (s feedSource) buildQuery() string {
 				LATERAL (` + keyScan + ` ORDER BY created_at DESC, id DESC LIMIT 1) AS head
 			ORDER BY head.created_at DESC, head.id DESC LIMIT @limit)
 		SELECT DISTINCT item.id, item.created_at
-		FROM heads AS source, LATERAL (` + keyScan + ` AND ` + timeColumn + ` >= (
+		FROM heads AS source, LATERAL (` + keyScan + ` AND contributions.created_at >= (
 				SELECT CASE WHEN count(*) = @limit THEN min(heads.created_at) ELSE '-infinity' END FROM heads)
 			ORDER BY created_at DESC, id DESC LIMIT @limit) AS item
 		ORDER BY item.created_at DESC, item.id DESC LIMIT @limit`

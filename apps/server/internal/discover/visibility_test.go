@@ -2,6 +2,7 @@ package discover_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -67,6 +68,19 @@ func TestFollowingSkipsMoreThanOnePageOfHiddenItems(t *testing.T) {
 	}
 
 	assert.Equal(t, listIDs(visiblePost), listIDs(listFollowing(t, createFollower(server, author))...))
+}
+
+func TestDeletedItemsOfSharedTagDoNotShortenForYouPage(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	author := server.CreateUser()
+	visiblePost := author.PublishText(apptest.WithTags("solar"))
+	server.Clock.Advance(time.Hour)
+	author.DeleteContribution(author.PublishText(apptest.WithTags("solar")).ID)
+
+	page := fetchForYouPage(t, createFollower(server, server.CreateUser()), nil, 1)
+
+	assert.Equal(t, listIDs(visiblePost), listIDs(page.Items...))
 }
 
 func TestBlockHidesPersonFromSearchSuggestionsAndTags(t *testing.T) {
