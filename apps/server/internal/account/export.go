@@ -6,10 +6,10 @@ import (
 	"fmt"
 	"strings"
 
+	"goodturn/server/internal/visibility"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-
-	"goodturn/server/internal/api"
 )
 
 // exportSection selects one key of the export. Columns are listed, so that a new one is not exported
@@ -60,23 +60,29 @@ var exportSections = []exportSection{
 	{"reports", "reports", "reporter_id", "target_type target_id reason details created_at"},
 }
 
-// ExportAccount returns the viewer's own records, as one array per section.
-func (s *Service) ExportAccount(ctx context.Context, viewerID uuid.UUID) (api.AccountExport, error) {
-	export := make(api.AccountExport, len(exportSections))
-	for _, section := range exportSections {
-		var records []byte
-		if err := s.db.WithContext(ctx).Raw(section.buildQuery(), viewerID).Row().Scan(&records); err != nil {
-			return nil, fmt.Errorf("export %s of user %s: %w", section.key, viewerID, err)
-		}
-		export[section.key] = json.RawMessage(records)
+var exportQuery = buildExportQuery()
+
+// ExportAccount returns the viewer's own records as an encoded api.AccountExport, with one array per
+// section. One statement reads every section from the same snapshot.
+func (s *Service) ExportAccount(ctx context.Context, viewerID uuid.UUID) (json.RawMessage, error) {
+	var document json.RawMessage
+	if err := s.db.WithContext(ctx).Raw(exportQuery, visibility.BindViewer(viewerID)).Row().Scan(&document); err != nil {
+		return nil, fmt.Errorf("export records of user %s: %w", viewerID, err)
 	}
-	return export, nil
+	return document, nil
+}
+
+func buildExportQuery() string {
+	columns := lo.Map(exportSections, func(section exportSection, _ int) string {
+		return fmt.Sprintf("(%s) AS %q", section.buildQuery(), section.key)
+	})
+	return "SELECT to_json(export) FROM (SELECT " + strings.Join(columns, ", ") + ") AS export"
 }
 
 func (s exportSection) buildQuery() string {
 	fields := lo.Map(strings.Fields(s.columns), func(column string, _ int) string {
 		return fmt.Sprintf("%s AS %q", column, lo.CamelCase(column))
 	})
-	return fmt.Sprintf("SELECT coalesce(json_agg(record), '[]') FROM (SELECT %s FROM %s WHERE %s = ?) AS record",
+	return fmt.Sprintf("SELECT coalesce(json_agg(record), '[]') FROM (SELECT %s FROM %s WHERE %s = @viewer) AS record",
 		strings.Join(fields, ", "), s.source, s.userColumn)
 }
