@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 
 	"goodturn/server/migrations"
@@ -41,10 +42,21 @@ func OpenPool(databaseURL string, poolSize int, statementTimeout time.Duration) 
 	// The default of 4 models a spinning disk, and prefers whole-table scans to a page of index lookups.
 	connectionConfig.RuntimeParams["random_page_cost"] = "1.1"
 
-	pool.DB = stdlib.OpenDB(*connectionConfig)
+	pool.DB = stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTextCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	return pool, nil
+}
+
+// registerTextCodecs sends ids and arrays as the text that their driver.Valuer returns. By default pgx
+// parses that text to convert it to the binary format.
+func registerTextCodecs(_ context.Context, connection *pgx.Conn) error {
+	for name, oid := range map[string]uint32{"uuid": pgtype.UUIDOID, "_uuid": pgtype.UUIDArrayOID, "_text": pgtype.TextArrayOID} {
+		connection.TypeMap().RegisterType(&pgtype.Type{
+			Name: name, OID: oid, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.TextCodec{}},
+		})
+	}
+	return nil
 }
 
 // GetStatementCount returns the number of statements sent so far, including BEGIN and COMMIT.
