@@ -24,8 +24,10 @@ var sourceJoins = `
 	LEFT JOIN contributions ON contributions.id = activities.contribution_id
 		AND (` + visibility.ContributionCondition + `
 			OR (` + removalNoticeCondition + ` AND contributions.author_id = @viewer))
-	LEFT JOIN replies ON replies.id = activities.reply_id
-		AND (` + visibility.ReplyCondition + ` OR (` + removalNoticeCondition + ` AND replies.author_id = @viewer))
+	LEFT JOIN replies ON replies.id = activities.reply_id AND CASE
+		WHEN ` + removalNoticeCondition + ` THEN replies.author_id = @viewer
+		ELSE contributions.id = replies.contribution_id AND ` + visibility.ReplyOfVisibleParentCondition + `
+	END
 	LEFT JOIN live_sessions ON live_sessions.id = activities.live_session_id AND ` + visibility.LiveSessionCondition
 
 // itemCondition holds for a notice, and for any other item whose sources are all visible.

@@ -14,7 +14,9 @@ var (
 		AND messages.sequence > viewer_member.joined_sequence
 		AND (threads.kind <> 'group' OR ` + visibility.BuildUnblockedCondition(visibility.Viewer, "messages.sender_id") + `))`
 
-	unreadMessagesQuery = `SELECT FROM messages WHERE ` + messageCondition + `
+	// The first comparison skips the index lookup for a thread that is read to its end.
+	unreadMessagesQuery = `SELECT FROM messages
+		WHERE threads.last_sequence > viewer_member.read_sequence AND ` + messageCondition + `
 		AND messages.sequence > viewer_member.read_sequence AND messages.sender_id <> viewer_member.user_id`
 
 	canSendCondition = `(threads.kind = 'group' OR EXISTS (

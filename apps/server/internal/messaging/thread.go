@@ -42,8 +42,7 @@ var (
 	threadOrder = pagination.Order{TimeColumn: "threads.last_message_at", IDColumn: "threads.id"}
 
 	unreadCountColumns = `count(*) FILTER (WHERE viewer_member.state = 'requested') AS request_count,
-		count(*) FILTER (WHERE viewer_member.state = 'active' AND threads.last_sequence > viewer_member.read_sequence
-			AND EXISTS (` + unreadMessagesQuery + `)) AS unread_thread_count`
+		count(*) FILTER (WHERE viewer_member.state = 'active' AND EXISTS (` + unreadMessagesQuery + `)) AS unread_thread_count`
 )
 
 // ListThreads returns the viewer's threads in state, most recently active first.

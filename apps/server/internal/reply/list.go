@@ -69,18 +69,23 @@ func (s *Service) ListUserReplies(
 	return page, err
 }
 
-func loadReply(db *gorm.DB, viewerID, replyID uuid.UUID) (api.Reply, error) {
-	query := selectVisibleReplies(db, viewerID, replyColumns).Where("replies.id = ?", replyID)
+// loadOwnReply returns a reply by the viewer. The caller has checked access to the contribution.
+func loadOwnReply(db *gorm.DB, viewerID, contributionID, replyID uuid.UUID) (api.Reply, error) {
+	query := selectReplies(db, viewerID, replyColumns).Where(
+		"replies.id = ? AND replies.contribution_id = ? AND replies.author_id = ? AND replies.removed_by IS NULL",
+		replyID, contributionID, viewerID)
 	row, err := database.TakeRow[replyRow](query, "reply", replyID)
 	return row.toReply(), err
 }
 
 func selectVisibleReplies(db *gorm.DB, viewerID uuid.UUID, columns string) *gorm.DB {
-	viewer := visibility.BindViewer(viewerID)
-	return db.Table("replies").Select(columns, viewer).
+	return selectReplies(db, viewerID, columns).Where(visibility.ReplyCondition, visibility.BindViewer(viewerID))
+}
+
+func selectReplies(db *gorm.DB, viewerID uuid.UUID, columns string) *gorm.DB {
+	return db.Table("replies").Select(columns, visibility.BindViewer(viewerID)).
 		Joins("JOIN contributions ON contributions.id = replies.contribution_id").
-		Joins("JOIN users AS author ON author.id = replies.author_id").
-		Where(visibility.ReplyCondition, viewer)
+		Joins("JOIN users AS author ON author.id = replies.author_id")
 }
 
 func fetchPage(query *gorm.DB, request pagination.Request, order pagination.Order) (api.ReplyPage, error) {

@@ -48,7 +48,7 @@ func (s *Service) CreateReply(
 		if err != nil {
 			return api.Reply{}, err
 		}
-		return loadReply(tx.DB, viewerID, input.ID)
+		return loadOwnReply(tx.DB, viewerID, contributionID, input.ID)
 	})
 }
 
@@ -66,7 +66,7 @@ func (s *Service) UpdateReply(ctx context.Context, viewerID, replyID uuid.UUID, 
 		if err != nil {
 			return api.Reply{}, err
 		}
-		return loadReply(tx.DB, viewerID, replyID)
+		return loadOwnReply(tx.DB, viewerID, row.ContributionID, replyID)
 	})
 }
 
@@ -108,14 +108,11 @@ func insertReply(tx *database.Tx, parent model.Contribution, row model.Reply) er
 
 // loadRetriedReply returns the viewer's reply to the contribution with replyID, or refusal if there is none.
 func loadRetriedReply(db *gorm.DB, viewerID, contributionID, replyID uuid.UUID, refusal error) (api.Reply, error) {
-	existing, err := loadReply(db, viewerID, replyID)
-	if err != nil && !apperror.IsKind(err, apperror.NotFound) {
-		return api.Reply{}, err
-	}
-	if existing.Author.ID != viewerID || existing.ContributionID != contributionID {
+	existing, err := loadOwnReply(db, viewerID, contributionID, replyID)
+	if apperror.IsKind(err, apperror.NotFound) {
 		return api.Reply{}, refusal
 	}
-	return existing, nil
+	return existing, err
 }
 
 func replaceBody(tx *database.Tx, row model.Reply, body string) error {

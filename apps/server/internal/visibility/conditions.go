@@ -28,8 +28,11 @@ var (
 	ReportableCondition = buildAccessCondition(Viewer)
 
 	// ReplyCondition reads replies and its parent row in contributions.
-	ReplyCondition = "(replies.removed_by IS NULL AND " + BuildUnblockedCondition(Viewer, "replies.author_id") +
-		" AND " + ContributionCondition + " AND " + UnlockedCondition + ")"
+	ReplyCondition = "(" + ContributionCondition + " AND " + ReplyOfVisibleParentCondition + ")"
+
+	// ReplyOfVisibleParentCondition is ReplyCondition for a parent that has passed ContributionCondition.
+	ReplyOfVisibleParentCondition = "(replies.removed_by IS NULL AND " +
+		BuildUnblockedCondition(Viewer, "replies.author_id") + " AND " + UnlockedCondition + ")"
 
 	// UserCondition holds for onboarded users with no block to or from the viewer.
 	UserCondition = "(users.handle <> '' AND " + BuildUnblockedCondition(Viewer, "users.id") + ")"
