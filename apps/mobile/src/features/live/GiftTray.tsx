@@ -14,7 +14,7 @@ import { GUTTER, radius, spacing } from '../../theme/tokens';
 import { BalanceLink } from '../wallet/BalanceLink';
 import { useSpendCoins } from '../wallet/useSpendCoins';
 import { GIFT_ICONS } from './giftIcons';
-import { useDeviceRegion } from './useLiveRoom';
+import { useDeviceRegion } from './useDeviceRegion';
 
 /** A gift of at least this price asks first, because one press would otherwise spend it. */
 const CONFIRMATION_MIN_COINS = 20;

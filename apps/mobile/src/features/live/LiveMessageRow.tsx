@@ -52,18 +52,20 @@ export const LiveMessageRow = memo(function LiveMessageRow({
     <Touchable onPress={() => onSelect(message)} style={styles.message}>
       {message.kind === 'stage' ? (
         <Column gap="xs" paddingVertical="xs">
-          <Text variant="label" color={isFromHost ? 'live' : 'accent'}>
+          <Text variant="label" color={isFromHost ? 'live' : 'accent'} numberOfLines={1}>
             {name}
           </Text>
           <Text variant="content">{message.body}</Text>
         </Column>
       ) : (
-        <Row align="flex-start" gap="sm">
+        <Row align="stretch" gap="sm">
           <Avatar user={message.user} size={28} />
-          <Text style={styles.chatText}>
-            <Text isBold color="textSecondary">{`${name}  `}</Text>
-            <Text>{message.body}</Text>
-          </Text>
+          <Column flex={1} justify="center">
+            <Text>
+              <Text isBold color="textSecondary">{`${name}  `}</Text>
+              <Text>{message.body}</Text>
+            </Text>
+          </Column>
         </Row>
       )}
     </Touchable>
@@ -77,7 +79,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: GUTTER,
     paddingVertical: spacing.xs,
   },
-  chatText: { alignSelf: 'center' },
   gift: {
     alignSelf: 'flex-start',
     maxWidth: '90%',

@@ -15,6 +15,7 @@ import {
   mockRoute,
   mockSuccess,
 } from '../../testing/mockApi';
+import * as localization from '../../testing/modules/expoLocalization';
 import { renderScreen } from '../../testing/renderScreen';
 import { FULL_LAYOUT_MIN_HEIGHT } from './RoomStreams';
 import { MAX_MESSAGE_COUNT } from './useLiveMessages';
@@ -170,6 +171,18 @@ describe('room states', () => {
     fireEvent(screen.getByTestId('live-room'), 'layout', { nativeEvent: { layout } });
 
     expect(screen.queryByText(session.title)).toBeNull();
+  });
+
+  it("keeps a typed message when the device's region changes", async () => {
+    await renderRoom();
+    fillField('Say something', 'Hello');
+    const useLocales = jest.spyOn(localization, 'useLocales');
+    useLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'GB' }]);
+
+    emitServerEvent({ type: 'live.viewers', sessionId, viewerCount: 3, isHostConnected: true });
+    useLocales.mockRestore();
+
+    expect(screen.getByLabelText('Say something')).toHaveDisplayValue('Hello');
   });
 
   it('keeps a message that is sent while offline', async () => {

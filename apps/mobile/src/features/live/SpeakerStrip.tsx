@@ -24,8 +24,10 @@ export function SpeakerStrip({ room }: { room: LiveRoom }) {
         {[host, ...room.speakers].map((user) => (
           <Touchable key={user.id} onPress={() => setSelectedUser(user)} style={styles.speaker}>
             <StageAvatar user={user} isLive={user === host && state === 'live'} />
-            <View>
-              <Text variant="label">{getFirstName(user)}</Text>
+            <View style={styles.name}>
+              <Text variant="label" numberOfLines={1}>
+                {getFirstName(user)}
+              </Text>
               <Text variant="caption" color="textTertiary">
                 {t(user === host ? 'live.role.host' : 'live.role.speaker')}
               </Text>
@@ -42,5 +44,6 @@ export function SpeakerStrip({ room }: { room: LiveRoom }) {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.lg, paddingHorizontal: GUTTER },
+  name: { maxWidth: 200 },
   speaker: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLocales } from 'expo-localization';
 import { useEffect } from 'react';
 
 import { api } from '../../api/api';
@@ -8,10 +7,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useServerEvents } from '../../hooks/useServerEvents';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { applyRoomEvent } from './roomEvents';
-
-export function useDeviceRegion(): string | undefined {
-  return useLocales()[0].regionCode ?? undefined;
-}
+import { useDeviceRegion } from './useDeviceRegion';
 
 /** Loads a room, subscribes the socket to it, and keeps it current. */
 export function useLiveRoom(sessionId: string) {

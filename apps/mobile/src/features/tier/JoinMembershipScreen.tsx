@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/api';
 import { EmptyState } from '../../components/EmptyState';
+import { Divider } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -26,7 +27,15 @@ export function JoinMembershipScreen({ route }: ScreenProps<'JoinMembership'>) {
   const profileQuery = api.useGetProfileQuery({ id: creatorId });
 
   return (
-    <Screen title={t('tier.offer.title')} footer={<BalanceLink />}>
+    <Screen
+      title={t('tier.offer.title')}
+      footer={
+        <>
+          <Divider />
+          <BalanceLink />
+        </>
+      }
+    >
       <QueryView query={tiersQuery} skeleton={<TierCardsSkeleton />}>
         {(tiers) =>
           tiers.items.length === 0 && !tiers.subscription ? (

@@ -71,7 +71,7 @@ export const live: typeof english = {
     empty: 'Aquí no se publicó nada.',
   },
   summary: {
-    peakViewerCount: 'Audiencia máx.',
+    peakViewerCount: 'Público',
     messageCount: 'Mensajes',
     giftCount: 'Regalos',
     giftCoins: 'Monedas',
