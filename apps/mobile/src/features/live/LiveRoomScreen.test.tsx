@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, ScrollView } from 'react-native';
 
 import type { LiveHandEvent, LiveMessage, LiveRoom } from '../../api/generated';
 import { pressDialogButton } from '../../testing/dialog';
@@ -385,6 +385,18 @@ describe('gifts', () => {
     await pressCheckbox('Gifts');
 
     expect(await screen.findByText(/You have 85 Coins/)).toBeOnTheScreen();
+  });
+
+  it("closes the tray on Android's back action", async () => {
+    await renderRoom({ gifts: [coffee] });
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressCheckbox('Gifts');
+    platform.restore();
+
+    act(() => void addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(screen.getByRole('checkbox', { name: 'Gifts' })).not.toBeChecked();
   });
 
   it('disables gifts while offline', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { Chip } from '../../components/Chip';
 import { Composer } from '../../components/Composer';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../store/hooks';
 import { GUTTER, spacing } from '../../theme/tokens';
@@ -31,6 +33,7 @@ export function RoomComposer({ room }: { room: LiveRoom }) {
   const [draft, setDraft] = useState(() => createDraft(''));
   const [chosenStream, setChosenStream] = useState<LiveStream>('stage');
   const [isTrayOpen, setIsTrayOpen] = useState(false);
+  useAndroidBack(useIsFocused() && isTrayOpen, () => setIsTrayOpen(false));
   const [previousRole, setPreviousRole] = useState(room.role);
   if (room.role !== previousRole) {
     setPreviousRole(room.role);
