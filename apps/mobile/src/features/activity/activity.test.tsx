@@ -86,7 +86,7 @@ describe('sentences', () => {
     ],
     ['Joon sent you a gift: Coffee', { kind: 'gift', note: 'coffee' }],
     ['Your payout of $25.20 was paid', { kind: 'payout_paid', amountMinor: 2520 }],
-    ['Joon goes Live at 6:00 PM', { kind: 'live_reminder', liveSession }],
+    ['Joon goes Live at 6:00\u00a0PM', { kind: 'live_reminder', liveSession }],
     ['Joon is Live now', { kind: 'live_reminder', liveSession: { ...liveSession, state: 'live' } }],
   ])('reads "%s"', (expectedSentence, overrides) => {
     expect(getSentence(overrides)).toBe(expectedSentence);

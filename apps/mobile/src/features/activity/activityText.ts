@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Activity, GiftName } from '../../api/generated';
 import type { useFormat } from '../../i18n/useFormat';
+import { collapseWhitespace } from '../richText/plainText';
 import { ACTIVITY_KINDS } from './activityKinds';
 
 /** The currency of every `amountMinor` in Activity. */
@@ -39,7 +40,7 @@ export function getActivitySentence(
 /** Returns the title or the excerpt that identifies an item's source. */
 export function getActivityExcerpt({ kind, replyExcerpt, contribution, liveSession }: Activity) {
   const replyText = kind === 'accepted_answer' ? undefined : replyExcerpt;
-  return (replyText ?? contribution?.excerpt ?? liveSession?.title ?? '').replace(/\s+/g, ' ');
+  return collapseWhitespace(replyText ?? contribution?.excerpt ?? liveSession?.title ?? '');
 }
 
 /** Returns a decision's reason or a payout's reference. Other notes are part of the sentence. */

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useRequest } from '../../hooks/useRequest';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigator } from '../../navigation/useNavigator';
+import { sizes } from '../../theme/tokens';
 import { MemberPicker } from './MemberPicker';
 import { PickerFooter } from './PickerFooter';
 
@@ -31,6 +32,7 @@ export function AddThreadMembersScreen({ route }: ScreenProps<'AddThreadMembers'
   return (
     <Screen
       title={t('messaging.group.addPeople')}
+      maxWidth={sizes.formColumn}
       footer={
         query.currentData && (
           <PickerFooter

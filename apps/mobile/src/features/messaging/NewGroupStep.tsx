@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { BackButton } from '../../components/ScreenHeader';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useNavigator } from '../../navigation/useNavigator';
+import { sizes } from '../../theme/tokens';
 import { GroupNameSheet } from './GroupNameSheet';
 import { MemberPicker } from './MemberPicker';
 import { PickerFooter } from './PickerFooter';
@@ -30,6 +31,7 @@ export function NewGroupStep({ onBack }: { onBack: () => void }) {
   return (
     <Screen
       title={t('messaging.group.new')}
+      maxWidth={sizes.formColumn}
       leading={<BackButton onPress={onBack} />}
       footer={
         <PickerFooter

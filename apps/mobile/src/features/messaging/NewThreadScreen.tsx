@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { BackButton } from '../../components/ScreenHeader';
 import { UserLine } from '../../components/UserLine';
+import { sizes } from '../../theme/tokens';
 import { NewGroupStep } from './NewGroupStep';
 import { PeoplePicker } from './PeoplePicker';
 import { useOpenDirectThread } from './useOpenDirectThread';
@@ -16,7 +17,11 @@ export function NewThreadScreen() {
 
   if (isGroup) return <NewGroupStep onBack={() => setIsGroup(false)} />;
   return (
-    <Screen title={t('messaging.newMessage')} leading={<BackButton kind="close" />}>
+    <Screen
+      title={t('messaging.newMessage')}
+      maxWidth={sizes.formColumn}
+      leading={<BackButton kind="close" />}
+    >
       <PeoplePicker
         renderUser={(user) => <UserLine user={user} onPress={() => openDirectThread(user)} />}
       >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // On Android, React Native's own ScrollView loses its gesture to the sheet around it.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -20,6 +20,9 @@ import { enqueueMessage } from './messageQueueSlice';
 import { ThreadAvatar } from './ThreadAvatar';
 import { getThreadTitle } from './threadText';
 
+/** Multiplied by the font scale, so that a name does not break inside a word. */
+const THREAD_WIDTH = 80;
+
 interface SendToThreadRowProps {
   contributionId: string;
   onSent: () => void;
@@ -29,6 +32,7 @@ interface SendToThreadRowProps {
 export function SendToThreadRow({ contributionId, onSent }: SendToThreadRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const query = api.useThreadsInfiniteQuery({ state: 'active' });
@@ -54,7 +58,7 @@ export function SendToThreadRow({ contributionId, onSent }: SendToThreadRowProps
               role="radio"
               aria-checked={isSelected}
               onPress={() => setSelectedThread(thread)}
-              style={styles.thread}
+              style={[styles.thread, { width: THREAD_WIDTH * Math.max(1, fontScale) }]}
             >
               <View style={[styles.ring, isSelected && { borderColor: colors.accent }]}>
                 <ThreadAvatar thread={thread} size={48} />
@@ -74,7 +78,7 @@ export function SendToThreadRow({ contributionId, onSent }: SendToThreadRowProps
 }
 
 const styles = StyleSheet.create({
-  thread: { width: 80, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  thread: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.full, borderColor: 'transparent' },
   title: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Message, Thread, UserSummary } from '../../api/generated';
+import { collapseWhitespace } from '../richText/plainText';
 
 /** Returns the other person in a two-person thread, unless their account is deleted. */
 export function getPeer(thread: Thread): UserSummary | undefined {
@@ -13,7 +14,7 @@ export function getThreadTitle(t: TFunction, thread: Thread): string {
 
 /** Returns a message as one paragraph. A message without text has a contribution or a photo. */
 export function getMessageExcerpt(t: TFunction, message: Pick<Message, 'body' | 'contributionId'>) {
-  if (message.body !== '') return message.body.replace(/\s+/g, ' ');
+  if (message.body !== '') return collapseWhitespace(message.body);
   return t(message.contributionId ? 'messaging.preview.contribution' : 'messaging.preview.photo');
 }
 
