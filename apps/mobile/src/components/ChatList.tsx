@@ -108,6 +108,7 @@ export function ChatList<Row extends { id: string }>({
         onLayout={({ nativeEvent }) => handleResize({ viewport: nativeEvent.layout.height })}
         onContentSizeChange={(_width, height) => handleResize({ content: height })}
         onStartReached={loadOlderRows}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           query?.hasNextPage ? (

@@ -14,16 +14,26 @@ interface ChipProps {
   icon?: IconName;
   /** Set for a chip that the user turns on and off. */
   isSelected?: boolean;
+  /** Set to 'radio' where only one chip of a group can be selected. */
+  role?: 'radio';
   accessibilityLabel?: string;
 }
 
 /** The touch target is taller than the chip, so wrapped rows need only a column gap. */
-export function Chip({ label, onPress, detail, icon, isSelected, accessibilityLabel }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  detail,
+  icon,
+  isSelected,
+  role,
+  accessibilityLabel,
+}: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'textSecondary';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={role ?? (isSelected === undefined ? 'button' : 'checkbox')}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
