@@ -14,26 +14,34 @@ const CARET_CLEARANCE = sizes.touchTarget + spacing.xxl;
 interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKeyboard'> {
   /** The submit button, pinned above the keyboard. In a short window it scrolls with the fields. */
   footer?: ReactNode;
+  /** On a tablet, the footer then follows the field, where the keyboard does not reach. */
+  hasSingleField?: boolean;
 }
 
 /** A screen of fields that scrolls the focused one above the keyboard and the footer. */
-export function FormScreen({ footer, children, ...screenProps }: FormScreenProps) {
+export function FormScreen({
+  footer,
+  hasSingleField = false,
+  children,
+  ...screenProps
+}: FormScreenProps) {
   const styles = useStyles();
   const insets = useScreenInsets();
-  const { isShort } = useLayout();
+  const { hasRail, isShort } = useLayout();
+  const isFooterInline = isShort || (hasRail && hasSingleField);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen {...screenProps} maxWidth={sizes.formColumn} avoidsKeyboard={false}>
       <KeyboardAwareScrollView
         testID="form-fields"
-        bottomOffset={isShort ? spacing.xxl : footerHeight + CARET_CLEARANCE}
+        bottomOffset={isFooterInline ? spacing.xxl : footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >
         {children}
-        {footer !== undefined && isShort && <Column gap="sm">{footer}</Column>}
+        {footer !== undefined && isFooterInline && <Column gap="sm">{footer}</Column>}
       </KeyboardAwareScrollView>
-      {footer !== undefined && !isShort && (
+      {footer !== undefined && !isFooterInline && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -2,7 +2,12 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { HttpResponse } from 'msw';
 import { AccessibilityInfo } from 'react-native';
 
-import { PHONE_LANDSCAPE_SIZE, PHONE_SIZE, setWindowSize } from '../testing/device';
+import {
+  PHONE_LANDSCAPE_SIZE,
+  PHONE_SIZE,
+  setWindowSize,
+  TABLET_PORTRAIT_SIZE,
+} from '../testing/device';
 import { buildUser } from '../testing/factories/user';
 import { pressButton } from '../testing/interactions';
 import { createErrorResponse, mockError, mockRoute, mockSuccess } from '../testing/mockApi';
@@ -172,6 +177,14 @@ describe('FormScreen', () => {
     await renderScreen(['ChangeEmail']);
 
     expect(queryScrollingButton()).toBeNull();
+  });
+
+  it('puts the submit button below a single field on a tablet', async () => {
+    setWindowSize(TABLET_PORTRAIT_SIZE);
+
+    await renderScreen(['ChangeEmail']);
+
+    expect(queryScrollingButton()).toBeVisible();
   });
 
   it('scrolls the submit button with the fields on a phone in landscape', async () => {

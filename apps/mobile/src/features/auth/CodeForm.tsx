@@ -24,6 +24,7 @@ export function CodeForm({ email, verifyCode, requestCode, ...headerProps }: Cod
   return (
     <FormScreen
       {...headerProps}
+      hasSingleField
       footer={
         <Button
           label={t('common.continue')}

@@ -26,7 +26,7 @@ export function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Column justify="center" gap="xxxl" style={styles.main}>
+        <Column justify="center" gap="xxl" style={styles.main}>
           <Column align="center" gap="md">
             <Logo size={84} />
             <Text role="heading" variant="numericDisplay" allowFontScaling={false} isCentered>
@@ -53,5 +53,5 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.xxl },
-  main: { flexGrow: 1, paddingBottom: spacing.sm },
+  main: { flexGrow: 1, paddingVertical: spacing.sm },
 });

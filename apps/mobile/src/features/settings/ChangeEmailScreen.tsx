@@ -31,6 +31,7 @@ export function ChangeEmailScreen() {
   return (
     <FormScreen
       title={t('settings.email.title')}
+      hasSingleField
       footer={
         <Button
           label={t('auth.email.submit')}
