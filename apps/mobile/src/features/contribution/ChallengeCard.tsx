@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { api } from '../../api/api';
 import type { Challenge, Contribution } from '../../api/generated';
@@ -16,6 +16,9 @@ import { sizes, spacing } from '../../theme/tokens';
 import { CONTRIBUTION_ICONS } from './contributionTypes';
 import { useRemainingMinutes } from './useRemainingMinutes';
 
+/** Multiplied by the font scale. With less room for the summary, the button wraps to its own line. */
+const MIN_SUMMARY_WIDTH = 160;
+
 interface ChallengeCardProps {
   contribution: Contribution;
   challenge: Challenge;
@@ -26,15 +29,16 @@ export function ChallengeCard({ contribution, challenge }: ChallengeCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const { openScreen } = useNavigator();
+  const { fontScale } = useWindowDimensions();
   const isOpen = useRemainingMinutes(contribution) > 0;
   const { id, endsAt } = contribution;
 
   return (
     <Card padding="md">
-      <Row gap="sm" wrap>
+      <Row gap="sm" wrap justify="flex-end">
         <Touchable
           onPress={() => openScreen('ChallengeParticipants', { id })}
-          style={styles.summary}
+          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
         >
           <IconDisc icon={isOpen ? CONTRIBUTION_ICONS.challenge : 'flag-checkered'} />
           <Column style={styles.summaryText}>
@@ -97,8 +101,6 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    // Leaves room for Join and Joined at 320 points wide, so that toggling moves nothing.
-    flexBasis: '55%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

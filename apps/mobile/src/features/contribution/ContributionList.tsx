@@ -42,7 +42,7 @@ export function ContributionList({
 
 export function ContributionListSkeleton() {
   return (
-    <Skeleton count={4}>
+    <Skeleton count={6}>
       <Column gap="md" padding="lg">
         <SkeletonLine />
         <SkeletonBlock width="85%" height={20} />

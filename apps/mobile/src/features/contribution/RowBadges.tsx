@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Contribution } from '../../api/generated';
 import { Badge } from '../../components/Badge';
@@ -29,7 +30,7 @@ export function RowBadges({ contribution }: { contribution: Contribution }) {
       )}
       {isPaid && <AccessBadge contribution={contribution} />}
       {reason && (
-        <Text variant="caption" color="textTertiary">
+        <Text variant="caption" color="textTertiary" style={isPaid && styles.fullWidth}>
           {t(`contribution.reason.${reason.kind}`, {
             tag: reason.tag,
             name: author.displayName,
@@ -40,3 +41,6 @@ export function RowBadges({ contribution }: { contribution: Contribution }) {
     </Row>
   );
 }
+
+// On a tablet, the reason would otherwise continue the sentence about the buyers.
+const styles = StyleSheet.create({ fullWidth: { width: '100%' } });

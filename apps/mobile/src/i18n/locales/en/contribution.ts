@@ -27,8 +27,8 @@ export const contribution = {
     days_other: '{{count, number}}\u00a0days',
   },
   guide: {
-    length_one: '{{count}} step · {{minutes}}\u00a0min',
-    length_other: '{{count}} steps · {{minutes}}\u00a0min',
+    length_one: '{{count}}\u00a0step · {{minutes}}\u00a0min',
+    length_other: '{{count}}\u00a0steps · {{minutes}}\u00a0min',
     step: 'Step {{number}} of {{total}}',
   },
   poll: {

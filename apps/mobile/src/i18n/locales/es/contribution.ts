@@ -29,8 +29,8 @@ export const contribution: typeof english = {
     days_other: '{{count, number}}\u00a0días',
   },
   guide: {
-    length_one: '{{count}} paso · {{minutes}}\u00a0min',
-    length_other: '{{count}} pasos · {{minutes}}\u00a0min',
+    length_one: '{{count}}\u00a0paso · {{minutes}}\u00a0min',
+    length_other: '{{count}}\u00a0pasos · {{minutes}}\u00a0min',
     step: 'Paso {{number}} de {{total}}',
   },
   poll: {
