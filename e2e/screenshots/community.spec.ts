@@ -20,7 +20,7 @@ test('Communities tab and Create community', async ({ openApp }) => {
   await expect(page.getByText('Suggested for you')).toBeVisible();
   await captureScreen(page, 'community-tab');
 
-  await page.getByRole('checkbox', { name: 'Interest' }).click();
+  await page.getByRole('radio', { name: 'Interest' }).click();
   await expect(page.getByRole('button', { name: 'Join Repair Café' })).toBeVisible();
   await captureScreen(page, 'community-tab-category');
 

@@ -15,6 +15,7 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps) {
   return CATEGORIES.map((category) => (
     <Chip
       key={category}
+      role="radio"
       icon={CATEGORY_ICONS[category]}
       label={t(`community.category.${category}`)}
       isSelected={category === value}

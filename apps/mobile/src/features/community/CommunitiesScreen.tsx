@@ -35,6 +35,7 @@ export function CommunitiesScreen() {
     >
       <ChipStrip>
         <Chip
+          role="radio"
           label={t('community.overview.label')}
           isSelected={category === undefined}
           onPress={() => setCategory(undefined)}

@@ -5,7 +5,7 @@ import { setWindowSize, TABLET_LANDSCAPE_SIZE } from '../../testing/device';
 import { buildCommunity } from '../../testing/factories/community';
 import { buildContribution } from '../../testing/factories/contribution';
 import { emitServerEvent } from '../../testing/FakeSocket';
-import { fillField, pressButton, pressCheckbox, pressText } from '../../testing/interactions';
+import { fillField, pressButton, pressText } from '../../testing/interactions';
 import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderScreen, renderTab } from '../../testing/renderScreen';
 
@@ -114,7 +114,7 @@ describe('Communities tab', () => {
     const requests = mockSuccess('get', '/communities', { items: [buildCommunity()] });
     await renderCommunities([]);
 
-    await pressCheckbox('Cause');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Cause' }));
 
     expect(await screen.findByText('Home Energy')).toBeOnTheScreen();
     expect(requests[0]?.url.searchParams.get('category')).toBe('cause');
@@ -173,7 +173,7 @@ describe('Create community', () => {
   it('sends the entered settings without blank rules', async () => {
     const requests = mockPending('post', '/communities');
     await renderFilledForm();
-    await pressCheckbox('Cause');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Cause' }));
     await userEvent.press(screen.getByRole('radio', { name: /Private/ }));
     await pressButton('Add a rule');
     await pressButton('Add a rule');

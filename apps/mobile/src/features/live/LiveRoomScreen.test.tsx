@@ -301,7 +301,7 @@ describe('stage', () => {
 
     emitHandEvent({ role: 'speaker' });
 
-    expect(await screen.findByRole('checkbox', { name: 'Chat' })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: 'Chat' })).toBeChecked();
   });
 
   it.each([

@@ -90,6 +90,7 @@ export function RoomComposer({ room }: { room: LiveRoom }) {
               {STREAMS.map((option) => (
                 <Chip
                   key={option}
+                  role="radio"
                   label={t(`live.${option}.title`)}
                   isSelected={option === stream}
                   onPress={() => setChosenStream(option)}

@@ -7,6 +7,7 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useNavigator } from '../../navigation/useNavigator';
+import { truncateText } from '../richText/plainText';
 import { ReportBadges } from './ReportBadges';
 
 /** A snapshot can hold a whole guide, which a two-line row should not lay out. */
@@ -16,7 +17,7 @@ export function ReportRow({ report }: { report: Report }) {
   const { t } = useTranslation();
   const { openScreen } = useNavigator();
   const { id, snapshot, targetUser, community } = report;
-  const excerpt = snapshot.slice(0, EXCERPT_LENGTH).replace(/\n+/g, '\n');
+  const excerpt = truncateText(snapshot, EXCERPT_LENGTH).replace(/\n+/g, '\n');
   return (
     <Touchable onPress={() => openScreen('ReviewReport', { id })}>
       <Row gap="sm" padding="lg">

@@ -63,7 +63,7 @@ export const community: typeof english = {
     menu: 'Opciones de la comunidad',
     postPrompt: 'Pregunta o comparte algo',
     createPost: 'Publicar aquí',
-    hostLive: 'Hacer un Directo aquí',
+    hostLive: 'Organizar un Directo aquí',
     privateTitle: 'Esta comunidad es privada',
     privateDescription: 'Solo sus miembros pueden leer las publicaciones y ver quién más está.',
     requestCount_one: '{{count, number}} solicitud',
@@ -73,7 +73,7 @@ export const community: typeof english = {
   },
   tabs: {
     posts: {
-      label: 'Publicaciones',
+      label: 'Recientes',
       emptyTitle: 'Aún no hay publicaciones',
       emptyDescription: 'Para empezar basta con una pregunta o un consejo de algún miembro.',
       emptyAction: 'Escribir la primera',
