@@ -1,7 +1,4 @@
 -- +goose Up
--- Writers lock contributions before contribution_tags; the same order avoids a deadlock with them.
-LOCK TABLE contributions;
-
 -- Text with one byte per character has no accents, and unaccent is most of the cost of ranking names.
 -- +goose StatementBegin
 CREATE OR REPLACE FUNCTION normalize_search_text(input text) RETURNS text
@@ -28,29 +25,27 @@ END
 $$;
 -- +goose StatementEnd
 
--- The key_prefix of an opportunity's document. Opportunities are few and are searched separately, so
--- they have keys of their own and a longer period than the week of other contributions.
+-- The key_prefix of a second set of keys that only opportunities have. They are few, so a search for them
+-- would otherwise read many weeks and discard most matches.
 CREATE FUNCTION build_month_prefix(created_at timestamptz) RETURNS text
 LANGUAGE sql STABLE PARALLEL SAFE STRICT
 RETURN to_char(created_at AT TIME ZONE 'UTC', '"m"YYYYMM');
 
+-- Of the columns that contribution_tags copies, only state changes after publication.
+DROP TRIGGER contributions_index_trigger ON contributions;
+CREATE CONSTRAINT TRIGGER contributions_index_trigger
+    AFTER INSERT OR UPDATE OF title, body, steps, url, tags, access, preview, state, edited_at, created_at ON contributions
+    DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION index_contribution();
+
 -- The copied columns let For you apply the visibility rule to a tag without reading contributions.
-DROP INDEX contribution_tags_feed_idx;
 ALTER TABLE contribution_tags ADD author_id uuid, ADD state text, ADD audience text, ADD community_id uuid;
-UPDATE contribution_tags
-SET (author_id, state, audience, community_id) = (source.author_id, source.state, source.audience, source.community_id)
-FROM contributions AS source WHERE source.id = contribution_id;
-ALTER TABLE contribution_tags ALTER author_id SET NOT NULL, ALTER state SET NOT NULL, ALTER audience SET NOT NULL;
-CREATE INDEX contribution_tags_feed_idx ON contribution_tags (tag, created_at DESC, contribution_id DESC)
-    INCLUDE (author_id, state, audience, community_id);
 
 -- +goose StatementBegin
 CREATE OR REPLACE FUNCTION index_contribution() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     all_tags text[] := NEW.tags || (SELECT skills FROM opportunities WHERE contribution_id = NEW.id);
     fields text[] := ARRAY[NEW.title, NEW.preview] || all_tags;
-    key_prefix text := CASE NEW.type
-        WHEN 'opportunity' THEN build_month_prefix(NEW.created_at) ELSE build_week_prefix(NEW.created_at) END;
+    search_keys tsvector;
 BEGIN
     IF NOT EXISTS (SELECT FROM contributions WHERE id = NEW.id) THEN
         RETURN NULL;
@@ -62,7 +57,12 @@ BEGIN
             || ARRAY(SELECT label FROM poll_options WHERE contribution_id = NEW.id);
     END IF;
 
-    INSERT INTO contribution_documents VALUES (NEW.id, NEW.created_at, build_search_document(fields, key_prefix))
+    search_keys := build_search_document(fields, build_week_prefix(NEW.created_at));
+    IF NEW.type = 'opportunity' THEN
+        search_keys := search_keys || build_search_document(fields, build_month_prefix(NEW.created_at));
+    END IF;
+
+    INSERT INTO contribution_documents VALUES (NEW.id, NEW.created_at, search_keys)
     ON CONFLICT (contribution_id) DO UPDATE SET created_at = excluded.created_at, document = excluded.document;
     DELETE FROM contribution_tags WHERE contribution_id = NEW.id;
     INSERT INTO contribution_tags
@@ -71,12 +71,3 @@ BEGIN
 END
 $$;
 -- +goose StatementEnd
-
--- Of the copied columns, only state changes after publication.
-DROP TRIGGER contributions_index_trigger ON contributions;
-CREATE CONSTRAINT TRIGGER contributions_index_trigger
-    AFTER INSERT OR UPDATE OF title, body, steps, url, tags, access, preview, state, edited_at, created_at ON contributions
-    DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION index_contribution();
-
--- Fires the trigger, which moves the existing opportunities to their month's keys.
-UPDATE contributions SET title = title WHERE type = 'opportunity';

@@ -35,7 +35,8 @@ func buildMatchCondition(period string) string {
 					AND (created_at, contribution_id) < (@after_time, @after_id)
 				ORDER BY created_at DESC, id DESC OFFSET 0) AS matches
 			JOIN contributions ON contributions.id = matches.id
-			WHERE (contributions.type = @type) IS NOT FALSE AND ` + visibility.ListedCondition + `
+			WHERE COALESCE(contributions.type = @type, contributions.type <> 'opportunity')
+				AND ` + visibility.ListedCondition + `
 			ORDER BY matches.created_at DESC, matches.id DESC LIMIT @limit) AS item
 		ORDER BY period.position LIMIT @limit))`
 }
