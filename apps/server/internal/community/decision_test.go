@@ -102,7 +102,7 @@ func TestIllegalMembershipUpdatesAreRefused(t *testing.T) {
 	server, owner, communityID := createCommunity(t, apptest.MakePrivate)
 	moderator, otherModerator := owner.CreateModerator(communityID), owner.CreateModerator(communityID)
 	member, removedMember := owner.CreateMember(communityID), owner.CreateMember(communityID)
-	requester, stranger := server.CreateUser(), server.CreateUser()
+	requester, unrelatedUser := server.CreateUser(), server.CreateUser()
 	owner.RemoveMember(communityID, removedMember.ID)
 	requester.JoinCommunity(communityID)
 	approval := api.MembershipUpdate{State: new(api.MembershipStateActive)}
@@ -124,10 +124,10 @@ func TestIllegalMembershipUpdatesAreRefused(t *testing.T) {
 		"moderator takes ownership":      {moderator, moderator, transfer, api.ErrorCodeForbidden},
 		"owner removes self":             {owner, owner, removal, api.ErrorCodeOwnerMustTransfer},
 		"owner demotes self":             {owner, owner, appointment, api.ErrorCodeOwnerMustTransfer},
-		"approval without request":       {owner, stranger, approval, api.ErrorCodeNotFound},
+		"approval without request":       {owner, unrelatedUser, approval, api.ErrorCodeNotFound},
 		"approval of removed member":     {owner, removedMember, approval, api.ErrorCodeInvalidState},
 		"transfer to requester":          {owner, requester, transfer, api.ErrorCodeInvalidState},
-		"transfer to stranger":           {owner, stranger, transfer, api.ErrorCodeNotFound},
+		"transfer to non-member":         {owner, unrelatedUser, transfer, api.ErrorCodeNotFound},
 		"empty update":                   {owner, member, api.MembershipUpdate{}, api.ErrorCodeValidationFailed},
 	}
 	for name, testCase := range testCases {

@@ -17,12 +17,12 @@ func TestTurningPrivateStopsLiveEventsOnlyForNonMembers(t *testing.T) {
 		input.Audience, input.CommunityID = api.AudienceCommunity, &communityID
 	})
 	memberSocket := server.OpenSocket(owner.CreateMember(communityID)).JoinRoom(session.ID)
-	strangerSocket := server.OpenSocket(server.CreateUser()).JoinRoom(session.ID)
+	unrelatedSocket := server.OpenSocket(server.CreateUser()).JoinRoom(session.ID)
 
 	settings := newSettings(api.CommunityVisibilityPrivate)
 	apptest.RequireSuccess(t, lo.Must(owner.Client.UpdateCommunityWithResponse(t.Context(), communityID, settings)))
 	owner.SendLiveMessage(session.ID, api.LiveStreamChat, "Members only from here on.")
 
 	assert.Contains(t, memberSocket.DrainEventTypes(), "live.chat")
-	assert.NotContains(t, strangerSocket.DrainEventTypes(), "live.chat")
+	assert.NotContains(t, unrelatedSocket.DrainEventTypes(), "live.chat")
 }

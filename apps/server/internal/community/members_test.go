@@ -23,12 +23,12 @@ func TestMembersPageByRoleThenSeniority(t *testing.T) {
 	t.Parallel()
 	server, owner, communityID := createCommunity(t)
 	firstMember, secondMember := owner.CreateMember(communityID), owner.CreateMember(communityID)
-	moderator, stranger := owner.CreateModerator(communityID), server.CreateUser()
+	moderator, unrelatedUser := owner.CreateModerator(communityID), server.CreateUser()
 	params := &api.ListCommunityMembersParams{Limit: new(2)}
 
-	firstPage := lo.Must(stranger.Client.ListCommunityMembersWithResponse(t.Context(), communityID, params)).JSON200
+	firstPage := lo.Must(unrelatedUser.Client.ListCommunityMembersWithResponse(t.Context(), communityID, params)).JSON200
 	params.Cursor = firstPage.NextCursor
-	secondPage := lo.Must(stranger.Client.ListCommunityMembersWithResponse(t.Context(), communityID, params)).JSON200
+	secondPage := lo.Must(unrelatedUser.Client.ListCommunityMembersWithResponse(t.Context(), communityID, params)).JSON200
 
 	assert.Equal(t, []uuid.UUID{owner.ID, moderator.ID}, getMemberIDs(firstPage))
 	assert.Equal(t, []uuid.UUID{firstMember.ID, secondMember.ID}, getMemberIDs(secondPage))

@@ -15,7 +15,7 @@ func getCommunityIDs(page *api.CommunityPage) []uuid.UUID {
 	return lo.Map(page.Items, func(community api.Community, _ int) uuid.UUID { return community.ID })
 }
 
-func TestStrangerSeesDescriptionAndRulesOfPrivateCommunity(t *testing.T) {
+func TestNonMemberSeesDescriptionAndRulesOfPrivateCommunity(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	expected := server.CreateUser().CreateCommunity(apptest.MakePrivate, func(input *api.CommunityInput) {

@@ -17,11 +17,11 @@ func TestForYouPagingReturnsEachItemOnce(t *testing.T) {
 	t.Parallel()
 	const rowCount = 70
 	server := apptest.NewServer(t)
-	followee, stranger, viewer := server.CreateUser(), server.CreateUser(), server.CreateUser(withProfileTags("solar", "diy"))
+	followee, unrelatedUser, viewer := server.CreateUser(), server.CreateUser(), server.CreateUser(withProfileTags("solar", "diy"))
 	viewer.Follow(followee)
-	communityID := viewer.JoinCommunity(stranger.CreateCommunity().ID).ID
+	communityID := viewer.JoinCommunity(unrelatedUser.CreateCommunity().ID).ID
 	// The batches match one, two or three sources, and share their timestamps.
-	for _, author := range []*apptest.User{followee, stranger} {
+	for _, author := range []*apptest.User{followee, unrelatedUser} {
 		insertContributions(server, author, nil, rowCount)
 		insertContributions(server, author, &communityID, rowCount)
 	}

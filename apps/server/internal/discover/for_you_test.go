@@ -43,18 +43,18 @@ func TestForYouHasNoSourcesUntilViewerFollowsOrJoins(t *testing.T) {
 func TestForYouDrawsFromThreeSourcesAndStatesReasons(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
-	followee, stranger := server.CreateUser(), server.CreateUser()
+	followee, unrelatedUser := server.CreateUser(), server.CreateUser()
 	viewer := createFollower(server, followee)
-	communityID := viewer.JoinCommunity(stranger.CreateCommunity().ID).ID
+	communityID := viewer.JoinCommunity(unrelatedUser.CreateCommunity().ID).ID
 	tag := new("solar")
 	expectedReasons := map[uuid.UUID]api.FeedReason{
-		followee.PublishText().ID:                                   {Kind: api.FeedReasonKindFollowedAuthor},
-		stranger.PublishText(apptest.WithCommunity(communityID)).ID: {Kind: api.FeedReasonKindJoinedCommunity},
-		stranger.PublishText(apptest.WithTags("roofs", *tag)).ID:    {Kind: api.FeedReasonKindSharedTag, Tag: tag},
-		stranger.PublishQuestion(apptest.WithTags(*tag)).ID:         {Kind: api.FeedReasonKindUnansweredQuestion, Tag: tag},
-		stranger.PublishOpportunity(apptest.WithSkills(*tag)).ID:    {Kind: api.FeedReasonKindOpenNeed, Tag: tag},
+		followee.PublishText().ID: {Kind: api.FeedReasonKindFollowedAuthor},
+		unrelatedUser.PublishText(apptest.WithCommunity(communityID)).ID: {Kind: api.FeedReasonKindJoinedCommunity},
+		unrelatedUser.PublishText(apptest.WithTags("roofs", *tag)).ID:    {Kind: api.FeedReasonKindSharedTag, Tag: tag},
+		unrelatedUser.PublishQuestion(apptest.WithTags(*tag)).ID:         {Kind: api.FeedReasonKindUnansweredQuestion, Tag: tag},
+		unrelatedUser.PublishOpportunity(apptest.WithSkills(*tag)).ID:    {Kind: api.FeedReasonKindOpenNeed, Tag: tag},
 	}
-	stranger.PublishText(apptest.WithTags("baking"))
+	unrelatedUser.PublishText(apptest.WithTags("baking"))
 	viewer.PublishText(apptest.WithTags(*tag))
 
 	assert.Equal(t, expectedReasons, getReasonsByID(listForYou(t, viewer, 2)))

@@ -32,7 +32,7 @@ func TestFeedsAndSearchListOnlyVisibleContributions(t *testing.T) {
 		assignRole  func(viewer *apptest.User)
 		expectedIDs []uuid.UUID
 	}{
-		"stranger":         {func(*apptest.User) {}, publicIDs},
+		"unrelated user":   {func(*apptest.User) {}, publicIDs},
 		"follower":         {func(viewer *apptest.User) { viewer.Follow(author) }, listIDs(publicPost, publicCommunityPost, followersPost)},
 		"active member":    {admitMember, listIDs(publicPost, publicCommunityPost, privatePost)},
 		"requested member": {func(viewer *apptest.User) { viewer.JoinCommunity(communityID) }, publicIDs},

@@ -26,14 +26,14 @@ func (r testRoom) assertEvicted(t *testing.T, socket *apptest.Socket) {
 func TestRoomIsNotFoundOutsideItsAudience(t *testing.T) {
 	t.Parallel()
 	room := startRoom(t, limitToFollowers)
-	stranger := room.server.CreateUser()
+	unrelatedUser := room.server.CreateUser()
 
-	assert.Empty(t, lo.Must(stranger.Client.ListLiveSessionsWithResponse(t.Context(), nil)).JSON200.Items)
+	assert.Empty(t, lo.Must(unrelatedUser.Client.ListLiveSessionsWithResponse(t.Context(), nil)).JSON200.Items)
 	for _, response := range []apptest.Response{
-		lo.Must(stranger.Client.GetLiveRoomWithResponse(t.Context(), room.id, nil)),
-		lo.Must(stranger.Client.ListLiveMessagesWithResponse(t.Context(), room.id, &api.ListLiveMessagesParams{Stream: "chat"})),
-		room.postMessage(t, stranger, newMessageInput(api.LiveStreamChat)),
-		room.raiseHand(t, stranger),
+		lo.Must(unrelatedUser.Client.GetLiveRoomWithResponse(t.Context(), room.id, nil)),
+		lo.Must(unrelatedUser.Client.ListLiveMessagesWithResponse(t.Context(), room.id, &api.ListLiveMessagesParams{Stream: "chat"})),
+		room.postMessage(t, unrelatedUser, newMessageInput(api.LiveStreamChat)),
+		room.raiseHand(t, unrelatedUser),
 	} {
 		apptest.AssertError(t, response, http.StatusNotFound, api.ErrorCodeNotFound)
 	}
@@ -82,12 +82,12 @@ func TestMemberRemovedFromPrivateCommunityReceivesNoFurtherEvent(t *testing.T) {
 func TestRoomRecheckEvictsOnlyViewersWithoutAccess(t *testing.T) {
 	t.Parallel()
 	room := startRoom(t)
-	followerSocket, strangerSocket := room.joinAs(room.viewer), room.joinAs(room.server.CreateUser())
+	followerSocket, unrelatedSocket := room.joinAs(room.viewer), room.joinAs(room.server.CreateUser())
 	room.server.ExecSQL("UPDATE live_sessions SET audience = 'followers'")
 
 	room.server.DB.Publish(t.Context(), realtime.Envelope{RecheckedRoomIDs: []uuid.UUID{room.id}})
 
-	room.assertEvicted(t, strangerSocket)
+	room.assertEvicted(t, unrelatedSocket)
 	assert.Contains(t, followerSocket.DrainEventTypes(), "live.stage")
 }
 

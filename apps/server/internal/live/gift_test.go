@@ -29,16 +29,32 @@ func (r testRoom) postGift(t *testing.T, sender *apptest.User, input api.GiftInp
 	return lo.Must(sender.Client.SendGiftWithResponse(t.Context(), r.id, input))
 }
 
-func TestGiftPaysHostAndReachesRoom(t *testing.T) {
+func TestGiftMovesCoinsFromViewerToHostEarnings(t *testing.T) {
 	t.Parallel()
 	room, input := startGiftRoom(t, 12)
-	socket := room.joinAs(room.host)
 
 	response := room.postGift(t, room.viewer, input)
 
 	require.Equal(t, &api.CoinBalance{Balance: 7}, response.JSON200)
 	assert.Equal(t, 35, room.server.QueryInt("SELECT sum(amount_minor) FROM earnings WHERE creator_id = ?", room.host.ID))
+}
+
+func TestGiftNotifiesHost(t *testing.T) {
+	t.Parallel()
+	room, input := startGiftRoom(t, 12)
+
+	room.postGift(t, room.viewer, input)
+
 	assert.Len(t, room.host.ListActivity(api.ActivityKindGift), 1)
+}
+
+func TestGiftAppearsInRoomChat(t *testing.T) {
+	t.Parallel()
+	room, input := startGiftRoom(t, 12)
+	socket := room.joinAs(room.host)
+
+	room.postGift(t, room.viewer, input)
+
 	message := apptest.WaitForEvent[api.LiveGiftEvent](socket, "live.gift").Message
 	assert.Equal(t, input.GiftID, message.Gift.ID)
 	assert.Equal(t, []api.LiveMessage{message}, room.host.ListLiveMessages(room.id, api.LiveStreamChat))

@@ -43,10 +43,10 @@ func TestConcurrentOpensShareOneDirectThread(t *testing.T) {
 func TestThreadIDOfOtherUsersConflicts(t *testing.T) {
 	t.Parallel()
 	thread := createDirectThread(t)
-	stranger := thread.server.CreateUser()
+	unrelatedUser := thread.server.CreateUser()
 
 	for _, name := range []*string{nil, new("Group")} {
-		response := postThread(t, stranger, api.ThreadInput{ID: thread.id, MemberIds: []uuid.UUID{thread.sender.ID}, Name: name})
+		response := postThread(t, unrelatedUser, api.ThreadInput{ID: thread.id, MemberIds: []uuid.UUID{thread.sender.ID}, Name: name})
 
 		apptest.AssertError(t, response, http.StatusConflict, api.ErrorCodeIDConflict)
 	}

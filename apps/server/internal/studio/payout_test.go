@@ -99,7 +99,7 @@ func TestStaffListShowsUndecidedPayoutsWithCreatorEmail(t *testing.T) {
 	assert.Equal(t, &creator.Email, payouts[0].CreatorEmail)
 }
 
-func TestPaidPayoutMarksEarningsPaidAndIsRecorded(t *testing.T) {
+func TestPaidPayoutMarksEarningsPaid(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	creator, payoutID := createRequestedPayout(t, server)
@@ -109,7 +109,25 @@ func TestPaidPayoutMarksEarningsPaidAndIsRecorded(t *testing.T) {
 	overview := creator.GetStudio()
 	assert.Equal(t, 2800, overview.Earnings.PaidMinor)
 	assert.Equal(t, new("TRANSFER-1"), overview.LatestPayout.Reference)
+}
+
+func TestPaidPayoutNotifiesCreator(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	creator, payoutID := createRequestedPayout(t, server)
+
+	apptest.RequireSuccess(t, server.CreateStaff().SendPayoutDecision(payoutID, api.PayoutOutcomePaid))
+
 	assert.Len(t, creator.ListActivity(api.ActivityKindPayoutPaid), 1)
+}
+
+func TestPaidPayoutIsRecordedInAuditLog(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	_, payoutID := createRequestedPayout(t, server)
+
+	apptest.RequireSuccess(t, server.CreateStaff().SendPayoutDecision(payoutID, api.PayoutOutcomePaid))
+
 	assert.Equal(t, 1, server.QueryInt("SELECT count(*) FROM audit_entries WHERE action = 'payout_paid'"))
 }
 

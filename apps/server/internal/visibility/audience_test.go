@@ -38,7 +38,7 @@ func TestEveryPathAppliesAudienceAndBlocks(t *testing.T) {
 			f := newFixture(t, testCase.audience,
 				lo.Ternary(testCase.isCommunityPrivate, api.CommunityVisibilityPrivate, api.CommunityVisibilityPublic))
 			if testCase.isCommunityRemoved {
-				reportID := f.viewers[stranger].CreateReport(api.ReportTargetTypeCommunity, f.communityID)
+				reportID := f.viewers[unrelatedUser].CreateReport(api.ReportTargetTypeCommunity, f.communityID)
 				f.viewers[staff].DecideReport(reportID, api.ReportDecisionUphold)
 			}
 			visibleRoles := lo.Without(testCase.audienceRoles, blockedRoles...)

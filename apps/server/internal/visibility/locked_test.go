@@ -87,7 +87,7 @@ func assertLockedModeratorReads(t *testing.T, f *fixture) {
 func assertLockedSearch(t *testing.T, f *fixture) {
 	for _, kind := range []api.SearchKind{api.SearchKindContributions, api.SearchKindOpportunities} {
 		fetchResults := func(query string) string {
-			return string(f.fetchPath("/search?kind="+string(kind)+"&query="+query, f.viewers[stranger]).GetBody())
+			return string(f.fetchPath("/search?kind="+string(kind)+"&query="+query, f.viewers[unrelatedUser]).GetBody())
 		}
 		assert.Contains(t, fetchResults(titleMarker), titleMarker)
 		assert.NotContains(t, fetchResults(contentMarker), titleMarker)

@@ -12,7 +12,7 @@ type role string
 
 const (
 	follower         role = "follower"
-	stranger         role = "stranger"
+	unrelatedUser    role = "unrelated user"
 	activeMember     role = "active member"
 	requestedMember  role = "requested member"
 	removedMember    role = "removed member"
@@ -27,7 +27,7 @@ const (
 var (
 	// allRoles ends with the author, whose writes can delete an item.
 	allRoles = []role{
-		follower, stranger, activeMember, requestedMember, removedMember, moderator,
+		follower, unrelatedUser, activeMember, requestedMember, removedMember, moderator,
 		blocked, blocker, blockedModerator, staff, author,
 	}
 	blockedRoles = []role{blocked, blocker, blockedModerator}
@@ -56,7 +56,7 @@ func (f *fixture) assignRoles() {
 	for _, viewerRole := range lo.Without(allRoles, append([]role{author, follower}, blockedRoles...)...) {
 		f.viewers[viewerRole].Unfollow(f.author)
 	}
-	for _, viewerRole := range []role{follower, stranger, staff} {
+	for _, viewerRole := range []role{follower, unrelatedUser, staff} {
 		f.viewers[viewerRole].LeaveCommunity(f.communityID)
 	}
 	f.peer.RemoveMember(f.communityID, f.viewers[removedMember].ID)
