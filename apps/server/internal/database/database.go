@@ -3,29 +3,16 @@ package database
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"slices"
 	"strconv"
 	"time"
 
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 
-	"goodturn/server/internal/apperror"
 	"goodturn/server/internal/realtime"
-)
-
-// SQLSTATE codes.
-const (
-	foreignKeyViolationCode = "23503"
-	uniqueViolationCode     = "23505"
-	deadlockCode            = "40P01"
-	queryCancelledCode      = "57014"
-	adminShutdownCode       = "57P01"
 )
 
 // PublishFunc sends realtime events. It is a function and not *realtime.Publisher because the
@@ -73,69 +60,4 @@ func (db *DB) Now() time.Time {
 // WithContext returns a GORM session for statements outside a transaction.
 func (db *DB) WithContext(ctx context.Context) *gorm.DB {
 	return db.orm.WithContext(ctx)
-}
-
-// LockRows is a scope that locks the selected rows of the statement's own table. FOR NO KEY UPDATE
-// does not block the foreign key checks of other transactions, which FOR UPDATE would deadlock with.
-func LockRows(query *gorm.DB) *gorm.DB {
-	return query.Clauses(clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}})
-}
-
-// ClaimRows is LockRows for jobs: it skips the rows that another worker holds.
-func ClaimRows(query *gorm.DB) *gorm.DB {
-	return query.Clauses(clause.Locking{
-		Strength: "NO KEY UPDATE",
-		Table:    clause.Table{Name: clause.CurrentTable},
-		Options:  clause.LockingOptionsSkipLocked,
-	})
-}
-
-// IsUniqueViolation reports whether err violates the named unique constraint or index.
-func IsUniqueViolation(err error, constraintName string) bool {
-	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.Code == uniqueViolationCode && postgresError.ConstraintName == constraintName
-}
-
-// IsForeignKeyViolation reports whether err violates a foreign key. Services read a row before they
-// reference it, so the cause is a concurrent deletion of that row.
-func IsForeignKeyViolation(err error) bool {
-	return hasCode(err, foreignKeyViolationCode)
-}
-
-// IsDeadlock reports whether PostgreSQL rolled the transaction back to resolve a deadlock.
-func IsDeadlock(err error) bool {
-	return hasCode(err, deadlockCode)
-}
-
-// IsTransient reports whether err is a deadlock, a statement timeout or a lost or refused connection.
-func IsTransient(err error) bool {
-	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isConnectError || hasCode(err, deadlockCode, queryCancelledCode, adminShutdownCode)
-}
-
-func hasCode(err error, codes ...string) bool {
-	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && slices.Contains(codes, postgresError.Code)
-}
-
-// TakeRow returns the one row of query, or a not-found error that names entityName and key.
-func TakeRow[Row any](query *gorm.DB, entityName string, key any) (Row, error) {
-	var row Row
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apperror.NewNotFound(entityName, key)
-	}
-	if err != nil {
-		return row, fmt.Errorf("select %s %v: %w", entityName, key, err)
-	}
-	return row, nil
-}
-
-// HasRows reports whether query matches at least one row.
-func HasRows(query *gorm.DB) (bool, error) {
-	var matches []int
-	if err := query.Select("1").Limit(1).Find(&matches).Error; err != nil {
-		return false, fmt.Errorf("check for a matching row: %w", err)
-	}
-	return len(matches) > 0, nil
 }

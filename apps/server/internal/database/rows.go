@@ -1,87 +1,32 @@
 package database
 
 import (
-	"database/sql"
-	"encoding/json"
 	"errors"
 	"fmt"
-	"reflect"
 
 	"gorm.io/gorm"
+
+	"goodturn/server/internal/apperror"
 )
 
-// FindRows is query.Find for the pages of lists. It scans directly into the fields of the struct Row,
-// without the temporary value and the conversions that Find spends on each column of each row.
-// expectedRowCount sizes the result and does not limit it.
-func FindRows[Row any](query *gorm.DB, expectedRowCount int) (result []Row, err error) {
-	var row, emptyRow Row
-	query = query.Model(&row)
-	rows, err := query.Rows()
+// TakeRow returns the one row of query, or a not-found error that names entityName and key.
+func TakeRow[Row any](query *gorm.DB, entityName string, key any) (Row, error) {
+	var row Row
+	err := query.Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, apperror.NewNotFound(entityName, key)
+	}
 	if err != nil {
-		return nil, err
+		return row, fmt.Errorf("select %s %v: %w", entityName, key, err)
 	}
-	defer func() { err = errors.Join(err, rows.Close()) }()
-
-	columnNames, err := rows.Columns()
-	if err != nil {
-		return nil, err
-	}
-	scanners := buildScanners(query.Statement, reflect.ValueOf(&row), columnNames)
-	result = make([]Row, 0, expectedRowCount)
-	for rows.Next() {
-		row = emptyRow
-		if err := rows.Scan(scanners...); err != nil {
-			return nil, err
-		}
-		result = append(result, row)
-	}
-	return result, rows.Err()
+	return row, nil
 }
 
-// buildScanners returns a scan destination for each column. A column without a field is discarded.
-func buildScanners(statement *gorm.Statement, row reflect.Value, columnNames []string) []any {
-	scanners := make([]any, len(columnNames))
-	for index, name := range columnNames {
-		if field := statement.Schema.LookUpField(name); field != nil {
-			scanners[index] = &fieldScanner{field: field.ReflectValueOf(statement.Context, row), isJSON: field.Serializer != nil}
-		} else {
-			scanners[index] = new(any)
-		}
+// HasRows reports whether query matches at least one row.
+func HasRows(query *gorm.DB) (bool, error) {
+	var matches []int
+	if err := query.Select("1").Limit(1).Find(&matches).Error; err != nil {
+		return false, fmt.Errorf("check for a matching row: %w", err)
 	}
-	return scanners
-}
-
-// fieldScanner stores one column in a struct field that holds its zero value.
-type fieldScanner struct {
-	field  reflect.Value
-	isJSON bool
-}
-
-// Scan implements sql.Scanner. As in GORM, NULL leaves the zero value.
-func (s *fieldScanner) Scan(source any) error {
-	if source == nil {
-		return nil
-	}
-	target := s.field
-	if target.Kind() == reflect.Pointer {
-		target.Set(reflect.New(target.Type().Elem()))
-		target = target.Elem()
-	}
-	if document, ok := source.([]byte); ok && s.isJSON {
-		return json.Unmarshal(document, target.Addr().Interface())
-	}
-	if scanner, ok := reflect.TypeAssert[sql.Scanner](target.Addr()); ok {
-		return scanner.Scan(source)
-	}
-	switch value := reflect.ValueOf(source); {
-	case value.CanInt() && target.CanInt():
-		target.SetInt(value.Int())
-	case value.Kind() == reflect.String && target.Kind() == reflect.String:
-		target.SetString(value.String())
-	case value.Type() == target.Type():
-		target.Set(value)
-	default:
-		return fmt.Errorf("cannot store a %T in a field of type %s", source, target.Type())
-	}
-	return nil
+	return len(matches) > 0, nil
 }

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	// suggestionPoolSize bounds the rows that are ranked, so the cost does not grow with the network.
+	// suggestionPoolSize bounds the rows whose shared tags are counted.
 	suggestionPoolSize = 100
 	// rankTierSize exceeds any reputation, so reputation orders only the rows within one tier of a rank.
 	rankTierSize = 10_000_000

@@ -4,8 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"goodturn/server/internal/api"
 	"goodturn/server/internal/apperror"
@@ -17,7 +15,8 @@ import (
 // UnlockContribution buys permanent access to a contribution. Repeating it returns the current balance.
 func (s *Service) UnlockContribution(ctx context.Context, viewerID uuid.UUID, input api.UnlockInput) (api.CoinBalance, error) {
 	return database.QueryInTransaction(ctx, s.db, func(tx *database.Tx) (api.CoinBalance, error) {
-		contribution, err := visibility.RequireContribution(tx.DB, viewerID, input.ContributionID, lockRowsForShare)
+		// The lock delays a removal or a price change without serializing the buyers.
+		contribution, err := visibility.RequireContribution(tx.DB, viewerID, input.ContributionID, database.LockRowsForShare)
 		if err != nil {
 			return api.CoinBalance{}, err
 		}
@@ -46,10 +45,4 @@ func (s *Service) UnlockContribution(ctx context.Context, viewerID uuid.UUID, in
 			Activity:      model.Activity{Kind: api.ActivityKindUnlock, RefID: contribution.ID, ContributionID: &contribution.ID},
 		})
 	})
-}
-
-// lockRowsForShare is a scope that delays a removal or a price change until the commit, without
-// serializing the buyers of one contribution.
-func lockRowsForShare(query *gorm.DB) *gorm.DB {
-	return query.Clauses(clause.Locking{Strength: clause.LockingStrengthShare, Table: clause.Table{Name: clause.CurrentTable}})
 }

@@ -8,6 +8,7 @@ import (
 	"goodturn/server/internal/model"
 	"goodturn/server/internal/realtime"
 	"goodturn/server/internal/user"
+	"goodturn/server/internal/visibility"
 )
 
 // actor is the user that a room event is about.
@@ -17,10 +18,7 @@ type actor struct {
 	BlockedUserIDs model.UUIDArray
 }
 
-var actorColumns = user.BuildSummaryColumns("users") + `, ARRAY(
-	SELECT blocked_id FROM blocks WHERE blocker_id = users.id
-	UNION ALL
-	SELECT blocker_id FROM blocks WHERE blocked_id = users.id) AS blocked_user_ids`
+var actorColumns = user.BuildSummaryColumns("users") + ", " + visibility.BuildBlockedUserIDs("users.id") + " AS blocked_user_ids"
 
 func loadActor(tx *database.Tx, userID uuid.UUID) (actor, error) {
 	return database.TakeRow[actor](tx.Table("users").Select(actorColumns).Where("users.id = ?", userID), "user", userID)

@@ -41,13 +41,8 @@ var accessRulesByParentType = map[model.MediaParentType]accessRule{
 	model.MediaParentMessage: {
 		table:           "messages",
 		publicCondition: "false",
-		// A two-person thread keeps its history after a block.
-		viewerCondition: `messages.removed_by IS NULL AND EXISTS (
-			SELECT FROM thread_members JOIN threads ON threads.id = thread_members.thread_id
-			WHERE thread_members.thread_id = messages.thread_id AND thread_members.user_id = @viewer
-				AND thread_members.state <> 'declined' AND messages.sequence > thread_members.joined_sequence
-				AND (threads.kind <> 'group'
-					OR ` + visibility.BuildUnblockedCondition(visibility.Viewer, "messages.sender_id") + `))`,
+		viewerCondition: "EXISTS (SELECT FROM threads " + visibility.ThreadMemberJoin +
+			" WHERE " + visibility.MessageCondition + ")",
 	},
 }
 

@@ -41,7 +41,7 @@ func (s *Service) ListMessages(
 	}
 	db := s.db.WithContext(ctx)
 	// Limiting inside the LATERAL subquery reads one page of the index, whatever the thread's length.
-	pageQuery := db.Table("messages").Where(messageCondition, visibility.BindViewer(viewerID)).
+	pageQuery := db.Table("messages").Where(visibility.MessageCondition, visibility.BindViewer(viewerID)).
 		Order("messages.sequence DESC").Limit(request.Limit + 1)
 	if before != nil {
 		// The cast accepts any sequence that a client puts in a cursor.

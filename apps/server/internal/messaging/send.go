@@ -38,7 +38,7 @@ var followsSenderCondition = visibility.BuildFollowerCondition("thread_members.u
 var insertStatement = `
 	WITH target AS (
 		SELECT threads.id, ARRAY(` + recipientsQuery + `) AS recipient_ids
-		FROM threads ` + viewerMemberJoin + `
+		FROM threads ` + visibility.ThreadMemberJoin + `
 		WHERE threads.id = @thread_id AND ` + canSendCondition + `
 	), thread AS (
 		UPDATE threads SET last_sequence = last_sequence + 1, last_message_at = greatest(last_message_at, @now)

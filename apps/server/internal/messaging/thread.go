@@ -35,7 +35,7 @@ type threadRow struct {
 var (
 	threadColumns = `threads.id, threads.kind, threads.name, viewer_member.state, threads.opportunity_id,
 		threads.last_message_at, ` + canSendCondition + ` AS can_send, ` + user.BuildSummaryColumns("inviter") + `,
-		(SELECT messages.id FROM messages WHERE ` + messageCondition + `
+		(SELECT messages.id FROM messages WHERE ` + visibility.MessageCondition + `
 			ORDER BY messages.sequence DESC LIMIT 1) AS last_message_id,
 		(SELECT count(*) FROM (` + unreadMessagesQuery + ` LIMIT ` + strconv.Itoa(maxUnreadCount) + `) AS unread) AS unread_count`
 
@@ -88,7 +88,7 @@ func (s *Service) GetUnreadCounts(ctx context.Context, viewerID uuid.UUID) (api.
 }
 
 func selectViewerThreads(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return db.Table("threads").Joins(viewerMemberJoin, visibility.BindViewer(viewerID))
+	return db.Table("threads").Joins(visibility.ThreadMemberJoin, visibility.BindViewer(viewerID))
 }
 
 func selectThreadRows(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {

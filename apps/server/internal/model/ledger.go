@@ -8,12 +8,6 @@ import (
 	"goodturn/server/internal/api"
 )
 
-// Wallet holds the sum of a user's ledger entries.
-type Wallet struct {
-	UserID  uuid.UUID `gorm:"primaryKey"`
-	Balance int
-}
-
 // CoinLedgerEntry is an append-only change of a Coin balance.
 type CoinLedgerEntry struct {
 	ID        uuid.UUID

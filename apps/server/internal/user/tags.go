@@ -18,7 +18,7 @@ const (
 var tagSuggestionQuery = fmt.Sprintf(`
 	WITH tag_counts AS MATERIALIZED (
 		SELECT unnest(tags) AS tag, count(*) AS use_count FROM (
-			(SELECT tags FROM users LIMIT %[1]d)
+			(SELECT tags FROM users ORDER BY id LIMIT %[1]d)
 			UNION ALL
 			(SELECT tags FROM contributions WHERE audience = 'public' AND state = 'published'
 				ORDER BY created_at DESC LIMIT %[1]d)

@@ -13,6 +13,10 @@ const ModeratorCondition = `EXISTS (
 	WHERE memberships.community_id = contributions.community_id AND memberships.user_id = @viewer
 		AND memberships.state = 'active' AND memberships.role <> 'member')`
 
+// ThreadMemberJoin keeps the threads that the bound viewer is in, and names that row viewer_member.
+const ThreadMemberJoin = `JOIN thread_members AS viewer_member ON viewer_member.thread_id = threads.id
+	AND viewer_member.user_id = @viewer AND viewer_member.state <> 'declined'`
+
 // The conditions for the bound viewer. Each reads the unaliased table that it is named after.
 var (
 	ContributionCondition = BuildContributionCondition(Viewer)
@@ -34,16 +38,27 @@ var (
 	ReplyOfVisibleParentCondition = "(replies.removed_by IS NULL AND " +
 		BuildUnblockedCondition(Viewer, "replies.author_id") + " AND " + UnlockedCondition + ")"
 
+	// MessageCondition reads messages, threads and the viewer's row of thread_members, as viewer_member.
+	// A two-person thread keeps its history after a block, so that either side can report it.
+	MessageCondition = `(messages.thread_id = threads.id AND messages.removed_by IS NULL
+		AND messages.sequence > viewer_member.joined_sequence
+		AND (threads.kind <> 'group' OR ` + BuildUnblockedCondition(Viewer, "messages.sender_id") + `))`
+
 	// UserCondition holds for onboarded users with no block to or from the viewer.
 	UserCondition = "(users.handle <> '' AND " + BuildUnblockedCondition(Viewer, "users.id") + ")"
 )
 
 // BuildUnblockedCondition holds if neither user has blocked the other, or if otherUser is NULL.
 func BuildUnblockedCondition(viewer, otherUser string) string {
-	return `(` + otherUser + ` = ANY (ARRAY(
+	return "(" + otherUser + " = ANY (" + BuildBlockedUserIDs(viewer) + ")) IS NOT TRUE"
+}
+
+// BuildBlockedUserIDs gives the array of the users who have a block to or from viewer.
+func BuildBlockedUserIDs(viewer string) string {
+	return `ARRAY(
 		SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = ` + viewer + `
 		UNION ALL
-		SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = ` + viewer + `))) IS NOT TRUE`
+		SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = ` + viewer + `)`
 }
 
 // BuildContributionCondition holds if viewer can open the contribution, locked or not. A buyer keeps
