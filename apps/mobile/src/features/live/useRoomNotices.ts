@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { LiveRoom } from '../../api/generated';
 import { useToast } from '../../components/Toast';
-import { playToggleHaptic } from '../../services/haptics';
 
 function describeRoomChange(t: TFunction, previous: LiveRoom, room: LiveRoom): string | undefined {
   if (previous.session.state !== 'live') return undefined;
@@ -27,8 +26,6 @@ export function useRoomNotices(room: LiveRoom | undefined) {
     const notice =
       room && previousRoom.current && describeRoomChange(t, previousRoom.current, room);
     previousRoom.current = room;
-    if (!notice) return;
-    playToggleHaptic();
-    showToast(notice);
+    if (notice) showToast(notice);
   }, [room, t, showToast]);
 }

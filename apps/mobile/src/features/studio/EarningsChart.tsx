@@ -17,6 +17,9 @@ import { sumAmounts } from './sumAmounts';
 const MAX_BAR_HEIGHT = 108;
 const MIN_BAR_HEIGHT = 3;
 const BAR_MARGIN = 6;
+const AMOUNT_OVERHANG = 72;
+/** A longer amount would leave the card if it were centered on the first or the last bar. */
+const MAX_CENTERED_AMOUNT_LENGTH = 8;
 /** Six labels share the card's width, so they cannot follow the system's largest text sizes. */
 const MAX_LABEL_SCALE = 1.3;
 
@@ -53,13 +56,15 @@ export function EarningsChart({ earnings: { byMonth, currency } }: { earnings: E
         align="stretch"
         style={styles.bars}
       >
-        {byMonth.map((entry) => (
+        {byMonth.map((entry, index) => (
           <MonthBar
             key={entry.month}
             entry={entry}
             currency={currency}
             fraction={entry.amountMinor / maxMinor}
             isSelected={entry.month === (selectedMonth ?? highest.month)}
+            isFirst={index === 0}
+            isLast={index === byMonth.length - 1}
             onSelect={selectMonth}
           />
         ))}
@@ -89,14 +94,25 @@ interface MonthBarProps {
   /** The amount as a share of the highest month's. */
   fraction: number;
   isSelected: boolean;
+  isFirst: boolean;
+  isLast: boolean;
   onSelect: (month: string) => void;
 }
 
-function MonthBar({ entry, currency, fraction, isSelected, onSelect }: MonthBarProps) {
+function MonthBar({
+  entry,
+  currency,
+  fraction,
+  isSelected,
+  isFirst,
+  isLast,
+  onSelect,
+}: MonthBarProps) {
   const { formatMoney, formatMonth } = useFormat();
   const styles = useStyles();
   const amount = formatMoney(entry.amountMinor, currency);
   const height = Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT);
+  const isLong = amount.length > MAX_CENTERED_AMOUNT_LENGTH;
   return (
     <Touchable
       role="radio"
@@ -107,7 +123,13 @@ function MonthBar({ entry, currency, fraction, isSelected, onSelect }: MonthBarP
     >
       <View style={styles.plot}>
         {isSelected && (
-          <View style={styles.amount}>
+          <View
+            style={[
+              styles.amount,
+              isLong && isFirst && styles.firstAmount,
+              isLong && isLast && styles.lastAmount,
+            ]}
+          >
             <Text
               variant="label"
               isCentered
@@ -139,7 +161,9 @@ const useStyles = createStyles((colors) => ({
   month: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
   plot: { minHeight: MAX_BAR_HEIGHT + spacing.xxl, justifyContent: 'flex-end', gap: spacing.xs },
   // The amount is wider than its bar.
-  amount: { marginHorizontal: -spacing.xxxl },
+  amount: { marginLeft: -AMOUNT_OVERHANG, marginRight: -AMOUNT_OVERHANG, pointerEvents: 'none' },
+  firstAmount: { marginLeft: BAR_MARGIN, alignItems: 'flex-start' },
+  lastAmount: { marginRight: BAR_MARGIN, alignItems: 'flex-end' },
   bar: {
     marginHorizontal: BAR_MARGIN,
     borderRadius: radius.small,

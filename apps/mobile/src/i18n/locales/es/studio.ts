@@ -47,7 +47,7 @@ export const studio: typeof english = {
     noReports: 'Sin denuncias confirmadas en {{days}} días',
     met: 'Cumplido: {{label}}',
     unmet: 'Sin cumplir: {{label}}',
-    findQuestions: 'Buscar preguntas que responder',
+    findQuestions: 'Responder preguntas',
     readGuidelines: 'Leer las normas',
   },
   toolHints: {

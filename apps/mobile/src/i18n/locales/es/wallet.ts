@@ -59,7 +59,7 @@ export const wallet: typeof english = {
     unavailable: 'Ya no está disponible',
   },
   unlockedItems: {
-    title: 'Desbloqueado',
+    title: 'Biblioteca',
     emptyTitle: 'Aún no has desbloqueado nada',
     emptyDescription: 'Lo que desbloquees con Monedas se queda aquí para que vuelvas a leerlo.',
     emptyAction: 'Buscar algo que leer',
