@@ -29,7 +29,7 @@ export const common = {
   offline: {
     banner: 'Offline',
     title: "You're offline",
-    description: "This will load as soon as you're connected again.",
+    description: "This will load when you're back online.",
   },
   loadFailed: "This didn't load",
   refreshFailed: "Couldn't refresh.",

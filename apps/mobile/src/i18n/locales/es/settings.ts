@@ -45,7 +45,7 @@ export const settings: typeof english = {
     unnamed: 'Dispositivo sin nombre',
     current: 'Este dispositivo',
     signedIn: 'Desde el {{date}}',
-    lastActive: 'Último uso: {{date}}',
+    lastActive: 'Activo el {{date}}',
     revoke: {
       action: 'Cerrar sesión en {{name}}',
       title: '¿Cerrar sesión en {{name}}?',
@@ -102,7 +102,7 @@ export const settings: typeof english = {
     title: 'Eliminar cuenta',
     headline: 'No se puede deshacer',
     description: 'Tu cuenta se elimina al instante y no podremos recuperarla.',
-    forfeit: { title: 'Perderás', coins: 'Saldo del Monedero', earnings: 'Ganancias sin cobrar' },
+    forfeit: { title: 'Perderás', coins: 'Monedero', earnings: 'Ganancias sin cobrar' },
     consequences: 'Qué ocurre',
     content: {
       title: 'Se eliminan tu perfil y tu contenido',
