@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
+import { type Persistor, persistStore } from 'redux-persist';
 
 import { registerAccessListeners } from '../api/accessListeners';
 import { api } from '../api/api';
@@ -45,9 +45,11 @@ export function createAppStore(services: Services) {
         .concat(api.middleware),
   });
 
+  let persistor: Persistor | undefined;
+
   /** Loads the persisted slices and then the token. */
   async function restoreState() {
-    await new Promise<void>((resolve) => persistStore(store, null, resolve));
+    await new Promise<void>((resolve) => (persistor = persistStore(store, null, resolve)));
     store.dispatch(restoreToken(await services.tokenStore.readToken()));
   }
 
@@ -60,6 +62,9 @@ export function createAppStore(services: Services) {
       stopWatching();
       listeners.clearListeners();
       store.dispatch(api.util.resetApiState());
+      // Android can mount the app again in one process; a late write would overwrite the new store's.
+      persistor?.pause();
+      void persistor?.flush();
     };
   }
 
