@@ -22,6 +22,7 @@ import {
 } from '../testing/factories/thread';
 import { buildAccount, buildUser, viewer } from '../testing/factories/user';
 import { emitServerEvent } from '../testing/FakeSocket';
+import { installFakeTimers } from '../testing/fakeTimers';
 import {
   mockError,
   mockNetworkError,
@@ -78,13 +79,6 @@ async function renderOpenThread() {
   await userEvent.press(screen.getByText('Tomas Keller'));
   await screen.findByText(message.body);
   return app;
-}
-
-function installFakeTimers() {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-  });
 }
 
 afterEach(() => jest.useRealTimers());

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { setInForeground } from '../store/connectivitySlice';
 import { acceptSocket, emitServerEvent, FakeSocket } from '../testing/FakeSocket';
+import { installFakeTimers } from '../testing/fakeTimers';
 import { mockError } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
 import { PING_INTERVAL_MS, PONG_TIMEOUT_MS } from './realtime';
@@ -43,12 +44,7 @@ describe('realtime connection', () => {
 });
 
 describe('realtime heartbeat', () => {
-  beforeEach(() => {
-    jest.useFakeTimers({
-      advanceTimers: true,
-      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-    });
-  });
+  beforeEach(installFakeTimers);
   afterEach(() => jest.useRealTimers());
 
   function advanceTime(durationMs: number) {
