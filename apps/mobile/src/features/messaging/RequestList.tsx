@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { api } from '../../api/api';
+import type { Thread } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
 import { Divider } from '../../components/Layout';
 import { PagedList, usePagedItems } from '../../components/PagedList';
+import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
+import { useIsOpenInPane } from '../../navigation/useIsOpenInPane';
 import { GUTTER, spacing } from '../../theme/tokens';
 import { RequestActions } from './RequestActions';
 import { ThreadRow } from './ThreadRow';
@@ -24,15 +27,7 @@ export function RequestList() {
           </Text>
         )
       }
-      renderItem={({ item: thread }) => (
-        <>
-          <ThreadRow thread={thread} />
-          <View style={styles.actions}>
-            <RequestActions key={thread.id} thread={thread} />
-          </View>
-          <Divider />
-        </>
-      )}
+      renderItem={({ item }) => <RequestRow thread={item} />}
       empty={
         <EmptyState
           icon="message-question-outline"
@@ -44,7 +39,21 @@ export function RequestList() {
   );
 }
 
+function RequestRow({ thread }: { thread: Thread }) {
+  const isOpen = useIsOpenInPane(thread.id);
+  return (
+    <>
+      <ThreadRow thread={thread} />
+      <View style={styles.actions}>
+        {isOpen && <RowHighlight />}
+        <RequestActions key={thread.id} thread={thread} />
+      </View>
+      <Divider />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: GUTTER, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  hint: { paddingHorizontal: GUTTER, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   actions: { paddingHorizontal: GUTTER, paddingBottom: spacing.md },
 });
