@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { Image } from 'expo-image';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AccessibilityInfo } from 'react-native';
 
@@ -11,7 +12,7 @@ import { buildContribution } from '../../testing/factories/contribution';
 import { buildMedia } from '../../testing/factories/media';
 import { viewer } from '../../testing/factories/user';
 import { pressButton, pressCheckbox, pressText } from '../../testing/interactions';
-import { mockError, mockPending, mockSuccess } from '../../testing/mockApi';
+import { API_URL, mockError, mockPending, mockSuccess } from '../../testing/mockApi';
 import { renderTab } from '../../testing/renderScreen';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn().mockResolvedValue({}) }));
@@ -58,6 +59,16 @@ describe('row', () => {
     await pressText('Answered');
 
     expect(await screen.findByRole('heading', { name: 'Which pump?' })).toBeVisible();
+  });
+
+  it('loads the medium variant of its first two photos and no other image', async () => {
+    const media = [buildMedia(), buildMedia(), buildMedia()];
+
+    await renderFeed(buildContribution({ type: 'media', media }));
+
+    expect(screen.UNSAFE_getAllByType(Image).map((image) => image.props)).toMatchObject(
+      media.slice(0, 2).map(({ id }) => ({ source: { uri: `${API_URL}/media/${id}/medium` } })),
+    );
   });
 
   it('states why it is recommended', async () => {

@@ -9,26 +9,18 @@ import { createStyles } from '../../theme/theme';
 import { durations } from '../../theme/tokens';
 import { useMediaSource } from './useMediaSource';
 
-type MediaVariant = 'thumbnail' | 'medium' | 'full';
-
 interface MediaImageProps {
   media: Media;
-  size: MediaVariant;
+  /** Only the viewer loads the full variant. */
+  size: 'thumbnail' | 'medium';
   /** Must give the image its size. */
   style?: StyleProp<ViewStyle>;
-}
-
-/** Returns undefined for a video without a poster. */
-function getImagePath(media: Media, size: MediaVariant): string | undefined {
-  const largestPath = media.kind === 'image' ? media.url : media.mediumUrl;
-  const paths = { thumbnail: media.thumbnailUrl, medium: media.mediumUrl, full: largestPath };
-  return paths[size] ?? largestPath;
 }
 
 /** A photo or a video's poster, cropped to fill its frame. */
 export function MediaImage({ media, size, style }: MediaImageProps) {
   const styles = useStyles();
-  const source = useMediaSource(getImagePath(media, size));
+  const source = useMediaSource(size === 'thumbnail' ? media.thumbnailUrl : media.mediumUrl);
   const isOffline = useIsOffline();
   // A failure applies to one image and one connection state, so recycling or reconnecting retries.
   const [failure, setFailure] = useState<{ mediaId: string; isOffline: boolean }>();
