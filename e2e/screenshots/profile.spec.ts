@@ -14,7 +14,7 @@ test('own profile', async ({ openApp }) => {
   await captureLoadedScreen(page, 'Accepted', 'profile-own-replies');
 
   await page.getByRole('button', { name: /\d followers$/ }).click();
-  await captureLoadedScreen(page, 'Remove', 'profile-followers');
+  await captureLoadedScreen(page, '@hannah_l', 'profile-followers');
 });
 
 test('staff profile', async ({ openApp }) => {

@@ -8,6 +8,9 @@ import { Text } from '../../components/Text';
 import { GUTTER, sizes, spacing } from '../../theme/tokens';
 import { useOwnTag } from './useOwnTag';
 
+/** The title shares its line with the button. */
+const MAX_TITLE_SCALE = 1.2;
+
 /** The tag's name, with the button that adds it to the viewer's tags or removes it. */
 export function TagHeader({ tag }: { tag: string }) {
   const { t } = useTranslation();
@@ -17,7 +20,12 @@ export function TagHeader({ tag }: { tag: string }) {
     <Row gap="xs" style={styles.header}>
       <BackButton />
       <Column flex={1}>
-        <Text role="heading" variant="title" numberOfLines={2}>{`#${tag}`}</Text>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >{`#${tag}`}</Text>
       </Column>
       <Button
         size="pill"

@@ -25,5 +25,5 @@ export function ProfileHeader({ profile, isOwn }: { profile: Profile; isOwn: boo
 }
 
 const styles = StyleSheet.create({
-  actions: { width: '100%', maxWidth: sizes.listPane, alignSelf: 'center' },
+  actions: { width: '100%', maxWidth: sizes.formColumn, alignSelf: 'center' },
 });

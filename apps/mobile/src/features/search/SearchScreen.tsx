@@ -36,5 +36,10 @@ export function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.sm, paddingLeft: spacing.xs, paddingRight: GUTTER },
+  header: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingRight: GUTTER,
+  },
 });

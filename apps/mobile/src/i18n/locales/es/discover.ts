@@ -68,7 +68,7 @@ export const discover: typeof english = {
       emptyAction: 'Hacer una pregunta',
     },
     people: {
-      label: 'Quién más ayuda',
+      label: 'Más útiles',
       emptyTitle: 'Nadie ha ganado puntos aquí',
       emptyDescription: 'Ayuda a alguien con {{tag}} para estrenar esta lista.',
       emptyAction: 'Ver preguntas abiertas',

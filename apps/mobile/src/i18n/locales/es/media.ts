@@ -43,8 +43,8 @@ export const media: typeof english = {
     edit: 'Editar: {{name}}',
     remove: 'Quitar: {{name}}',
     retry: 'Reintentar: {{name}}',
-    moveEarlier: 'Poner antes',
-    moveLater: 'Poner después',
+    moveEarlier: 'Adelantar',
+    moveLater: 'Atrasar',
   },
   altText: {
     badge: 'ALT',
