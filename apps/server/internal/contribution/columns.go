@@ -11,6 +11,13 @@ import (
 // listBodyLength is the number of code points of the body that a list item carries.
 const listBodyLength = 400
 
+// summaryJoins adds the author and the community. OFFSET 0 keeps each to one index lookup per row:
+// beside a costly page query, PostgreSQL rates a scan of all users as equally cheap.
+const summaryJoins = `
+	CROSS JOIN LATERAL (SELECT * FROM users WHERE users.id = contributions.author_id OFFSET 0) AS author
+	LEFT JOIN LATERAL (SELECT * FROM communities WHERE communities.id = contributions.community_id OFFSET 0)
+		AS communities ON true`
+
 // Each optional part of a contribution is one JSON column, so that any mix of types loads in one
 // statement. The CASE skips the subquery for the rows that lack the part.
 const (

@@ -98,9 +98,7 @@ func fetchFilteredPage(
 }
 
 func selectRows(source *gorm.DB, viewerID uuid.UUID, columns string) *gorm.DB {
-	return source.Select(columns, visibility.BindViewer(viewerID)).
-		Joins("JOIN users AS author ON author.id = contributions.author_id").
-		Joins("LEFT JOIN communities ON communities.id = contributions.community_id")
+	return source.Select(columns, visibility.BindViewer(viewerID)).Joins(summaryJoins)
 }
 
 func convertRows(rows []contributionRow, viewerID uuid.UUID, now time.Time) []api.Contribution {

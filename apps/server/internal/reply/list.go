@@ -25,11 +25,13 @@ type replyRow struct {
 }
 
 // replyColumns takes author_tag_points from the contribution's tag in which the author has the most points.
+// OFFSET 0 looks up each of those tags; otherwise PostgreSQL reads all of the author's scores.
 var replyColumns = `replies.*, ` + user.BuildSummaryColumns("author") + `,
 	EXISTS (SELECT FROM helpful_marks WHERE reply_id = replies.id AND user_id = @viewer OFFSET 0) AS is_marked_helpful,
 	(
-		SELECT json_build_object('tag', tag, 'points', points) FROM tag_scores
-		WHERE user_id = replies.author_id AND tag = ANY (contributions.tags) AND points > 0
+		SELECT json_build_object('tag', tag, 'points', points)
+		FROM unnest(contributions.tags) AS topic (tag), LATERAL (
+			SELECT points FROM tag_scores WHERE user_id = replies.author_id AND tag = topic.tag AND points > 0 OFFSET 0) AS score
 		ORDER BY points DESC, tag LIMIT 1
 	) AS author_tag_points`
 
