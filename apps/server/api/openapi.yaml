@@ -2,7 +2,7 @@
 openapi: 3.0.3
 info:
   title: Goodturn API
-  version: 1.0.0
+  version: 1.1.0
   description: An operation requires the bearer token of an onboarded member
     unless its security says otherwise. x-required-role lowers that to any
     account or raises it to staff. A create that takes an id returns the first
