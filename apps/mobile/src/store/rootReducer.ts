@@ -14,7 +14,7 @@ import { connectivitySlice } from './connectivitySlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
-/** A change to the shape of a persisted slice needs a new version and a redux-persist migration. */
+/** Any change to a persisted shape but a new optional field needs a new version and a migration. */
 const STORAGE_VERSION = 1;
 
 /** Stores each slice under its own key, because Android limits one entry to about 2 MB. */

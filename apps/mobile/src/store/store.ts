@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { type Persistor, persistStore } from 'redux-persist';
+import { FLUSH, type Persistor, persistStore } from 'redux-persist';
 
 import { registerAccessListeners } from '../api/accessListeners';
 import { api } from '../api/api';
@@ -57,6 +57,11 @@ export function createAppStore(services: Services) {
   function startListeners() {
     for (const registerListeners of listenerRegistrations)
       registerListeners(listeners.startListening);
+    // redux-persist writes from a timer. Android stops timers in the background and can end the process.
+    listeners.startListening({
+      predicate: (action, state) => !state.connectivity.isInForeground && action.type !== FLUSH,
+      effect: () => void persistor?.flush(),
+    });
     const stopWatching = watchDeviceState(store);
     return () => {
       stopWatching();
