@@ -176,6 +176,20 @@ describe('cold start before any response', () => {
 });
 
 describe('refused access', () => {
+  it('requests no replies when a locked item is saved', async () => {
+    const app = await renderFeed();
+    const path = `/contributions/${contribution.id}`;
+    const preview = 'Ten minutes and a key';
+    mockSuccess('put', `${path}/save`);
+    mockSuccess('get', path, { ...contribution, isLocked: true, preview });
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Save' }));
+
+    await storeCache(app, preview);
+
+    const query = api.endpoints.replies.select({ id: contribution.id })(app.store.getState());
+    expect(query.isUninitialized).toBe(true);
+  });
+
   it.each([
     [404, 'not_found'],
     [403, 'membership_required'],

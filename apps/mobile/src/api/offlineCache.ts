@@ -10,6 +10,7 @@ import { storeOfflineEntries } from './offlineCacheSlice';
 
 export const SNAPSHOT_INTERVAL_MS = 1000;
 const MAX_STORED_PAGES = 2;
+const PREFETCH_OPTIONS = { subscribe: false, forceRefetch: false };
 
 /** The lists from which other cached items are opened. They are evicted last. */
 const PINNED_ENDPOINTS = [
@@ -83,6 +84,17 @@ function storeSnapshot(): AppThunk {
   };
 }
 
+function prefetchContribution(id: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { data } = await dispatch(
+      api.endpoints.getContribution.initiate({ id }, PREFETCH_OPTIONS),
+    );
+    // The server refuses the replies of a locked contribution.
+    if (data && !data.isLocked)
+      await dispatch(api.endpoints.replies.initiate({ id }, PREFETCH_OPTIONS));
+  };
+}
+
 export function registerOfflineCacheListeners(startListening: StartListening) {
   // A query starts with its stored data, which stays visible if the request fails.
   startListening({
@@ -114,12 +126,10 @@ export function registerOfflineCacheListeners(startListening: StartListening) {
       const { dispatch } = listener;
       const account = selectAccount(listener.getState());
       if (!account) return;
-      const options = { subscribe: false, forceRefetch: false };
       await Promise.all([
-        dispatch(api.endpoints.getContribution.initiate(meta.arg.originalArgs, options)),
-        dispatch(api.endpoints.replies.initiate(meta.arg.originalArgs, options)),
-        dispatch(api.endpoints.savedContributions.initiate({}, options)),
-        dispatch(api.endpoints.getProfile.initiate({ id: account.id }, options)),
+        dispatch(prefetchContribution(meta.arg.originalArgs.id)),
+        dispatch(api.endpoints.savedContributions.initiate({}, PREFETCH_OPTIONS)),
+        dispatch(api.endpoints.getProfile.initiate({ id: account.id }, PREFETCH_OPTIONS)),
       ]);
     },
   });
