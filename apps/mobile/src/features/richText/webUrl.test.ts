@@ -12,6 +12,7 @@ it.each([
   'mailto:ana@example.com',
   'ftp://example.com',
   'https://bank.example@example.com',
+  'https://:bank.example@example.com',
   'https://',
   './manual.pdf',
   'manual',
