@@ -18,6 +18,7 @@ it.each([
   ['https://example.com/wiki/Pump_(heat), then', ['https://example.com/wiki/Pump_(heat)']],
   ['javascript:alert(1) and ftp://example.com', []],
   ['Try Example.com, or (example.co.uk/grants?a=1).', ['Example.com', 'example.co.uk/grants?a=1']],
+  ['Seen example.com?id=7 or example.org?', ['example.com?id=7', 'example.org']],
   ['ana@example.com and ana.es@example.com', []],
   ['Edit index.html in Node.js', []],
   ['Está bien.Es fácil y.está hecho', []],
@@ -49,6 +50,10 @@ it('completes a mention in the middle of the text', () => {
     text: 'Ask @tomas_k today',
     cursorIndex: 13,
   });
+});
+
+it('replaces the accented letters after the cursor when it completes a mention', () => {
+  expect(completeMention('Hola @María gracias', 9, 'ruiz').text).toBe('Hola @ruiz gracias');
 });
 
 it.each([

@@ -11,7 +11,7 @@ const LINK_PATTERN = new RegExp(`(\\b(?:https?://|www\\.)${URL_SUFFIX_PATTERN.so
 const HOST_PATTERN =
   /(?<![^\s("“«])(?:[A-Za-z\d-]+\.)+(?:com|org|net|edu|gov|info|io|dev|eu|uk|es)(?![\p{L}\p{N}@-]|\.\w)/u;
 const SCHEMELESS_LINK_PATTERN = new RegExp(
-  `(${HOST_PATTERN.source}(?:/${URL_SUFFIX_PATTERN.source})?)`,
+  `(${HOST_PATTERN.source}(?:[/?#]${URL_SUFFIX_PATTERN.source})?)`,
   HOST_PATTERN.flags,
 );
 // Matches what the server notifies, which excludes e-mail addresses, URL paths and "@jos" in "@josé".
@@ -42,7 +42,7 @@ export function findMentionPrefix(text: string, cursorIndex: number): string | u
 /** Replaces the mention at `cursorIndex` with `handle` and a space. */
 export function completeMention(text: string, cursorIndex: number, handle: string) {
   const textBefore = text.slice(0, cursorIndex).replace(PARTIAL_MENTION_PATTERN, `@${handle} `);
-  const textAfter = text.slice(cursorIndex).replace(/^\w* ?/, '');
+  const textAfter = text.slice(cursorIndex).replace(/^[\w\p{Script=Latin}\p{M}]* ?/u, '');
   return { text: textBefore + textAfter, cursorIndex: textBefore.length };
 }
 
