@@ -11,7 +11,15 @@ import { pressButton, pressTab, pressText } from '../testing/interactions';
 import { mockDelayed, mockSuccess } from '../testing/mockApi';
 import { renderScreen, renderTab } from '../testing/renderScreen';
 
-jest.mock('react-native-reanimated/lib/module/hook/useReducedMotion');
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+beforeEach(() => {
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
 
 describe('stack', () => {
   it('fades a screen in instead of sliding it up if motion is reduced', async () => {
