@@ -14,6 +14,8 @@ const CARET_CLEARANCE = sizes.touchTarget + spacing.xxl;
 interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKeyboard'> {
   /** The submit button, pinned above the keyboard. In a short window it scrolls with the fields. */
   footer?: ReactNode;
+  /** Controls of the focused input, pinned above the keyboard at every window size. */
+  accessory?: ReactNode;
   /** On a tablet, the footer then follows the field, where the keyboard does not reach. */
   hasSingleField?: boolean;
 }
@@ -21,6 +23,7 @@ interface FormScreenProps extends Omit<ScreenLayoutProps, 'maxWidth' | 'avoidsKe
 /** A screen of fields that scrolls the focused one above the keyboard and the footer. */
 export function FormScreen({
   footer,
+  accessory,
   hasSingleField = false,
   children,
   ...screenProps
@@ -29,40 +32,34 @@ export function FormScreen({
   const insets = useScreenInsets();
   const { hasRail, isShort } = useLayout();
   const isFooterInline = isShort || (hasRail && hasSingleField);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterPinned = footer !== undefined && !isFooterInline;
+  const [pinnedHeight, setPinnedHeight] = useState(0);
   return (
     <Screen {...screenProps} maxWidth={sizes.formColumn} avoidsKeyboard={false}>
       <KeyboardAwareScrollView
         testID="form-fields"
-        bottomOffset={isFooterInline ? spacing.xxl : footerHeight + CARET_CLEARANCE}
+        bottomOffset={pinnedHeight + (isFooterInline ? spacing.xxl : CARET_CLEARANCE)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >
         {children}
         {footer !== undefined && isFooterInline && <Column gap="sm">{footer}</Column>}
       </KeyboardAwareScrollView>
-      {footer !== undefined && !isFooterInline && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          onLayout={(event) => setPinnedHeight(event.nativeEvent.layout.height)}
+          style={[styles.pinned, isFooterPinned && styles.footer]}
+        >
+          {accessory}
+          {isFooterPinned && footer}
+        </View>
+      </KeyboardStickyView>
     </Screen>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   fields: { flexGrow: 1, gap: spacing.xl, padding: GUTTER },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: GUTTER,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.background,
-  },
+  pinned: { gap: spacing.sm, paddingHorizontal: GUTTER, backgroundColor: colors.background },
+  footer: { paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.divider },
 }));

@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import type { Account } from '../../api/generated';
+import { PHONE_LANDSCAPE_SIZE, setWindowSize } from '../../testing/device';
 import { pressDialogButton } from '../../testing/dialog';
 import { buildCommunity } from '../../testing/factories/community';
 import { buildDraft } from '../../testing/factories/draft';
@@ -202,6 +203,16 @@ describe('guide editor', () => {
     await pressButton('Bold');
 
     expect(await screen.findByDisplayValue('Turn **off** the pump')).toBeOnTheScreen();
+  });
+
+  it('keeps the toolbar out of the scrolling fields in a short window', async () => {
+    setWindowSize(PHONE_LANDSCAPE_SIZE);
+    await renderForm({ type: 'guide', steps: buildSteps('Turn off the pump') });
+
+    selectText('Step 1', 5, 8);
+
+    await screen.findByRole('button', { name: 'Bold' });
+    expect(within(screen.getByTestId('form-fields')).queryByLabelText('Bold')).toBeNull();
   });
 
   it('replaces the toolbar with mention suggestions', async () => {

@@ -1,4 +1,5 @@
 import { type ReactNode, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Contribution } from '../../api/generated';
@@ -9,9 +10,12 @@ import { ContentField } from './fields/ContentField';
 import { PublicationFields } from './fields/PublicationFields';
 import { FormActions, type FormActionsProps } from './FormActions';
 import { FORM_LAYOUTS } from './formLayouts';
-import { InputAccessoryProvider, InputAccessoryScope } from './InputAccessory';
+import { InputAccessoryProvider, InputAccessoryScope, InputAccessorySlot } from './InputAccessory';
 
-interface ContributionFormProps extends Omit<FormActionsProps, 'hasPendingPick'> {
+interface ContributionFormProps extends Omit<
+  FormActionsProps,
+  'hasPendingPick' | 'offlineMessage'
+> {
   title: string;
   trailing?: ReactNode;
   /** The contribution that the form edits. It is absent for a draft. */
@@ -28,6 +32,7 @@ export function ContributionForm({
   autoFocus,
   ...props
 }: ContributionFormProps) {
+  const { t } = useTranslation();
   const { form, type } = props;
   const fieldProps = { control: form.control, setFocus: form.setFocus, type, published };
   const { fields, requiredFields } = FORM_LAYOUTS[type];
@@ -40,7 +45,14 @@ export function ContributionForm({
       <FormScreen
         title={title}
         trailing={trailing}
-        footer={<FormActions {...props} hasPendingPick={pendingPickCount > 0} />}
+        accessory={<InputAccessorySlot />}
+        footer={
+          <FormActions
+            {...props}
+            offlineMessage={t(published ? 'create.edit.offline' : 'create.offline')}
+            hasPendingPick={pendingPickCount > 0}
+          />
+        }
       >
         <InputAccessoryScope>
           {/* A change of pointerEvents would otherwise reparent the native inputs and drop their focus. */}

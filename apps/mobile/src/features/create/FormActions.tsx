@@ -10,13 +10,13 @@ import { Text } from '../../components/Text';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ContributionValues } from './contributionValues';
 import { GuidePreview } from './GuidePreview';
-import { InputAccessorySlot } from './InputAccessory';
 import { UploadStatus } from './UploadStatus';
 
 export interface FormActionsProps {
   form: UseFormReturn<ContributionValues>;
   type: ContributionType;
   submitLabel: string;
+  offlineMessage: string;
   /** Submitting would omit the picked files that are still being converted. */
   hasPendingPick: boolean;
   onSubmit: () => void;
@@ -27,6 +27,7 @@ export function FormActions({
   form,
   type,
   submitLabel,
+  offlineMessage,
   hasPendingPick,
   onSubmit,
 }: FormActionsProps) {
@@ -36,13 +37,12 @@ export function FormActions({
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   return (
     <>
-      <InputAccessorySlot />
       {/* An invalid field that takes no focus, such as a date, can be out of view. */}
       {Object.keys(errors).length > 0 && <FieldError message={t('create.error.summary')} />}
       {isSubmitting && <UploadStatus control={form.control} />}
       {isOffline && (
         <Text variant="caption" color="textSecondary" isCentered>
-          {t('create.offline')}
+          {offlineMessage}
         </Text>
       )}
       <ButtonRow>

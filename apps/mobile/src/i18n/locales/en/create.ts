@@ -122,6 +122,7 @@ export const create = {
   pendingUploads_one: 'Waiting for {{count}} upload to finish',
   pendingUploads_other: 'Waiting for {{count}} uploads to finish',
   edit: {
+    offline: "You can save when you're back online.",
     submit: 'Save changes',
     success: 'Changes saved',
     failure: "Your changes weren't saved.",

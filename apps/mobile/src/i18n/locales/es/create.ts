@@ -125,6 +125,7 @@ export const create: typeof english = {
   pendingUploads_one: 'Esperando a que termine {{count}} subida',
   pendingUploads_other: 'Esperando a que terminen {{count}} subidas',
   edit: {
+    offline: 'Podrás guardar cuando tengas conexión.',
     submit: 'Guardar cambios',
     success: 'Cambios guardados',
     failure: 'Tus cambios no se guardaron.',
