@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/theme';
 import { sizes } from '../theme/tokens';
 import { TAB_ICONS } from './tabIcons';
+import { useHiddenTabBar } from './useHiddenTabBar';
 import { OpenItemIdContext } from './useIsOpenInPane';
 import { type ExitGuard, type Pane, PaneContext, type PaneRoute } from './useNavigator';
 import { useReturnToList } from './useReturnToList';
@@ -38,6 +40,12 @@ export function SplitView({ tab, children }: SplitViewProps) {
   const { hasRail, hasTwoPanes } = useLayout();
   const [detailRoute, setDetailRoute] = useState<PaneRoute | null>(null);
   const isListCovered = detailRoute !== null && !hasTwoPanes;
+
+  // A pane stays open when the window shrinks, and the bottom bar would overlap its composer.
+  const hasComposer = detailRoute?.[0] === 'Contribution' || detailRoute?.[0] === 'Thread';
+  const isTabBarHidden = hasComposer && !hasRail;
+  const tabBarLayout = use(TabBarLayoutContext);
+  useHiddenTabBar(isTabBarHidden);
 
   const exitGuard = useRef<ExitGuard | null>(null);
   // A ref keeps changeDetail stable, so that opening an item does not render every row again.
@@ -89,7 +97,10 @@ export function SplitView({ tab, children }: SplitViewProps) {
       {detailRoute && (
         <View style={hasTwoPanes ? styles.fill : StyleSheet.absoluteFill}>
           <PaneContext value={detailPane}>
-            <DetailPane key={detailRoute[1].id} route={detailRoute} />
+            {/* Without the tab bar, the screen applies the bottom inset itself. */}
+            <TabBarLayoutContext value={isTabBarHidden ? undefined : tabBarLayout}>
+              <DetailPane key={detailRoute[1].id} route={detailRoute} />
+            </TabBarLayoutContext>
           </PaneContext>
         </View>
       )}

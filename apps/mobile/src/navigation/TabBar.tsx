@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { CountBadge } from '../components/Badge';
 import { Icon } from '../components/Icon';
@@ -19,15 +19,17 @@ const CREATE_BUTTON_SIZE = 64;
 const MAX_LABEL_SCALE = 1.15;
 
 /** The bottom bar on phones and the rail on tablets. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hasRail } = useLayout();
   const inboxBadgeCount = useInboxBadgeCount();
+  const activeRoute = state.routes[state.index];
+  const tabBarStyle = activeRoute && descriptors[activeRoute.key]?.options.tabBarStyle;
 
   function renderTab(name: keyof TabRootRoutes, badgeCount = 0) {
     const route = state.routes.find((candidate) => candidate.name === `${name}Tab`);
-    const isActive = route === state.routes[state.index];
+    const isActive = route === activeRoute;
     const label = t(`common.tabs.${name}`);
     const color = isActive ? 'textPrimary' : 'textTertiary';
 
@@ -74,10 +76,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     paddingBottom: insets.bottom,
   };
   return (
-    <View
+    <Animated.View
       role="tablist"
       testID="tab-bar"
-      style={hasRail ? [styles.rail, railInsets] : [styles.bar, { paddingBottom: insets.bottom }]}
+      style={[
+        hasRail ? [styles.rail, railInsets] : [styles.bar, { paddingBottom: insets.bottom }],
+        tabBarStyle,
+      ]}
     >
       {renderTab('Discover')}
       {renderTab('Communities')}
@@ -92,7 +97,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </Touchable>
       {renderTab('Inbox', inboxBadgeCount)}
       {renderTab('OwnProfile')}
-    </View>
+    </Animated.View>
   );
 }
 
