@@ -149,6 +149,14 @@ describe('hosted Lives', () => {
     expect(await screen.findByText('128 here')).toBeOnTheScreen();
   });
 
+  it('shows "On now" instead of a viewer count of zero', async () => {
+    mockSuccess('get', '/me/live-sessions', { items: [buildLiveSession({ viewerCount: 0 })] });
+
+    await renderScreen(['HostedLives']);
+
+    expect(await screen.findByText('On now')).toBeOnTheScreen();
+  });
+
   it('opens from Discover for a host who is not a creator', async () => {
     mockSuccess('get', '/me/live-sessions', { items: [buildLiveSession({ state: 'ended' })] });
     await renderTab(['Discover', { segment: 'live' }]);

@@ -67,7 +67,7 @@ export const create = {
   question: 'Question',
   attachments: 'Photos or video',
   url: { label: 'Link', placeholder: 'example.com/page' },
-  tags: { label: 'Tags', hint: 'Tags bring it to the people who care about them.' },
+  tags: { label: 'Tags', hint: 'Tags help the right people find it.' },
   endsAt: {
     poll: 'Closes',
     challenge: 'Ends',

@@ -19,7 +19,7 @@ export const discover = {
   emptyFeed: {
     title: 'Nothing to read yet',
     forYou: "Your people and communities haven't shared anything so far.",
-    following: 'What you and the people you follow share shows here, newest first.',
+    following: 'Contributions from you and the people you follow appear here, newest first.',
     action: 'Find people to follow',
   },
   people: {

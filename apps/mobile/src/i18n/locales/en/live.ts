@@ -2,6 +2,7 @@ export const live = {
   host: 'Host a Live',
   start: 'Go Live now',
   explanation: 'A Live is a text room: the host writes on stage and everyone can chat.',
+  onNow: 'On\u00a0now',
   viewersHere: '{{value, number}}\u00a0here',
   viewerCount_one: '{{count, number}} viewer',
   viewerCount_other: '{{count, number}} viewers',

@@ -62,7 +62,7 @@ export const discover: typeof english = {
       emptyAction: 'Compartir algo',
     },
     unanswered: {
-      label: 'Sin responder',
+      label: 'Sin respuesta',
       emptyTitle: 'No hay preguntas abiertas',
       emptyDescription: 'Nadie espera una respuesta sobre {{tag}}.',
       emptyAction: 'Hacer una pregunta',

@@ -5,6 +5,7 @@ export const live: typeof english = {
   start: 'Empezar ahora',
   explanation:
     'Un Directo es una sala de texto: quien organiza escribe en el escenario y todos pueden chatear.',
+  onNow: 'Ahora',
   viewersHere: '{{value, number}}\u00a0aquí',
   viewerCount_one: '{{count, number}} espectador',
   viewerCount_other: '{{count, number}} espectadores',
