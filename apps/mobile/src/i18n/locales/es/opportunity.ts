@@ -102,7 +102,7 @@ export const opportunity: typeof english = {
     poster: {
       tab: 'Publicadas',
       emptyTitle: 'Aún no has publicado ninguna',
-      emptyDescription: 'Pide una mano u ofrece una habilidad y sigue aquí las propuestas.',
+      emptyDescription: 'Pide ayuda u ofrece una habilidad y sigue aquí las propuestas.',
       emptyAction: 'Publicar una oportunidad',
     },
     responder: {

@@ -9,7 +9,7 @@ export const profile: typeof english = {
   review: 'Revisión',
   reviewWithCount: 'Revisión · {{value, number}}',
   message: 'Mensaje',
-  joinMembership: 'Hacerse miembro',
+  joinMembership: 'Hacerme miembro',
   followsYou: 'Te sigue',
   followerCount_one: '{{value}} seguidor',
   followerCount_other: '{{value}} seguidores',

@@ -5,6 +5,6 @@ export const share: typeof english = {
   qrCode: 'Código QR de {{url}}',
   copyLink: 'Copiar enlace',
   linkCopied: 'Enlace copiado',
-  shareLink: 'Compartir enlace',
-  shareQrCode: 'Compartir QR',
+  shareLink: 'Enviar enlace',
+  shareQrCode: 'Enviar QR',
 };
