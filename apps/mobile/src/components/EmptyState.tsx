@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -15,22 +16,30 @@ export interface EmptyStateProps {
   action?: { label: string; onPress: () => void; isLoading?: boolean };
 }
 
-/** Takes its parent's free height, and sits a third of the way down it. */
 export function EmptyState({ icon, iconColor, title, description, action }: EmptyStateProps) {
+  return (
+    <EmptyStateFrame>
+      <IconDisc icon={icon} color={iconColor} size={64} />
+      <Column gap="xs" style={styles.text}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {description}
+        </Text>
+      </Column>
+      {action && <Button size="pill" {...action} />}
+    </EmptyStateFrame>
+  );
+}
+
+/** Takes its parent's free height, and positions `children` a third of the way down it. */
+export function EmptyStateFrame({ children }: { children: ReactNode }) {
   return (
     <View style={styles.container}>
       <View style={styles.spaceAbove} />
       <Column align="center" gap="md" padding="xxl">
-        <IconDisc icon={icon} color={iconColor} size={64} />
-        <Column gap="xs" style={styles.text}>
-          <Text role="heading" variant="title" isCentered>
-            {title}
-          </Text>
-          <Text color="textSecondary" isCentered>
-            {description}
-          </Text>
-        </Column>
-        {action && <Button size="pill" {...action} />}
+        {children}
       </Column>
       <View style={styles.spaceBelow} />
     </View>

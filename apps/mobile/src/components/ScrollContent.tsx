@@ -29,5 +29,5 @@ export function ScrollContent({ onRefresh, children }: ScrollContentProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: GUTTER, paddingTop: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.lg, padding: GUTTER, paddingTop: spacing.sm },
 });

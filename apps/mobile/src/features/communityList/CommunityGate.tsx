@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { CommunityGate as Gate } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { EmptyStateFrame } from '../../components/EmptyState';
 import { IconDisc } from '../../components/IconDisc';
-import { Column } from '../../components/Layout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { useMembershipActions } from './useMembershipActions';
@@ -15,9 +15,9 @@ export function CommunityGate({ gate }: { gate: Gate }) {
   const isRequested = gate.membershipState === 'requested';
   return (
     <ScrollContent>
-      <Column align="center" gap="lg" paddingHorizontal="sm" paddingVertical="xxxl">
+      <EmptyStateFrame>
         <IconDisc icon={isRequested ? 'clock-outline' : 'lock-outline'} size={64} />
-        <Text role="heading" variant="display" isCentered>
+        <Text role="heading" variant="title" isCentered>
           {gate.name}
         </Text>
         {isRequested && (
@@ -31,7 +31,7 @@ export function CommunityGate({ gate }: { gate: Gate }) {
           isLoading={isUpdating}
           onPress={isRequested ? cancelRequest : joinCommunity}
         />
-      </Column>
+      </EmptyStateFrame>
     </ScrollContent>
   );
 }
