@@ -52,6 +52,25 @@ test('Discover segments', async ({ openApp }) => {
   await captureLoadedScreen(page, 'Clear filters', 'discover-opportunities-no-matches');
 });
 
+test('Communities segment', async ({ openApp }) => {
+  const page = await openApp(await signInMember('ana@example.com'), '/?segment=communities');
+  await captureLoadedScreen(page, 'Repair Café', 'discover-communities');
+});
+
+test('Live segment for a host', async ({ openApp }) => {
+  const host = await createMember();
+  await createLiveSession(host, undefined, { title: 'Rebinding a family cookbook' });
+  const page = await openApp(host, '/?segment=live');
+  await captureLoadedScreen(page, 'Your Lives', 'discover-live');
+});
+
+test('empty Live segment', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/?segment=live', (newPage) =>
+    newPage.route(`${API_URL}/live*`, (route) => route.fulfill({ json: { items: [] } })),
+  );
+  await captureLoadedScreen(page, 'Nobody is Live yet', 'discover-live-empty');
+});
+
 test('Discover while offline', async ({ openApp }) => {
   const page = await openApp(await signInMember('ana@example.com'), '/?segment=following');
   await page.getByText('Helpful').first().waitFor();
