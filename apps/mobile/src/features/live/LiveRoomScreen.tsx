@@ -25,13 +25,14 @@ export function LiveRoomScreen({ route: { params } }: ScreenProps<'LiveRoom'>) {
   const room = query.currentData;
   const isLive = room?.session.state === 'live';
   const hasStreams = isLive || room?.session.state === 'ended';
+  const isLoading = !room && !query.error;
   useRoomNotices(room);
 
   return (
     <Screen
       header={<RoomHeader room={room} />}
       footer={isLive && <RoomComposer room={room} />}
-      maxWidth={hasStreams && hasTwoPanes ? '100%' : undefined}
+      maxWidth={(hasStreams || isLoading) && hasTwoPanes ? '100%' : undefined}
     >
       {hasErrorCode(query.error, 'removed_from_room') ? (
         <ClosedRoom reason="removed" />
