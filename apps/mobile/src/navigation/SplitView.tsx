@@ -25,6 +25,9 @@ const PANE_SCREENS = {
   UserProfile: UserProfileScreen,
 };
 
+/** Aligns the placeholder with the list's empty state, which the list's header offsets. */
+const PLACEHOLDER_TOP_PADDING = 44;
+
 interface SplitViewProps {
   tab: 'Discover' | 'Communities' | 'Inbox';
   children: ReactNode;
@@ -105,7 +108,7 @@ export function SplitView({ tab, children }: SplitViewProps) {
         </View>
       )}
       {!detailRoute && hasTwoPanes && (
-        <View style={styles.fill}>
+        <View style={styles.placeholder}>
           <EmptyState
             icon={TAB_ICONS[tab].inactive}
             title={t(`common.pane.${tab}.title`)}
@@ -125,5 +128,6 @@ function DetailPane({ route: [name, params] }: { route: PaneRoute }) {
 const useStyles = createStyles((colors) => ({
   container: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  placeholder: { flex: 1, paddingTop: PLACEHOLDER_TOP_PADDING },
   listBesideDetail: { width: sizes.listPane, borderRightWidth: 1, borderColor: colors.divider },
 }));
