@@ -7,7 +7,8 @@ COPY api api
 COPY cmd cmd
 COPY internal internal
 COPY migrations migrations
-RUN CGO_ENABLED=0 go build -trimpath -o /server ./cmd/server
+# nomsgpack omits Gin's MessagePack codec, which the server does not use.
+RUN CGO_ENABLED=0 go build -tags nomsgpack -trimpath -o /server ./cmd/server
 
 FROM gcr.io/distroless/static-debian12:nonroot
 COPY --from=build /server /server

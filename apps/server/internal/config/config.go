@@ -18,7 +18,7 @@ type Config struct {
 	HTTPAddress        string   `env:"HTTP_ADDRESS" envDefault:":8080"`
 	PublicBaseURL      string   `env:"PUBLIC_BASE_URL,notEmpty"`
 	DatabaseURL        string   `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize   int      `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	DatabasePoolSize   int      `env:"DATABASE_POOL_SIZE" envDefault:"8"`
 	RedisURL           string   `env:"REDIS_URL,notEmpty"`
 	SessionSecret      string   `env:"SESSION_SECRET,notEmpty"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
